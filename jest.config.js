@@ -1,0 +1,55 @@
+// Packages that ship untranspiled JSX, Flow or ES modules only.
+const transformedPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@gorhom',
+  '@mapbox',
+  '@maplibre',
+  '@op-engineering',
+  '@sayem314',
+  'd3-random',
+  'flatbush',
+  'flatqueue',
+  'geojson-vt',
+  'marked',
+  'osm-pbf-parser-node',
+  'pbf',
+  'polylabel',
+  'potpack',
+  'standard-navigation',
+  'suncalc',
+  'tinyqueue',
+  'uuid',
+];
+
+const sharedOptions = {
+  transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/pack'],
+};
+
+const createNodeProject = name => ({
+  ...sharedOptions,
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  transform: {'\\.m?[jt]sx?$': ['babel-jest', {envName: 'node'}]},
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('unit'),
+    createNodeProject('browser'),
+    createNodeProject('data'),
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+      testMatch: ['<rootDir>/test/{acceptance,native,screens}/**/*.test.{ts,tsx}'],
+    },
+  ],
+};

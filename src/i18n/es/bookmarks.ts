@@ -1,0 +1,4 @@
+import type {bookmarks as english} from '../en/bookmarks';
+
+// PLACEHOLDER
+export const bookmarks: typeof english = {};

@@ -1,0 +1,4 @@
+import type {common as english} from '../en/common';
+
+// PLACEHOLDER
+export const common: typeof english = {};

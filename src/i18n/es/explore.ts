@@ -1,0 +1,4 @@
+import type {explore as english} from '../en/explore';
+
+// PLACEHOLDER
+export const explore: typeof english = {};

@@ -1,0 +1,4 @@
+import type {hotels as english} from '../en/hotels';
+
+// PLACEHOLDER
+export const hotels: typeof english = {};

@@ -1,0 +1,4 @@
+import type {routing as english} from '../en/routing';
+
+// PLACEHOLDER
+export const routing: typeof english = {};

@@ -1,0 +1,4 @@
+import type {transit as english} from '../en/transit';
+
+// PLACEHOLDER
+export const transit: typeof english = {};

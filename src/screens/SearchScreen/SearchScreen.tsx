@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SearchScreen() {
+  return null;
+}

@@ -1,0 +1,52 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {LatLon, Place} from '@types';
+
+export type TabParams = {
+  /** `place` opens the Place sheet. `pins` shows a titled set of places, such as an article's. */
+  Map: {place?: Place; pins?: {title: string; places: Place[]}} | undefined;
+  Transit: undefined;
+  Tracker: undefined;
+  Explore: undefined;
+  Bookmarks: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** With `waypointIndex`, a result returns to the Route planner instead of opening the map. */
+  Search: {query?: string; biasPosition?: LatLon; waypointIndex?: number} | undefined;
+  /** Returns the position under a crosshair to the Route planner. */
+  PinPicker: {waypointIndex: number};
+  RoutePlanner: {
+    destination?: Place;
+    pickedWaypoint?: {waypointIndex: number; place: Place | 'current_location'};
+  };
+  Navigation: undefined;
+  TransitTrip: {cityId: string; fromStationId: string; toStationId: string};
+  TransitLine: {cityId: string; lineId: string};
+  Tracks: undefined;
+  TrackDetail: {trackId: string};
+  /** The notice as reread from Settings. */
+  BatteryNotice: undefined;
+  ImportExport: undefined;
+  Article: {articleId: string};
+  Hotels: {place: Place};
+  Booking: {hotelName: string; url: string};
+  BookmarkEditor: {bookmarkId: string} | {place: Place};
+  Settings: undefined;
+  MapPack: undefined;
+  About: undefined;
+  Upgrade: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;

@@ -1,0 +1,12 @@
+export type * from './billing';
+export type * from './device';
+export type * from './location';
+export type * from './mapView';
+export type * from './packDatabase';
+export type * from './packFiles';
+export type * from './services';
+export type * from './sources';
+export type * from './speech';
+export type * from './storage';
+export type * from './subscription';
+export type * from './views';

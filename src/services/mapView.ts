@@ -1,0 +1,6 @@
+import type {ComponentType} from 'react';
+
+// PLACEHOLDER
+export interface MapRenderer {
+  MapView: ComponentType;
+}

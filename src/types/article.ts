@@ -1,0 +1,1 @@
+export type ArticleType = 'guide' | 'wiki';
