@@ -3,6 +3,14 @@ import type {LatLon} from './geo';
 
 export type PlaceKind = 'address' | 'place' | 'poi' | 'station' | 'bookmark';
 
+/** A subway or rail line that serves a station, as its badge shows it. */
+export interface StationLine {
+  ref: string;
+  /** `#RRGGBB`. */
+  color: string;
+  mode: 'subway' | 'rail';
+}
+
 /** Anything the Place sheet can show. It holds no pack row ID, so it stays valid across packs. */
 export interface Place extends LatLon {
   name: string;
@@ -17,4 +25,6 @@ export interface Place extends LatLon {
   openingHours?: string;
   phone?: string;
   website?: string;
+  /** Stations only. */
+  lines?: StationLine[];
 }
