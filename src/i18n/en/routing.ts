@@ -1,2 +1,61 @@
-// PLACEHOLDER
-export const routing = {};
+export const routing = {
+  action: {
+    depart: 'Head {{direction}}',
+    straight: 'Continue',
+    left: 'Turn left',
+    right: 'Turn right',
+    slight_left: 'Bear left',
+    slight_right: 'Bear right',
+    u_turn: 'Make a U-turn',
+    roundabout: 'Enter the roundabout',
+    roundaboutOrdinalExit: 'At the roundabout, take the {{ordinal}} exit',
+    roundaboutNumberedExit: 'At the roundabout, take exit {{exitNumber}}',
+    fork: {left: 'Keep left', right: 'Keep right'},
+    onRamp: {
+      left: 'Take the ramp on the left',
+      right: 'Take the ramp on the right',
+      ahead: 'Take the ramp',
+    },
+    offRamp: {
+      left: 'Take the exit on the left',
+      right: 'Take the exit on the right',
+      ahead: 'Take the exit',
+    },
+    ferry: 'Take the ferry',
+    border: 'Cross the border',
+    destination: {
+      left: 'Your destination is on the left',
+      right: 'Your destination is on the right',
+      ahead: 'Arrive at your destination',
+    },
+    stop: {
+      left: 'Stop {{stopNumber}} is on the left',
+      right: 'Stop {{stopNumber}} is on the right',
+      ahead: 'Arrive at stop {{stopNumber}}',
+    },
+  },
+  sentence: {
+    along: '{{action}} on {{road}}',
+    onto: '{{action}} onto {{road}}',
+    toward: '{{action}} towards {{road}}',
+    named: '{{action}}: {{road}}',
+  },
+  direction: {
+    north: 'north',
+    northEast: 'north-east',
+    east: 'east',
+    southEast: 'south-east',
+    south: 'south',
+    southWest: 'south-west',
+    west: 'west',
+    northWest: 'north-west',
+  },
+  ordinal: {
+    first: 'first',
+    second: 'second',
+    third: 'third',
+    fourth: 'fourth',
+    fifth: 'fifth',
+    sixth: 'sixth',
+  },
+};
