@@ -65,3 +65,7 @@ export function parsePackManifest(text: string): PackManifest {
   }
   return manifest.data;
 }
+
+export function getPackSizeBytes(manifest: PackManifest): number {
+  return manifest.files.reduce((total, file) => total + file.sizeBytes, 0);
+}
