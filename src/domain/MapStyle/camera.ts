@@ -1,0 +1,106 @@
+import type {MapCamera, MapInsets} from '@services';
+import type {Bounds, LatLon} from '@types';
+import {EARTH_RADIUS_M, normalizeDegrees, RADIANS_PER_DEGREE, toLonLat} from '@utils/geo';
+import {clampNumber} from '@utils/number';
+
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 19;
+
+const DEFAULT_MAX_FIT_ZOOM = 16.5;
+/** MapLibre's world is this wide at zoom 0. */
+const WORLD_SIZE_PX = 512;
+/** Room around fitted bounds for the pins and labels at their edges. */
+const FIT_MARGIN_PX = 48;
+const MIN_FIT_SIZE_PX = 48;
+
+interface CameraMovement {
+  /** Defaults to the insets of the map. */
+  padding?: Partial<MapInsets>;
+  /** Defaults to 0. */
+  durationMs?: number;
+  /** Use `linear` with the interval between fixes to follow a position smoothly. */
+  easing?: MapCamera['easing'];
+}
+
+export interface CenterTarget extends CameraMovement {
+  center: LatLon;
+  zoom?: number;
+  bearingDeg?: number;
+  pitchDeg?: number;
+}
+
+/** Shows all of `bounds`, north up and not tilted. */
+export interface BoundsTarget extends CameraMovement {
+  bounds: Bounds;
+  maxZoom?: number;
+}
+
+export type CameraTarget = CenterTarget | BoundsTarget;
+
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
+export function getMetersPerPixel(lat: number, zoom: number): number {
+  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
+  return parallelLengthM / (WORLD_SIZE_PX * 2 ** zoom);
+}
+
+/** Web Mercator northing, in world widths from the equator. */
+function toMercatorY(lat: number): number {
+  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
+}
+
+function fromMercatorY(y: number): number {
+  return Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS_PER_DEGREE;
+}
+
+function getFitZoom(spanInWorlds: number, availablePx: number): number {
+  const sizePx = Math.max(MIN_FIT_SIZE_PX, availablePx - 2 * FIT_MARGIN_PX);
+  return Math.log2(sizePx / (WORLD_SIZE_PX * spanInWorlds));
+}
+
+function fitBounds(target: BoundsTarget, size: ViewSize, padding: MapInsets) {
+  const {bounds, maxZoom = DEFAULT_MAX_FIT_ZOOM} = target;
+  const northY = toMercatorY(bounds.north);
+  const southY = toMercatorY(bounds.south);
+  const zoom = Math.min(
+    getFitZoom((bounds.east - bounds.west) / 360, size.width - padding.left - padding.right),
+    getFitZoom(northY - southY, size.height - padding.top - padding.bottom),
+  );
+  return {
+    center: {lat: fromMercatorY((northY + southY) / 2), lon: (bounds.west + bounds.east) / 2},
+    zoom: clampNumber(zoom, MIN_ZOOM, maxZoom),
+    bearingDeg: 0,
+    pitchDeg: 0,
+  };
+}
+
+/** Bounds are fitted here, not by the renderer, so that every platform frames them alike. */
+export function resolveCamera(target: CameraTarget, size: ViewSize, insets: MapInsets): MapCamera {
+  const padding = {...insets, ...target.padding};
+  const movement = {padding, durationMs: target.durationMs ?? 0, easing: target.easing ?? 'ease'};
+  return {...('bounds' in target ? fitBounds(target, size, padding) : target), ...movement};
+}
+
+/** Converts to MapLibre's option names. Both renderers test for a key, so none is undefined. */
+export function toCameraOptions({center, zoom, bearingDeg, pitchDeg, padding}: MapCamera) {
+  return {
+    center: toLonLat(center),
+    padding,
+    ...(zoom !== undefined && {zoom}),
+    ...(bearingDeg !== undefined && {bearing: normalizeDegrees(bearingDeg)}),
+    ...(pitchDeg !== undefined && {pitch: pitchDeg}),
+  };
+}
+
+type PixelPoint = [x: number, y: number];
+
+/** The top-left and bottom-right corners of the square around a press. */
+export function getPressBox([x, y]: PixelPoint, radius: number): [PixelPoint, PixelPoint] {
+  return [
+    [x - radius, y - radius],
+    [x + radius, y + radius],
+  ];
+}
