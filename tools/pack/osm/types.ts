@@ -1,0 +1,81 @@
+import type {LatLon} from '@types';
+
+export type OsmTags = Readonly<Record<string, string | undefined>>;
+export type OsmElementType = 'node' | 'way' | 'relation';
+
+export interface OsmMember {
+  type: OsmElementType;
+  ref: number;
+  role: string;
+}
+
+/** An element as a PBF file holds it. */
+export type OsmElement =
+  | {type: 'node'; id: number; lat: number; lon: number; tags?: OsmTags}
+  | {type: 'way'; id: number; refs: readonly number[]; tags?: OsmTags}
+  | {type: 'relation'; id: number; members: readonly OsmMember[]; tags?: OsmTags};
+
+export interface OsmNode extends LatLon {
+  type: 'node';
+  id: number;
+  /** Index in `OsmData.nodes`. */
+  nodeIndex: number;
+  tags: OsmTags;
+}
+
+export interface OsmWay {
+  type: 'way';
+  id: number;
+  /** Two or more indexes in `OsmData.nodes`. A view of shared memory, which must not be changed. */
+  nodeIndexes: Uint32Array;
+  tags: OsmTags;
+}
+
+export interface OsmRelation {
+  type: 'relation';
+  id: number;
+  /** Includes the members that are missing from the data. */
+  members: OsmMember[];
+  tags: OsmTags;
+}
+
+/** A closed list of [lon, lat]. */
+export type Ring = number[][];
+/** An outer ring followed by its holes. */
+export type Polygon = Ring[];
+
+export interface OsmArea {
+  /** The type of the element that the area was assembled from. */
+  type: 'way' | 'relation';
+  id: number;
+  /** GeoJSON MultiPolygon coordinates, with at least one polygon and any winding order. */
+  polygons: Polygon[];
+  tags: OsmTags;
+}
+
+/** Row `index` is `values[offsets[index]]` up to `values[offsets[index + 1]]`. */
+export interface JaggedArray<Values> {
+  offsets: Uint32Array;
+  values: Values;
+}
+
+export interface ElementTable {
+  /** Ascending and unique. */
+  ids: Float64Array;
+  /** For each ID, its row in the table's jagged arrays. */
+  rowIndexes: Uint32Array;
+  /** Alternating key and value indexes in `OsmData.strings`. */
+  tags: JaggedArray<Uint32Array>;
+}
+
+/** Every input element, in shared memory: passing it to a worker copies nothing. */
+export interface OsmData {
+  /** UTF-8. */
+  strings: JaggedArray<Uint8Array>;
+  /** In ascending order of ID. Coordinates are in units of 1e-7 degree. */
+  nodes: {ids: Float64Array; latsE7: Int32Array; lonsE7: Int32Array};
+  taggedNodes: ElementTable;
+  ways: ElementTable & {nodeIndexes: JaggedArray<Uint32Array>};
+  /** A member is three values: type and role as string indexes, then ref. */
+  relations: ElementTable & {members: JaggedArray<Float64Array>};
+}
