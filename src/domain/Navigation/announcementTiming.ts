@@ -1,0 +1,111 @@
+import type {Route, Step, TravelMode} from '@types';
+
+import type {Announcement, NavSession} from './navigationTypes';
+
+const AT_TURN_TRIGGER_M = 0;
+const NEAR_TRIGGER_M = 150;
+const TRIGGERS_M = [NEAR_TRIGGER_M, 500];
+const HIGH_SPEED_TRIGGERS_M = [...TRIGGERS_M, 2000];
+const HIGH_SPEED_MPS = 90 / 3.6;
+
+/** A trigger overshot by more than this, as after a tunnel, is spoken with the real distance. */
+const MAX_TRIGGER_OVERSHOOT_M = 40;
+/** The instruction at the turn starts this long before it, so that it ends in time. */
+const TURN_LEAD_S = 3;
+const MAX_CHAINED_STEP_COUNT = 2;
+
+interface ModeThresholds {
+  /** At low speed, the instruction at the turn is given at this distance. */
+  minTurnLeadM: number;
+  /** A manoeuvre closer than this to the previous one is chained to it with "then". */
+  chainDistanceM: number;
+  /** A manoeuvre closer than this to the previous one is spoken only in that chain. */
+  minApproachM: number;
+}
+
+const THRESHOLDS: Record<TravelMode, ModeThresholds> = {
+  car: {minTurnLeadM: 35, chainDistanceM: NEAR_TRIGGER_M, minApproachM: 45},
+  walk: {minTurnLeadM: 20, chainDistanceM: 50, minApproachM: 25},
+};
+
+function getChainedSteps({mode, steps}: Route, stepIndex: number): Step[] {
+  const {chainDistanceM, minApproachM} = THRESHOLDS[mode];
+  const chainedSteps: Step[] = [];
+  let step = steps[stepIndex];
+  let maxDistanceM = chainDistanceM;
+  while (
+    step.maneuver !== 'arrive' &&
+    step.distanceM < maxDistanceM &&
+    chainedSteps.length < MAX_CHAINED_STEP_COUNT
+  ) {
+    step = steps[step.index + 1];
+    chainedSteps.push(step);
+    maxDistanceM = minApproachM;
+  }
+  return chainedSteps;
+}
+
+/** The instruction of a step whose manoeuvre is due now. */
+export function createTurnAnnouncement(route: Route, stepIndex: number): Announcement {
+  const chainedSteps = getChainedSteps(route, stepIndex);
+  return {type: 'maneuver', step: route.steps[stepIndex], distanceM: null, chainedSteps};
+}
+
+/** Whether an earlier announcement chains the step and leaves no time to repeat it. */
+function isSpokenOnlyInChain({mode, steps}: Route, stepIndex: number): boolean {
+  let shortStepCount = 0;
+  for (let index = stepIndex - 1; index >= 0 && steps[index].maneuver !== 'arrive'; index--) {
+    if (steps[index].distanceM >= THRESHOLDS[mode].minApproachM) {
+      break;
+    }
+    shortStepCount++;
+  }
+  // A run of short steps is spoken in groups: one step and those chained to it.
+  return shortStepCount % (MAX_CHAINED_STEP_COUNT + 1) !== 0;
+}
+
+interface DueAnnouncement {
+  announcement: Announcement;
+  triggerM: number;
+}
+
+/** Returns the announcement of the next manoeuvre that is due and not yet made, if any. */
+export function findDueAnnouncement(session: NavSession): DueAnnouncement | null {
+  const {indexedRoute, currentStep, offsetM, announcedTriggerM, motion} = session;
+  const {route, stepOffsetsM} = indexedRoute;
+  const step = route.steps[currentStep + 1];
+  const remainingM = stepOffsetsM[step.index] - offsetM;
+  const speedMps = motion?.speedMps ?? 0;
+  if (remainingM < 0 || announcedTriggerM === AT_TURN_TRIGGER_M) {
+    return null;
+  }
+
+  if (remainingM <= Math.max(THRESHOLDS[route.mode].minTurnLeadM, speedMps * TURN_LEAD_S)) {
+    return step.maneuver === 'arrive' || isSpokenOnlyInChain(route, step.index)
+      ? null
+      : {announcement: createTurnAnnouncement(route, step.index), triggerM: AT_TURN_TRIGGER_M};
+  }
+
+  const triggersM = speedMps > HIGH_SPEED_MPS ? HIGH_SPEED_TRIGGERS_M : TRIGGERS_M;
+  const triggerM = triggersM.find(distanceM => remainingM <= distanceM);
+  const approachM = route.steps[currentStep].distanceM;
+  if (triggerM === undefined || triggerM >= announcedTriggerM || triggerM > approachM) {
+    return null;
+  }
+  const distanceM = triggerM - remainingM <= MAX_TRIGGER_OVERSHOOT_M ? triggerM : remainingM;
+  const chainedSteps =
+    triggerM === NEAR_TRIGGER_M ? getChainedSteps(route, step.index).slice(0, 1) : [];
+  return {announcement: {type: 'maneuver', step, distanceM, chainedSteps}, triggerM};
+}
+
+/**
+ * The departure of a route that replaces another. A driver is already moving, so theirs is spoken
+ * only when it is a U-turn or chains the next manoeuvre.
+ */
+export function getRerouteDeparture(route: Route): Announcement[] {
+  const isUseful =
+    route.mode === 'walk' ||
+    route.steps[0].maneuver !== 'straight' ||
+    getChainedSteps(route, 0).length > 0;
+  return isUseful ? [createTurnAnnouncement(route, 0)] : [];
+}

@@ -1,0 +1,211 @@
+import type {Fix, Route} from '@types';
+import {getDistanceM} from '@utils/geo';
+
+import {
+  createTurnAnnouncement,
+  findDueAnnouncement,
+  getRerouteDeparture,
+} from './announcementTiming';
+import {getArrivalAnnouncement, hasReachedLegEnd} from './arrival';
+import {isFixAccurate} from './fixSpeed';
+import {createIndexedRoute} from './indexedRoute';
+import {isPositionJump, updateMotion} from './motion';
+import type {Announcement, Motion, NavSession, NavUpdate} from './navigationTypes';
+import {isInDepartureGap, matchRouteOffsetM} from './routeMatching';
+
+const OFF_ROUTE_DURATION_MS = 5000;
+const REROUTE_RETRY_DELAY_MS = 5000;
+/** A manoeuvre stays on screen until it is this far behind, so that noise cannot dismiss it. */
+const MANEUVER_CLEARANCE_M = 10;
+const MIN_MOVING_SPEED_MPS = 0.5;
+/** At rest, an advance shorter than this is position noise. */
+const MAX_DRIFT_M = 15;
+
+function createUpdate(session: NavSession, announcements: Announcement[] = []): NavUpdate {
+  return {session, effects: announcements.length > 0 ? [{type: 'announce', announcements}] : []};
+}
+
+function createNavSession(route: Route): NavSession {
+  return {
+    indexedRoute: createIndexedRoute(route),
+    state: 'guiding',
+    currentStep: 0,
+    legIndex: 0,
+    offsetM: 0,
+    isOnRoute: false,
+    hasJoinedRoute: false,
+    offRouteSinceMs: null,
+    rerouteRetryAtMs: null,
+    rerouteFailureCount: 0,
+    remainingVia: route.via,
+    announcedTriggerM: Infinity,
+    motion: null,
+    ignoredJumpAtMs: null,
+    travelledM: 0,
+  };
+}
+
+export function isSessionActive(session: NavSession | null): boolean {
+  return session?.state === 'guiding' || session?.state === 'rerouting';
+}
+
+export function startNavSession(route: Route): NavUpdate {
+  return createUpdate(createNavSession(route), [createTurnAnnouncement(route, 0)]);
+}
+
+/** Whether the route still leads to a stop that the user skipped. */
+function hasSkippedStop({indexedRoute, legIndex, remainingVia}: NavSession): boolean {
+  return remainingVia.length < indexedRoute.route.via.length - legIndex;
+}
+
+function advanceStep(session: NavSession): NavSession {
+  const {route, stepOffsetsM} = session.indexedRoute;
+  const {lastStepIndex} = route.legs[session.legIndex];
+  let {currentStep} = session;
+  while (
+    currentStep + 1 < lastStepIndex &&
+    session.offsetM >= stepOffsetsM[currentStep + 1] + MANEUVER_CLEARANCE_M
+  ) {
+    currentStep++;
+  }
+  return currentStep === session.currentStep
+    ? session
+    : {...session, currentStep, announcedTriggerM: Infinity};
+}
+
+/** `observedSinceMs` is when the user was first seen at the position of `motion`. */
+function updateProgress(session: NavSession, motion: Motion, observedSinceMs: number): NavSession {
+  const matchedOffsetM = matchRouteOffsetM(session, motion);
+  const isMoving = motion.speedMps === null || motion.speedMps >= MIN_MOVING_SPEED_MPS;
+  const displacementM = isMoving ? getDistanceM(session.motion?.fix ?? motion.fix, motion.fix) : 0;
+
+  if (matchedOffsetM === null) {
+    const offRouteSinceMs = isInDepartureGap(session, motion.fix)
+      ? null
+      : Math.min(session.offRouteSinceMs ?? Infinity, observedSinceMs);
+    const travelledM = session.travelledM + displacementM;
+    return {...session, motion, isOnRoute: false, offRouteSinceMs, travelledM};
+  }
+
+  const isDrift = !isMoving && matchedOffsetM - session.offsetM < MAX_DRIFT_M;
+  const offsetM = isDrift ? session.offsetM : matchedOffsetM;
+  return advanceStep({
+    ...session,
+    motion,
+    offsetM,
+    isOnRoute: true,
+    hasJoinedRoute: true,
+    offRouteSinceMs: null,
+    travelledM:
+      session.travelledM + (session.isOnRoute ? offsetM - session.offsetM : displacementM),
+  });
+}
+
+function returnToGuiding(session: NavSession): NavSession {
+  return {...session, state: 'guiding', rerouteRetryAtMs: null, rerouteFailureCount: 0};
+}
+
+function completeLeg(session: NavSession): NavUpdate {
+  const {route} = session.indexedRoute;
+  if (session.remainingVia.length === 0) {
+    return createUpdate({...session, state: 'arrived'}, [getArrivalAnnouncement(route)]);
+  }
+  const {arrivalSide} = route.steps[route.legs[session.legIndex].lastStepIndex];
+  const legIndex = session.legIndex + 1;
+  const currentStep = route.legs[legIndex].firstStepIndex;
+  return createUpdate(
+    {
+      ...returnToGuiding(session),
+      legIndex,
+      currentStep,
+      offRouteSinceMs: null,
+      remainingVia: session.remainingVia.slice(1),
+      announcedTriggerM: Infinity,
+    },
+    [{type: 'stop_reached', side: arrivalSide}, createTurnAnnouncement(route, currentStep)],
+  );
+}
+
+function requestReroute(session: NavSession): NavUpdate {
+  const {mode, from, to, avoid} = session.indexedRoute.route;
+  const request = {
+    mode,
+    from: session.motion ? {lat: session.motion.fix.lat, lon: session.motion.fix.lon} : from,
+    to,
+    via: session.remainingVia,
+    avoid,
+    headingDeg: session.motion?.courseDeg ?? null,
+  };
+  return {
+    session: {...session, state: 'rerouting', rerouteRetryAtMs: null},
+    effects: [{type: 'reroute', request}],
+  };
+}
+
+function isRerouteDue(session: NavSession, nowMs: number): boolean {
+  if (session.state === 'rerouting') {
+    return session.rerouteRetryAtMs !== null && nowMs >= session.rerouteRetryAtMs;
+  }
+  return (
+    session.offRouteSinceMs !== null && nowMs - session.offRouteSinceMs >= OFF_ROUTE_DURATION_MS
+  );
+}
+
+function announceNextManeuver(session: NavSession): NavUpdate {
+  const due = findDueAnnouncement(session);
+  return due
+    ? createUpdate({...session, announcedTriggerM: due.triggerM}, [due.announcement])
+    : createUpdate(session);
+}
+
+/** The guidance state machine: applies one fix and returns the next session with its effects. */
+export function updateNavSession(previous: NavSession, fix: Fix): NavUpdate {
+  if (!isSessionActive(previous) || !isFixAccurate(fix)) {
+    return createUpdate(previous);
+  }
+  // A jump is accepted only when the next fix does not return from it.
+  const isJump = previous.motion !== null && isPositionJump(previous.motion, fix);
+  const observedSinceMs = isJump ? previous.ignoredJumpAtMs : fix.timestampMs;
+  if (observedSinceMs === null) {
+    return createUpdate({...previous, ignoredJumpAtMs: fix.timestampMs});
+  }
+
+  const motion = updateMotion(previous.motion, fix);
+  const session = updateProgress({...previous, ignoredJumpAtMs: null}, motion, observedSinceMs);
+  if (!hasSkippedStop(session)) {
+    if (hasReachedLegEnd(session, previous.motion?.fix ?? fix, fix)) {
+      return completeLeg(session);
+    }
+    if (session.isOnRoute) {
+      return announceNextManeuver(returnToGuiding(session));
+    }
+  }
+  return isRerouteDue(session, fix.timestampMs) ? requestReroute(session) : createUpdate(session);
+}
+
+export function completeReroute(session: NavSession, route: Route): NavUpdate {
+  const {motion, travelledM, hasJoinedRoute} = session;
+  // On an unmapped road one reroute follows another; only the first is spoken.
+  const announcements: Announcement[] = hasJoinedRoute
+    ? [{type: 'rerouted'}, ...getRerouteDeparture(route)]
+    : [];
+  return createUpdate({...createNavSession(route), motion, travelledM}, announcements);
+}
+
+/** Keeps the current route and schedules a retry, which a later fix triggers. */
+export function failReroute(session: NavSession): NavUpdate {
+  const rerouteRetryAtMs = (session.motion?.fix.timestampMs ?? 0) + REROUTE_RETRY_DELAY_MS;
+  const rerouteFailureCount = session.rerouteFailureCount + 1;
+  return createUpdate(
+    {...session, rerouteRetryAtMs, rerouteFailureCount},
+    rerouteFailureCount === 1 && !session.isOnRoute ? [{type: 'off_route'}] : [],
+  );
+}
+
+export function skipNextStop(session: NavSession): NavUpdate {
+  return requestReroute({...session, remainingVia: session.remainingVia.slice(1)});
+}
+
+export function endNavSession(session: NavSession): NavUpdate {
+  return createUpdate({...session, state: 'ended'});
+}
