@@ -10,7 +10,7 @@ import {getArrivalAnnouncement, hasReachedLegEnd} from './arrival';
 import {isFixAccurate} from './fixSpeed';
 import {createIndexedRoute} from './indexedRoute';
 import {isPositionJump, updateMotion} from './motion';
-import type {Announcement, Motion, NavSession, NavUpdate} from './navigationTypes';
+import type {Announcement, NavSession, NavUpdate} from './navigationTypes';
 import {isInDepartureGap, matchRouteOffsetM} from './routeMatching';
 
 const OFF_ROUTE_DURATION_MS = 5000;
@@ -40,7 +40,7 @@ function createNavSession(route: Route): NavSession {
     remainingVia: route.via,
     announcedTriggerM: Infinity,
     motion: null,
-    ignoredJumpAtMs: null,
+    ignoredJump: null,
     travelledM: 0,
   };
 }
@@ -73,16 +73,16 @@ function advanceStep(session: NavSession): NavSession {
     : {...session, currentStep, announcedTriggerM: Infinity};
 }
 
-/** `observedSinceMs` is when the user was first seen at the position of `motion`. */
-function updateProgress(session: NavSession, motion: Motion, observedSinceMs: number): NavSession {
+function updateProgress(session: NavSession, fix: Fix): NavSession {
+  const motion = updateMotion(session.motion, fix);
   const matchedOffsetM = matchRouteOffsetM(session, motion);
   const isMoving = motion.speedMps === null || motion.speedMps >= MIN_MOVING_SPEED_MPS;
-  const displacementM = isMoving ? getDistanceM(session.motion?.fix ?? motion.fix, motion.fix) : 0;
+  const displacementM = isMoving ? getDistanceM(session.motion?.fix ?? fix, fix) : 0;
 
   if (matchedOffsetM === null) {
-    const offRouteSinceMs = isInDepartureGap(session, motion.fix)
+    const offRouteSinceMs = isInDepartureGap(session, fix)
       ? null
-      : Math.min(session.offRouteSinceMs ?? Infinity, observedSinceMs);
+      : Math.min(session.offRouteSinceMs ?? Infinity, fix.timestampMs);
     const travelledM = session.travelledM + displacementM;
     return {...session, motion, isOnRoute: false, offRouteSinceMs, travelledM};
   }
@@ -99,6 +99,16 @@ function updateProgress(session: NavSession, motion: Motion, observedSinceMs: nu
     travelledM:
       session.travelledM + (session.isOnRoute ? offsetM - session.offsetM : displacementM),
   });
+}
+
+/** Applies the ignored jump after all when `fix` stays near it, and discards it otherwise. */
+function resolveIgnoredJump(session: NavSession, fix: Fix): NavSession {
+  const {ignoredJump, motion} = session;
+  if (ignoredJump === null || motion === null) {
+    return session;
+  }
+  const isConfirmed = getDistanceM(ignoredJump, fix) < getDistanceM(motion.fix, fix);
+  return {...(isConfirmed ? updateProgress(session, ignoredJump) : session), ignoredJump: null};
 }
 
 function returnToGuiding(session: NavSession): NavSession {
@@ -163,15 +173,12 @@ export function updateNavSession(previous: NavSession, fix: Fix): NavUpdate {
   if (!isSessionActive(previous) || !isFixAccurate(fix)) {
     return createUpdate(previous);
   }
-  // A jump is accepted only when the next fix does not return from it.
-  const isJump = previous.motion !== null && isPositionJump(previous.motion, fix);
-  const observedSinceMs = isJump ? previous.ignoredJumpAtMs : fix.timestampMs;
-  if (observedSinceMs === null) {
-    return createUpdate({...previous, ignoredJumpAtMs: fix.timestampMs});
+  // Only a single jump is ignored: a second one means that the user really is elsewhere.
+  if (previous.motion && !previous.ignoredJump && isPositionJump(previous.motion, fix)) {
+    return createUpdate({...previous, ignoredJump: fix});
   }
 
-  const motion = updateMotion(previous.motion, fix);
-  const session = updateProgress({...previous, ignoredJumpAtMs: null}, motion, observedSinceMs);
+  const session = updateProgress(resolveIgnoredJump(previous, fix), fix);
   if (!hasSkippedStop(session)) {
     if (hasReachedLegEnd(session, previous.motion?.fix ?? fix, fix)) {
       return completeLeg(session);

@@ -50,8 +50,8 @@ export interface NavSession {
   /** Smallest trigger distance announced for the next manoeuvre: 0 at the turn, Infinity at first. */
   announcedTriggerM: number;
   motion: Motion | null;
-  /** Timestamp of the previous fix, if it was ignored as a jump. */
-  ignoredJumpAtMs: number | null;
+  /** The previous fix, if it was ignored as a jump. */
+  ignoredJump: Fix | null;
   /** Distance covered since guidance started, across reroutes. */
   travelledM: number;
 }
