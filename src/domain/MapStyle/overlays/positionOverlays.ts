@@ -37,7 +37,7 @@ export function createLocationOverlay(
         type: 'circle',
         paint: {
           'circle-radius': interpolateByZoom(
-            [0, MAX_ZOOM].map(zoom => [zoom, getRadiusPx(zoom)]),
+            {0: getRadiusPx(0), [MAX_ZOOM]: getRadiusPx(MAX_ZOOM)},
             2,
           ),
           'circle-color': extras.route,

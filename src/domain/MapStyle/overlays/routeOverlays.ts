@@ -5,26 +5,20 @@ import type {MapOverlayLayer} from '@services';
 import type {LatLon} from '@types';
 import {getCumulativeDistancesM, locateAlongPolyline} from '@utils/polyline';
 
-import {hasKind, interpolateByZoom, ROUND_LINE, type ZoomStops} from '../expressions';
+import {hasKind, interpolateByZoom, mapStops, ROUND_LINE, type ZoomStops} from '../expressions';
 import {createCollection, createLines, createPoint, type Overlay} from './overlay';
 
 const SEGMENTS_PER_CHUNK = 32;
 const ARROW_ARM_M = 28;
 const ARROW_MIN_ZOOM = 14.5;
-const ROUTE_WIDTHS: ZoomStops = [
-  [4, 3.5],
-  [12, 6],
-  [15, 8],
-  [17, 15],
-  [19, 22],
-];
+const ROUTE_WIDTHS: ZoomStops = {4: 3.5, 12: 6, 15: 8, 17: 15, 19: 22};
 
 function createLineLayer(
   id: string,
   color: string,
   getWidth: (routeWidth: number) => number,
 ): MapOverlayLayer {
-  const widths: ZoomStops = ROUTE_WIDTHS.map(([zoom, width]) => [zoom, getWidth(width)]);
+  const widths = mapStops(ROUTE_WIDTHS, getWidth);
   return {
     id,
     type: 'line',
@@ -65,7 +59,7 @@ function createArrowOverlay(shaft: LatLon[], bearingDeg: number): Overlay {
     filter: hasKind('head'),
     layout: {
       'icon-image': 'maneuver-head',
-      'icon-size': interpolateByZoom(ROUTE_WIDTHS.map(([zoom, width]) => [zoom, width / 15])),
+      'icon-size': interpolateByZoom(mapStops(ROUTE_WIDTHS, width => width / 15)),
       'icon-rotate': ['get', 'bearingDeg'],
       'icon-rotation-alignment': 'map',
       'icon-allow-overlap': true,

@@ -1,0 +1,93 @@
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+
+import {METERS_PER_FOOT} from '@i18n/formatter';
+import {poiColors} from '@theme/poiColors';
+import {POI_CATEGORIES_BY_GROUP, type Units} from '@types';
+import {POI_GROUPS} from '@utils/category';
+
+import {createTextPaint, hasKind, interpolateByZoom, IS_PAST_MIN_ZOOM} from '../expressions';
+import {MAP_FONTS, type MapFlavor} from '../flavor';
+import {selectTileLayer} from './tileLayer';
+
+export const POI_LAYER_IDS = ['pois', 'pois_peaks'];
+
+const LANDMARK_MAX_MIN_ZOOM = 14;
+
+/** What a driver needs or steers by. */
+const IS_GUIDANCE_POI: ExpressionSpecification = [
+  'any',
+  hasKind(...POI_CATEGORIES_BY_GROUP.fuel, 'toll_booth', 'border_control'),
+  [
+    'all',
+    hasKind(...POI_CATEGORIES_BY_GROUP.sights, ...POI_CATEGORIES_BY_GROUP.nature),
+    ['<=', ['get', 'min_zoom'], LANDMARK_MAX_MIN_ZOOM],
+  ],
+];
+
+function getLabelColor(flavor: MapFlavor): ExpressionSpecification {
+  const branches = POI_GROUPS.flatMap(group => [
+    POI_CATEGORIES_BY_GROUP[group],
+    poiColors[group][flavor.colorScheme === 'dark' ? 'night' : 'day'],
+  ]);
+  const expression: unknown[] = ['match', ['get', 'kind'], ...branches, flavor.city_label];
+  return expression as ExpressionSpecification;
+}
+
+export function createPoiLayer(flavor: MapFlavor, isGuidance: boolean): SymbolLayerSpecification {
+  return {
+    id: 'pois',
+    type: 'symbol',
+    ...selectTileLayer('pois'),
+    filter: [
+      'all',
+      IS_PAST_MIN_ZOOM,
+      ['!', hasKind('peak', 'lake', 'river')],
+      isGuidance ? IS_GUIDANCE_POI : true,
+    ],
+    layout: {
+      'symbol-sort-key': ['get', 'min_zoom'],
+      'icon-image': ['concat', 'poi-', ['get', 'kind']],
+      'icon-size': interpolateByZoom({8: 0.75, 15: 0.92, 17: 1}),
+      'icon-padding': interpolateByZoom({13: 18, 16: 12, 18: 4}),
+      'text-field': ['get', 'name'],
+      'text-font': [MAP_FONTS.bold],
+      'text-size': interpolateByZoom({8: 10, 15: 11, 18: 12}),
+      'text-anchor': 'top',
+      'text-offset': [0, 1.1],
+      'text-line-height': 1.1,
+      'text-max-width': 8,
+      'text-padding': 4,
+    },
+    paint: createTextPaint(getLabelColor(flavor), flavor.city_label_halo),
+  };
+}
+
+export function createPeakLayer(flavor: MapFlavor, units: Units): SymbolLayerSpecification {
+  const [unitM, unit] = units === 'metric' ? [1, 'm'] : [METERS_PER_FOOT, 'ft'];
+  const elevation: ExpressionSpecification = ['round', ['/', ['get', 'elevation'], unitM]];
+  return {
+    id: 'pois_peaks',
+    type: 'symbol',
+    ...selectTileLayer('pois'),
+    filter: ['all', hasKind('peak'), IS_PAST_MIN_ZOOM],
+    layout: {
+      'symbol-sort-key': ['-', ['number', ['get', 'elevation'], 0]],
+      'icon-image': `peak-${flavor.colorScheme}`,
+      'icon-size': 0.85,
+      'text-field': [
+        'concat',
+        ['get', 'name'],
+        ['case', ['has', 'elevation'], ['concat', '\n', elevation, ` ${unit}`], ''],
+      ],
+      'text-font': [MAP_FONTS.italic],
+      'text-size': 11,
+      'text-anchor': 'top',
+      'text-offset': [0, 0.7],
+      'text-line-height': 1.1,
+    },
+    paint: createTextPaint(flavor.extras.peak, flavor.city_label_halo),
+  };
+}
