@@ -10,7 +10,7 @@ import {
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import {memo, useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {getPressBox, toCameraOptions} from '@domain/MapStyle/camera';
 import type {MapCamera, MapOverlay, MapRenderer, MapViewport, MapViewProps} from '@services';
@@ -31,6 +31,14 @@ const OverlaySource = memo(({overlay}: {overlay: MapOverlay}) => {
   );
 });
 
+function moveCamera(nativeCamera: CameraRef, previous: MapCamera, next: MapCamera): void {
+  // iOS converts a zoom to an altitude at the pitch from before the stop, so the pitch goes first.
+  if (Platform.OS === 'ios' && next.pitchDeg !== undefined && next.pitchDeg !== previous.pitchDeg) {
+    nativeCamera.setStop({pitch: next.pitchDeg, padding: previous.padding});
+  }
+  nativeCamera.setStop({...toCameraOptions(next), duration: next.durationMs, easing: next.easing});
+}
+
 interface NativeCameraProps {
   camera: MapCamera;
   minZoom: number;
@@ -46,10 +54,9 @@ function NativeCamera({camera, minZoom, maxZoom, isMapLoaded}: NativeCameraProps
 
   useEffect(() => {
     // Both platforms drop a stop that arrives before the camera is attached to the map.
-    if (isMapLoaded && camera !== appliedCameraRef.current) {
+    if (isMapLoaded && cameraRef.current && camera !== appliedCameraRef.current) {
+      moveCamera(cameraRef.current, appliedCameraRef.current, camera);
       appliedCameraRef.current = camera;
-      const {durationMs: duration, easing} = camera;
-      cameraRef.current?.setStop({...toCameraOptions(camera), duration, easing});
     }
   }, [camera, isMapLoaded]);
 

@@ -68,7 +68,9 @@ function createLayers(options: MapStyleOptions): LayerSpecification[] {
     hasStreets ? [createHouseNumberLayer(flavor), ...createRoadNameLayers(flavor)] : [],
     hasStreets ? createShieldLayers(flavor) : [],
     createWaterLabelLayers(flavor, language),
-    visibility.pois ? [createPoiLayer(flavor, isGuidance), createPeakLayer(flavor, units)] : [],
+    visibility.pois
+      ? [createPoiLayer(flavor, {isGuidance, hasTransit}), createPeakLayer(flavor, units)]
+      : [],
     hasTransit ? createTransitLabelLayers(flavor) : [],
     createPlaceLayers(flavor, language),
     SLOTS_ABOVE_LABELS.map(createSlotLayer),

@@ -30,7 +30,11 @@ function createLandLayers(flavor: MapFlavor): LayerSpecification[] {
     createLanduseLayer('urban', ['residential'], landcover.urban_area, {10: 1, 13: 0}),
     createLanduseLayer('protected', PROTECTED_KINDS, flavor.park_a, {4: 0.7, 10: 0.6, 14: 0.8}),
     createLanduseLayer('scrub', ['scrub', 'grass', 'grassland', 'meadow'], flavor.scrub_a),
-    createLanduseLayer('park', ['park', 'garden', 'cemetery', 'golf_course'], flavor.park_a),
+    createLanduseLayer(
+      'park',
+      ['park', 'garden', 'cemetery', 'golf_course', 'playground'],
+      flavor.park_a,
+    ),
     createLanduseLayer('wood', ['wood', 'forest', 'pitch'], flavor.wood_a),
     createLanduseLayer('wetland', ['wetland'], extras.wetland),
     createLanduseLayer('sand', ['sand', 'bare_rock'], flavor.sand),

@@ -26,7 +26,6 @@ const IS_CITY: ExpressionSpecification = [
   hasValue('kind_detail', 'city'),
 ];
 const IS_TOWN = hasValue('kind_detail', 'town');
-const IS_ISLAND = hasValue('kind_detail', 'island', 'archipelago');
 /** From this zoom a town's streets show where it is, so its label needs no dot. */
 const DOT_MAX_ZOOM = 10;
 
@@ -42,7 +41,7 @@ interface LocalityRank {
 const LOCALITY_RANKS: LocalityRank[] = [
   {
     id: 'places_village',
-    filter: ['!', ['any', IS_METROPOLIS, IS_CITY, IS_TOWN, IS_ISLAND]],
+    filter: ['!', ['any', IS_METROPOLIS, IS_CITY, IS_TOWN]],
     font: MAP_FONTS.regular,
     sizes: {7: 10.5, 14: 14},
     maxzoom: 16,
@@ -179,9 +178,10 @@ export function createPlaceLayers(
       paint: areaPaint,
     },
     {
-      ...PLACE_SYMBOL,
       id: 'places_island',
-      filter: ['all', IS_ISLAND, IS_PAST_MIN_ZOOM],
+      type: 'symbol',
+      ...selectTileLayer('earth'),
+      filter: ['all', hasGeometry('Point'), IS_PAST_MIN_ZOOM],
       layout: {
         'text-field': ['get', 'name'],
         'text-font': [MAP_FONTS.italic],

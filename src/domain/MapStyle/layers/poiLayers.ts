@@ -36,7 +36,16 @@ function getLabelColor(flavor: MapFlavor): ExpressionSpecification {
   return expression as ExpressionSpecification;
 }
 
-export function createPoiLayer(flavor: MapFlavor, isGuidance: boolean): SymbolLayerSpecification {
+interface PoiLayerOptions {
+  isGuidance: boolean;
+  /** The transit layers then draw their own stations. */
+  hasTransit: boolean;
+}
+
+export function createPoiLayer(
+  flavor: MapFlavor,
+  {isGuidance, hasTransit}: PoiLayerOptions,
+): SymbolLayerSpecification {
   return {
     id: 'pois',
     type: 'symbol',
@@ -46,6 +55,7 @@ export function createPoiLayer(flavor: MapFlavor, isGuidance: boolean): SymbolLa
       IS_PAST_MIN_ZOOM,
       ['!', hasKind('peak', 'lake', 'river')],
       isGuidance ? IS_GUIDANCE_POI : true,
+      hasTransit ? ['!', ['has', 'is_transit']] : true,
     ],
     layout: {
       'symbol-sort-key': ['get', 'min_zoom'],

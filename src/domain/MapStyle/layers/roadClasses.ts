@@ -25,7 +25,7 @@ const ROAD_CLASS_NAME: ExpressionSpecification = [
   'case',
   ['!', hasKind('highway', 'major_road', 'minor_road')],
   'none',
-  ['to-boolean', ['get', 'is_link']],
+  ['has', 'is_link'],
   'link',
   [
     'match',

@@ -11,7 +11,7 @@ import {selectTileLayer} from './tileLayer';
 
 const WIDTH_BASE = 1.5;
 const ROAD_LINE = {type: 'line', ...selectTileLayer('roads')} as const;
-const IS_TUNNEL: ExpressionSpecification = ['to-boolean', ['get', 'is_tunnel']];
+const IS_TUNNEL: ExpressionSpecification = ['has', 'is_tunnel'];
 const IS_UNPAVED = hasValue('surface', 'unpaved');
 const IS_TRACK = hasValue('kind_detail', 'track');
 /** Below this zoom an unpaved road is one dashed line; above it, a sandy band with dashed edges. */
@@ -148,6 +148,7 @@ function createRailLayers(flavor: MapFlavor): LineLayerSpecification[] {
     hasKind('rail'),
     ['!', IS_TUNNEL],
     ['!', isSubway],
+    ['any', ['!', ['has', 'service']], ['>=', ['zoom'], 15]],
   ];
   return [
     {

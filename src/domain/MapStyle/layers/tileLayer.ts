@@ -3,6 +3,7 @@ export const TILE_SOURCE_ID = 'base';
 type TileLayerName =
   | 'boundaries'
   | 'buildings'
+  | 'earth'
   | 'landuse'
   | 'places'
   | 'pois'

@@ -7,9 +7,9 @@ import type {Category, LatLon} from '@types';
 import {getBounds} from '@utils/geo';
 
 import {hasKind} from '../expressions';
-import {MAP_FONTS, type MapFlavor} from '../flavor';
-import {getIconName} from '../sprites';
-import {createCollection, createPoint, type Overlay} from './overlay';
+import type {MapFlavor} from '../flavor';
+import {getPinSpriteName} from '../sprites';
+import {createCollection, createPoint, type Overlay, OVERLAY_FONT} from './overlay';
 
 type MarkerShape =
   /** A start or a station. `color` defaults to the primary blue. */
@@ -34,7 +34,7 @@ function createShapeFeatures(marker: Marker): Feature[] {
     case 'destination':
       return [createPoint(position, {kind: 'pin', sprite: 'pin-destination'})];
     case 'place':
-      return [createPoint(position, {kind: 'pin', sprite: `pin-${getIconName(marker.category)}`})];
+      return [createPoint(position, {kind: 'pin', sprite: getPinSpriteName(marker.category)})];
     default:
       return [];
   }
@@ -83,7 +83,7 @@ function createBubbleLayer(kind: string, spriteName: string, textColor: string):
       'icon-text-fit': 'both',
       'icon-allow-overlap': true,
       'text-field': ['get', 'label'],
-      'text-font': [MAP_FONTS.bold],
+      'text-font': OVERLAY_FONT,
       'text-size': 13,
       'text-max-width': MAX_LABEL_LENGTH,
       'text-anchor': ['get', 'anchor'],
@@ -133,7 +133,7 @@ function createMarkerLayers({colorScheme}: MapFlavor): MapOverlayLayer[] {
         'icon-image': 'stop',
         'icon-allow-overlap': true,
         'text-field': ['get', 'label'],
-        'text-font': [MAP_FONTS.bold],
+        'text-font': OVERLAY_FONT,
         'text-size': 13,
         'text-allow-overlap': true,
       },

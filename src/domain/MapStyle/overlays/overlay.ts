@@ -1,10 +1,11 @@
+import type {ExpressionSpecification} from '@maplibre/maplibre-gl-style-spec';
 import type {Feature, FeatureCollection, GeoJsonProperties} from 'geojson';
 
 import type {MapOverlay, MapOverlayLayer} from '@services';
 import type {LatLon} from '@types';
 import {toLonLat} from '@utils/geo';
 
-import type {MapFlavor} from '../flavor';
+import {MAP_FONTS, type MapFlavor} from '../flavor';
 
 /**
  * The style has one invisible layer per slot, and an overlay is inserted below that of its slot.
@@ -14,6 +15,9 @@ export const SLOTS_BELOW_LABELS = ['area', 'line', 'progress'] as const;
 export const SLOTS_ABOVE_LABELS = ['arrow', 'bookmark', 'pin', 'marker', 'position'] as const;
 
 export type OverlaySlot = (typeof SLOTS_BELOW_LABELS | typeof SLOTS_ABOVE_LABELS)[number];
+
+/** The native bridge reads an array that starts with a string as an expression, hence `literal`. */
+export const OVERLAY_FONT: ExpressionSpecification = ['literal', [MAP_FONTS.bold]];
 
 /** Something drawn over the base map. Memoize it: new `data` is sent to the renderer again. */
 export interface Overlay {

@@ -5,9 +5,9 @@ import {lightColors} from '@theme/colors';
 import type {LatLon} from '@types';
 
 import {hasKind, ROUND_LINE} from '../expressions';
-import {MAP_FONTS, type MapFlavor} from '../flavor';
+import type {MapFlavor} from '../flavor';
 import {createRingHaloLayer, createRingLayer} from './markerOverlay';
-import {createCollection, createLines, createPoint, type Overlay} from './overlay';
+import {createCollection, createLines, createPoint, type Overlay, OVERLAY_FONT} from './overlay';
 
 function createCasedLineLayers(
   flavor: MapFlavor,
@@ -59,10 +59,10 @@ export function createTrackMarkerOverlay({start, finish, splits}: TrackMarkers):
         filter: hasKind('split'),
         layout: {
           'icon-image': 'split',
-          'icon-padding': 6,
           'text-field': ['get', 'label'],
-          'text-font': [MAP_FONTS.bold],
+          'text-font': OVERLAY_FONT,
           'text-size': 11,
+          'text-padding': 12,
         },
         paint: {'text-color': lightColors.text},
       },
