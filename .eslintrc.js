@@ -26,6 +26,12 @@ module.exports = {
       },
     },
     {
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-properties': ['error', {property: 'toSorted', message: 'Hermes lacks it.'}],
+      },
+    },
+    {
       files: ['test/**'],
       env: {jest: true, node: true},
       rules: {'jest/expect-expect': ['error', {assertFunctionNames: ['expect*', 'fc.assert']}]},

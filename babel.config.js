@@ -24,7 +24,7 @@ const appConfig = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     aliasPlugin,
-    ['module:react-native-dotenv', {allowlist: ['PACK_BASE_URL']}],
+    ['module:react-native-dotenv', {allowlist: ['PACK_BASE_URL'], quiet: true}],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
