@@ -1,0 +1,42 @@
+// The checks of the phone app that need neither the Android SDK nor Xcode.
+import {rmSync} from 'node:fs';
+import path from 'node:path';
+
+import {buildBundle} from './buildBundle';
+import {checkAutolinking, checkCodegen, findNativePackages} from './nativeModules';
+import {type Platform, PLATFORMS} from './reactNativeCli';
+import {findForbiddenModules} from './releaseModules';
+import {REPOSITORY_ROOT} from './repositoryRoot';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, '.cache/native');
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
+
+function checkReleaseBundle(platform: Platform): void {
+  const bundle = buildBundle(platform, 'index.js', path.join(OUTPUT_DIRECTORY, platform));
+  if (!bundle.modulePaths.includes('App.tsx')) {
+    throw new Error(`The source map of the ${platform} release bundle does not list App.tsx`);
+  }
+  const forbiddenModules = findForbiddenModules(bundle.modulePaths);
+  if (forbiddenModules.length > 0) {
+    throw new Error(`The ${platform} release bundle contains:\n${forbiddenModules.join('\n')}`);
+  }
+  console.log(
+    `Release bundle for ${platform}: ${bundle.modulePaths.length} modules, ` +
+      `${formatMegabytes(bundle.sourceBytes)} of JavaScript, ` +
+      `${formatMegabytes(bundle.bytecodeBytes)} of Hermes bytecode, no development code`,
+  );
+}
+
+rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+
+const packageNames = findNativePackages();
+checkAutolinking(packageNames);
+console.log(`Autolinking: ${packageNames.length} packages on both platforms`);
+
+const libraryCount = checkCodegen(packageNames, path.join(OUTPUT_DIRECTORY, 'codegen'));
+console.log(`Codegen: ${libraryCount} libraries on both platforms`);
+
+PLATFORMS.forEach(checkReleaseBundle);
