@@ -1,0 +1,51 @@
+import type {LatLon} from '@types';
+
+import type {
+  OsmElement,
+  OsmMember,
+  OsmNode,
+  OsmRelation,
+  OsmTags,
+  OsmWay,
+} from '../../../tools/common/writeOsmPbf';
+
+/** Collects OSM elements and numbers each type from 1. */
+export class OsmExtract {
+  readonly nodes: OsmNode[] = [];
+  readonly ways: OsmWay[] = [];
+  readonly relations: OsmRelation[] = [];
+
+  addNode({lat, lon}: LatLon, tags?: OsmTags): OsmNode {
+    const node: OsmNode = {type: 'node', id: this.nodes.length + 1, lat, lon, tags};
+    this.nodes.push(node);
+    return node;
+  }
+
+  addWay(nodes: OsmNode[], tags: OsmTags): OsmWay {
+    const refs = nodes.map(node => node.id);
+    const way: OsmWay = {type: 'way', id: this.ways.length + 1, refs, tags};
+    this.ways.push(way);
+    return way;
+  }
+
+  /** Adds a closed way. `outline` does not repeat its first position. */
+  addArea(outline: LatLon[], tags: OsmTags): OsmWay {
+    const nodes = outline.map(position => this.addNode(position));
+    return this.addWay([...nodes, nodes[0]], tags);
+  }
+
+  addRelation(members: OsmMember[], tags: OsmTags): OsmRelation {
+    const relation: OsmRelation = {type: 'relation', id: this.relations.length + 1, members, tags};
+    this.relations.push(relation);
+    return relation;
+  }
+
+  /** Sorted by type, then ID. */
+  getElements(): OsmElement[] {
+    return [...this.nodes, ...this.ways, ...this.relations];
+  }
+}
+
+export function toMember({type, id}: OsmElement, role = ''): OsmMember {
+  return {type, ref: id, role};
+}

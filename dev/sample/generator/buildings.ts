@@ -1,0 +1,110 @@
+import {randomLcg} from 'd3-random';
+
+import type {LatLon} from '@types';
+import {
+  getBearingDeg,
+  getDistanceM,
+  interpolatePosition,
+  RADIANS_PER_DEGREE,
+  toLonLat,
+} from '@utils/geo';
+
+import {getRingAreaM2, isInsideRing} from '../../../tools/pack/osm/polygons';
+import type {Ring} from '../../../tools/pack/osm/types';
+import type {BlockSide} from './blocks';
+import type {Area} from './features';
+import {listSegments} from './geometry';
+import type {OsmExtract} from './OsmExtract';
+
+/** Measures a position's signed distance in metres along some direction. */
+type Axis = (position: LatLon) => number;
+
+const RANDOM_SEED = 1580;
+const MAX_BLOCK_AREA_M2 = 60_000;
+const MIN_BUILDING_AREA_M2 = 150;
+const LOT_WIDTH_M = 36;
+const LOT_WIDTH_VARIATION_M = 18;
+const SIDE_YARD_M = 0.6;
+const DEFAULT_SETBACK_M = 8;
+const SETBACK_M_BY_HIGHWAY: Record<string, number> = {trunk: 45, primary: 16, secondary: 13};
+
+/** Lines each city block with buildings, except where they would overlap one of `reservedAreas`. */
+export function addBuildings(
+  extract: OsmExtract,
+  blocks: BlockSide[][],
+  reservedAreas: Area[],
+): void {
+  const random = randomLcg(RANDOM_SEED);
+  const reservedRings = reservedAreas.map(area => toRing(area.outline));
+  const isReserved = (position: LatLon) => reservedRings.some(ring => isInsideRing(ring, position));
+  const footprints = blocks
+    .filter(block => getRingAreaM2(toRing(block.map(side => side.start))) < MAX_BLOCK_AREA_M2)
+    .flatMap(block => divideBlock(block, random))
+    .filter(lot => lot.length > 2 && getRingAreaM2(toRing(lot)) > MIN_BUILDING_AREA_M2)
+    .filter(lot => ![...lot, interpolatePosition(lot[0], lot[2], 0.5)].some(isReserved));
+  for (const footprint of footprints) {
+    extract.addArea(footprint, {building: 'yes'});
+  }
+}
+
+function toRing(outline: LatLon[]): Ring {
+  return [...outline, outline[0]].map(toLonLat);
+}
+
+/** Cuts a block into a grid of lots and leaves out the inner ones, which are its courtyard. */
+function divideBlock(block: BlockSide[], random: () => number): LatLon[][] {
+  let outline: LatLon[] = block.map(side => side.start);
+  for (const {start, bearingDeg, highway} of block) {
+    const setbackM = SETBACK_M_BY_HIGHWAY[highway] ?? DEFAULT_SETBACK_M;
+    outline = clipOutline(outline, createAxis(start, bearingDeg + 90), setbackM);
+  }
+  const getLengthM = (side: BlockSide) => getDistanceM(side.start, side.end);
+  const [{start, bearingDeg}] = block.toSorted((a, b) => getLengthM(b) - getLengthM(a));
+  const isOuter = (index: number, items: unknown[]) => index === 0 || index === items.length - 1;
+  return sliceOutline(outline, createAxis(start, bearingDeg), random).flatMap(
+    (strip, stripIndex, strips) =>
+      sliceOutline(strip, createAxis(start, bearingDeg + 90), random).filter(
+        (_, lotIndex, lots) => isOuter(stripIndex, strips) || isOuter(lotIndex, lots),
+      ),
+  );
+}
+
+function createAxis(origin: LatLon, bearingDeg: number): Axis {
+  return position =>
+    getDistanceM(origin, position) *
+    Math.cos((getBearingDeg(origin, position) - bearingDeg) * RADIANS_PER_DEGREE);
+}
+
+/** Cuts `outline` across `axis` into strips that are about `LOT_WIDTH_M` wide. */
+function sliceOutline(outline: LatLon[], axis: Axis, random: () => number): LatLon[][] {
+  if (outline.length === 0) {
+    return [];
+  }
+  const minimumM = Math.min(...outline.map(axis));
+  const maximumM = Math.max(...outline.map(axis));
+  const stripCount = Math.max(1, Math.round((maximumM - minimumM) / LOT_WIDTH_M));
+  const cutsM = Array.from({length: stripCount - 1}, (_, index) => {
+    const evenCutM = minimumM + ((index + 1) / stripCount) * (maximumM - minimumM);
+    return evenCutM + (random() - 0.5) * LOT_WIDTH_VARIATION_M;
+  });
+  return listSegments([minimumM, ...cutsM, maximumM]).map(([startM, endM]) => {
+    const remainder =
+      startM === minimumM ? outline : clipOutline(outline, axis, startM + SIDE_YARD_M);
+    return endM === maximumM
+      ? remainder
+      : clipOutline(remainder, position => -axis(position), SIDE_YARD_M - endM);
+  });
+}
+
+/** Returns the part of `outline` that is at least `minimumM` along `axis` (Sutherland-Hodgman). */
+function clipOutline(outline: LatLon[], axis: Axis, minimumM: number): LatLon[] {
+  const marginsM = outline.map(position => axis(position) - minimumM);
+  return outline.flatMap((start, index) => {
+    const endIndex = (index + 1) % outline.length;
+    const [startM, endM] = [marginsM[index], marginsM[endIndex]];
+    const kept = startM >= 0 ? [start] : [];
+    return startM * endM < 0
+      ? [...kept, interpolatePosition(start, outline[endIndex], startM / (startM - endM))]
+      : kept;
+  });
+}

@@ -1,0 +1,93 @@
+import Flatbush from 'flatbush';
+
+import type {LatLon} from '@types';
+import {getBounds, getDistanceM, METERS_PER_DEGREE, projectOntoSegment} from '@utils/geo';
+
+import type {OsmNode, OsmTags} from '../../../tools/common/writeOsmPbf';
+import type {Segment} from './geometry';
+import {intersectLines, listSegments} from './geometry';
+import type {OsmExtract} from './OsmExtract';
+import type {PathVertex} from './path';
+import {groupBy} from './table';
+
+export interface Road {
+  tags: OsmTags;
+  path: PathVertex[];
+}
+
+/** A road that shares a node with every road that it meets. */
+export interface JoinedRoad {
+  tags: OsmTags;
+  nodes: OsmNode[];
+}
+
+interface RoadSegment {
+  road: Road;
+  ends: Segment;
+}
+
+/** Positions closer than this are one node. */
+const SNAP_DISTANCE_M = 4;
+const SNAP_DISTANCE_DEG = SNAP_DISTANCE_M / METERS_PER_DEGREE;
+
+export function isGradeSeparated({highway}: OsmTags): boolean {
+  return highway === 'motorway' || highway === 'motorway_link';
+}
+
+/** Adds the nodes of `roads` to `extract`, with a shared node wherever two of them meet. */
+export function joinRoads(extract: OsmExtract, roads: Road[]): JoinedRoad[] {
+  const segments = roads.flatMap(road => listSegments(road.path).map(ends => ({road, ends})));
+  const findSegments = createSpatialIndex(segments, segment => segment.ends);
+  const vertices = segments.flatMap(segment => {
+    const [start, end] = segment.ends;
+    const junctions = findSegments(segment)
+      .flatMap(other => findJunction(segment, other) ?? [])
+      .sort((a, b) => getDistanceM(start, a) - getDistanceM(start, b));
+    return [start, ...junctions, end].map(position => ({road: segment.road, position}));
+  });
+
+  const findVertices = createSpatialIndex(vertices, vertex => [vertex.position]);
+  const nodeByPosition = new Map<LatLon, OsmNode>();
+  return [...groupBy(vertices, vertex => vertex.road)].map(([{tags}, roadVertices]) => {
+    const nodes = roadVertices.map(vertex => {
+      const [nearbyNode] = findVertices(vertex).flatMap(
+        ({position}) => nodeByPosition.get(position) ?? [],
+      );
+      const node = nearbyNode ?? extract.addNode(vertex.position);
+      nodeByPosition.set(vertex.position, node);
+      return node;
+    });
+    return {tags, nodes: nodes.filter((node, index) => node !== nodes[index - 1])};
+  });
+}
+
+function findJunction(first: RoadSegment, second: RoadSegment): LatLon | undefined {
+  const crossing = first.road !== second.road && intersectLines(first.ends, second.ends);
+  if (!crossing) {
+    return undefined;
+  }
+  const pair = [first, second];
+  const isOnBoth = pair.every(
+    ({ends}) => projectOntoSegment(crossing, ...ends).distanceM < SNAP_DISTANCE_M / 2,
+  );
+  const isAtGrade = !pair.some(({road}) => isGradeSeparated(road.tags));
+  const isRoadEnd = pair
+    .flatMap(({road: {path}}) => [path[0], path[path.length - 1]])
+    .some(end => getDistanceM(end, crossing) < SNAP_DISTANCE_M);
+  return isOnBoth && (isAtGrade || isRoadEnd) ? crossing : undefined;
+}
+
+/** Returns a function that finds the items whose bounds are within snapping distance of an item's. */
+function createSpatialIndex<Item>(items: Item[], getPositions: (item: Item) => LatLon[]) {
+  const index = new Flatbush(items.length);
+  for (const item of items) {
+    const {west, south, east, north} = getBounds(getPositions(item));
+    const margin = SNAP_DISTANCE_DEG;
+    index.add(west - margin, south - margin, east + margin, north + margin);
+  }
+  index.finish();
+  return (item: Item): Item[] => {
+    const {west, south, east, north} = getBounds(getPositions(item));
+    return index.search(west, south, east, north).map(itemIndex => items[itemIndex]);
+  };
+}

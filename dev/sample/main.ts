@@ -1,0 +1,3 @@
+import {ensureSamplePack} from './ensureSamplePack';
+
+ensureSamplePack().then(packDirectory => console.log(packDirectory));
