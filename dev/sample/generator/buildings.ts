@@ -13,7 +13,7 @@ import {getRingAreaM2, isInsideRing} from '../../../tools/pack/osm/polygons';
 import type {Ring} from '../../../tools/pack/osm/types';
 import type {BlockSide} from './blocks';
 import type {Area} from './features';
-import {listSegments} from './geometry';
+import {createSpatialIndex, listSegments} from './geometry';
 import type {OsmExtract} from './OsmExtract';
 
 /** Measures a position's signed distance in metres along some direction. */
@@ -35,8 +35,9 @@ export function addBuildings(
   reservedAreas: Area[],
 ): void {
   const random = randomLcg(RANDOM_SEED);
-  const reservedRings = reservedAreas.map(area => toRing(area.outline));
-  const isReserved = (position: LatLon) => reservedRings.some(ring => isInsideRing(ring, position));
+  const findAreas = createSpatialIndex(reservedAreas, area => area.outline);
+  const isReserved = (position: LatLon) =>
+    findAreas([position]).some(area => isInsideRing(toRing(area.outline), position));
   const footprints = blocks
     .filter(block => getRingAreaM2(toRing(block.map(side => side.start))) < MAX_BLOCK_AREA_M2)
     .flatMap(block => divideBlock(block, random))

@@ -29,7 +29,7 @@ export function readAreas(): Area[] {
     }));
   return [
     ...readOutlines('areas'),
-    ...readOutlines('landscapes').map(({tags, outline}) => ({
+    ...readOutlines('roundedAreas').map(({tags, outline}) => ({
       tags,
       outline: smoothOutline(outline),
     })),

@@ -1,5 +1,7 @@
+import Flatbush from 'flatbush';
+
 import type {LatLon} from '@types';
-import {getDistanceM, interpolatePosition} from '@utils/geo';
+import {getBounds, getDistanceM, interpolatePosition, METERS_PER_DEGREE} from '@utils/geo';
 
 export type Segment = [start: LatLon, end: LatLon];
 
@@ -14,6 +16,23 @@ export function findNearest<Item extends LatLon>(items: Item[], target: LatLon):
   return items.reduce((nearest, item) =>
     getDistanceM(item, target) < getDistanceM(nearest, target) ? item : nearest,
   );
+}
+
+/** Returns a function that finds the items whose bounds are within `marginM` of those of `area`. */
+export function createSpatialIndex<Item>(items: Item[], getPositions: (item: Item) => LatLon[]) {
+  const index = new Flatbush(items.length);
+  for (const item of items) {
+    const {west, south, east, north} = getBounds(getPositions(item));
+    index.add(west, south, east, north);
+  }
+  index.finish();
+  return (area: LatLon[], marginM = 0): Item[] => {
+    const {west, south, east, north} = getBounds(area);
+    const marginDeg = marginM / METERS_PER_DEGREE;
+    return index
+      .search(west - marginDeg, south - marginDeg, east + marginDeg, north + marginDeg)
+      .map(itemIndex => items[itemIndex]);
+  };
 }
 
 /** Intersects the infinite lines through two segments. Returns undefined if they are parallel. */

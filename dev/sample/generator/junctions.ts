@@ -1,11 +1,9 @@
-import Flatbush from 'flatbush';
-
 import type {LatLon} from '@types';
-import {getBounds, getDistanceM, METERS_PER_DEGREE, projectOntoSegment} from '@utils/geo';
+import {getDistanceM, projectOntoSegment} from '@utils/geo';
 
 import type {OsmNode, OsmTags} from '../../../tools/common/writeOsmPbf';
 import type {Segment} from './geometry';
-import {intersectLines, listSegments} from './geometry';
+import {createSpatialIndex, intersectLines, listSegments} from './geometry';
 import type {OsmExtract} from './OsmExtract';
 import type {PathVertex} from './path';
 import {groupBy} from './table';
@@ -28,7 +26,6 @@ interface RoadSegment {
 
 /** Positions closer than this are one node. */
 const SNAP_DISTANCE_M = 4;
-const SNAP_DISTANCE_DEG = SNAP_DISTANCE_M / METERS_PER_DEGREE;
 
 export function isGradeSeparated({highway}: OsmTags): boolean {
   return highway === 'motorway' || highway === 'motorway_link';
@@ -40,7 +37,7 @@ export function joinRoads(extract: OsmExtract, roads: Road[]): JoinedRoad[] {
   const findSegments = createSpatialIndex(segments, segment => segment.ends);
   const vertices = segments.flatMap(segment => {
     const [start, end] = segment.ends;
-    const junctions = findSegments(segment)
+    const junctions = findSegments(segment.ends, SNAP_DISTANCE_M)
       .flatMap(other => findJunction(segment, other) ?? [])
       .sort((a, b) => getDistanceM(start, a) - getDistanceM(start, b));
     return [start, ...junctions, end].map(position => ({road: segment.road, position}));
@@ -50,7 +47,7 @@ export function joinRoads(extract: OsmExtract, roads: Road[]): JoinedRoad[] {
   const nodeByPosition = new Map<LatLon, OsmNode>();
   return [...groupBy(vertices, vertex => vertex.road)].map(([{tags}, roadVertices]) => {
     const nodes = roadVertices.map(vertex => {
-      const [nearbyNode] = findVertices(vertex).flatMap(
+      const [nearbyNode] = findVertices([vertex.position], SNAP_DISTANCE_M).flatMap(
         ({position}) => nodeByPosition.get(position) ?? [],
       );
       const node = nearbyNode ?? extract.addNode(vertex.position);
@@ -75,19 +72,4 @@ function findJunction(first: RoadSegment, second: RoadSegment): LatLon | undefin
     .flatMap(({road: {path}}) => [path[0], path[path.length - 1]])
     .some(end => getDistanceM(end, crossing) < SNAP_DISTANCE_M);
   return isOnBoth && (isAtGrade || isRoadEnd) ? crossing : undefined;
-}
-
-/** Returns a function that finds the items whose bounds are within snapping distance of an item's. */
-function createSpatialIndex<Item>(items: Item[], getPositions: (item: Item) => LatLon[]) {
-  const index = new Flatbush(items.length);
-  for (const item of items) {
-    const {west, south, east, north} = getBounds(getPositions(item));
-    const margin = SNAP_DISTANCE_DEG;
-    index.add(west - margin, south - margin, east + margin, north + margin);
-  }
-  index.finish();
-  return (item: Item): Item[] => {
-    const {west, south, east, north} = getBounds(getPositions(item));
-    return index.search(west, south, east, north).map(itemIndex => items[itemIndex]);
-  };
 }

@@ -23,7 +23,7 @@ export interface Route {
 
 type RouteRow = Record<'ref' | 'highway' | 'startKm' | 'stops' | 'tags', string>;
 
-const VERTEX_SPACING_M = 3000;
+const VERTEX_SPACING_M = 2000;
 
 export function readRoutes(towns: Town[], grids: TownGrid[]): Route[] {
   const findEntrance = (stop: LatLon, neighbor: LatLon) =>
