@@ -36,7 +36,8 @@ export function generateExtract(): OsmExtract {
   numberedStreets.forEach(street => addAddressRanges(extract, street));
 
   areas.forEach(({outline, tags}) => extract.addArea(outline, tags));
-  addBuildings(extract, findBlocks(roads), areas);
+  const reservedAreas = areas.filter(area => area.tags.landuse !== 'residential');
+  addBuildings(extract, findBlocks(roads), reservedAreas);
   addLines(extract);
   addBoundaries(extract);
   addPlaces(extract, towns);
