@@ -98,8 +98,10 @@ export interface RouteFeature extends RoadLabel {
 }
 
 export interface RouteFacts {
+  /** Every road is mapped as paved. Only then is the route known to have no gravel. */
+  isFullyPaved: boolean;
   unpavedM: number;
-  /** Rural roads whose surface is not mapped. The route has no gravel only when both are 0. */
+  /** Rural roads below trunk whose surface is not mapped. */
   unmappedSurfaceM: number;
   tolls: RouteFeature[];
   ferries: RouteFeature[];

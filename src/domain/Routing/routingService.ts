@@ -1,7 +1,9 @@
 import type {OpenPack} from '@infra/openPack';
 import type {Route} from '@types';
-import {CodedError} from '@utils/CodedError';
 
+import {runInSlices} from './computation';
+import {GraphReader} from './graph/GraphReader';
+import {planRoute} from './planRoute';
 import type {RouteRequest} from './routingTypes';
 
 export interface RoutingService {
@@ -9,7 +11,9 @@ export interface RoutingService {
   findRoute(request: RouteRequest, options?: {signal?: AbortSignal}): Promise<Route>;
 }
 
-// PLACEHOLDER
-export function createRoutingService(_pack: Pick<OpenPack, 'routingDatabase'>): RoutingService {
-  return {findRoute: () => Promise.reject(new CodedError('no_route', 'the graph is empty'))};
+export function createRoutingService(pack: Pick<OpenPack, 'routingDatabase'>): RoutingService {
+  return {
+    findRoute: (request, {signal} = {}) =>
+      runInSlices(planRoute(new GraphReader(pack.routingDatabase), request), signal),
+  };
 }

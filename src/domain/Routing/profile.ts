@@ -1,0 +1,151 @@
+import {isSameRoad, NodeKind, type Road, RoadFlag} from '@infra/routing/road';
+import {AVOID_OPTIONS, type AvoidOption, type TravelMode} from '@types';
+
+// A delay is time that the trip takes. A penalty only steers the search. A cost is their sum.
+// All three are whole deciseconds, so that the builder and the app compute identical costs.
+export const SECOND = 10;
+const MINUTE = 60 * SECOND;
+const HOUR = 60 * MINUTE;
+const DECIMETERS_PER_KILOMETER = 10_000;
+
+export const MAX_CAR_SPEED_KMH = 112;
+const WALK_SPEED_KMH = 5;
+
+const TOLL_ROAD_FACTOR = 8;
+const TOLL_BOOTH_PENALTY = 2 * HOUR;
+const UNPAVED_FACTOR = 10;
+const UNMAPPED_SURFACE_FACTOR = 2;
+const FERRY_FACTOR = 20;
+
+const MIN_TURN_ANGLE_DEG = 60;
+const MIN_U_TURN_ANGLE_DEG = 155;
+const RIGHT_TURN_DELAY = 4 * SECOND;
+const LEFT_TURN_DELAY = 6 * SECOND;
+const AVENUE_LEFT_TURN_DELAY = 20 * SECOND;
+/** Longer than driving around a block, because a U-turn is illegal in towns. */
+export const U_TURN_DELAY = 90 * SECOND;
+
+export interface Profile {
+  mode: TravelMode;
+  /** Bit `n` is set when `AVOID_OPTIONS[n]` is avoided. */
+  index: number;
+  accessFlag: RoadFlag;
+  restrictedFlag: RoadFlag;
+  connectedFlag: RoadFlag;
+  reachableFlag: RoadFlag;
+  /** No road costs less than this for a kilometre. */
+  minPace: number;
+  nodeDelays: Record<NodeKind, number>;
+  /** Infinity where the mode cannot pass. */
+  nodeCosts: Record<NodeKind, number>;
+  getTravelDelay(road: Road, lengthDm: number): number;
+  getTravelCost(road: Road, lengthDm: number): number;
+}
+
+export function convertSpeedToPace(speedKmh: number): number {
+  return Math.round(HOUR / speedKmh);
+}
+
+function getAvoidFactor(avoidedFlags: number): number {
+  return (
+    1 +
+    (avoidedFlags & RoadFlag.Toll ? TOLL_ROAD_FACTOR - 1 : 0) +
+    (avoidedFlags & RoadFlag.Unpaved ? UNPAVED_FACTOR - 1 : 0) +
+    (avoidedFlags & RoadFlag.UnmappedSurface ? UNMAPPED_SURFACE_FACTOR - 1 : 0) +
+    (avoidedFlags & RoadFlag.Ferry ? FERRY_FACTOR - 1 : 0)
+  );
+}
+
+function createCarProfile(avoid: readonly AvoidOption[]): Profile {
+  const avoidedFlags =
+    (avoid.includes('toll') ? RoadFlag.Toll : 0) |
+    (avoid.includes('unpaved') ? RoadFlag.Unpaved | RoadFlag.UnmappedSurface : 0) |
+    (avoid.includes('ferry') ? RoadFlag.Ferry : 0);
+  const restrictedPenalty = 30 * MINUTE;
+  const nodeDelays = {
+    [NodeKind.Plain]: 0,
+    [NodeKind.TollBooth]: 30 * SECOND,
+    [NodeKind.Border]: 30 * MINUTE,
+    [NodeKind.Gate]: 30 * SECOND,
+    [NodeKind.PrivateGate]: 30 * SECOND,
+    [NodeKind.CarBarrier]: Infinity,
+    [NodeKind.Barrier]: Infinity,
+  };
+  const nodeCosts = {...nodeDelays};
+  nodeCosts[NodeKind.TollBooth] += avoid.includes('toll') ? TOLL_BOOTH_PENALTY : 0;
+  nodeCosts[NodeKind.PrivateGate] += restrictedPenalty;
+
+  return {
+    mode: 'car',
+    index: avoid.reduce((bits, option) => bits | (1 << AVOID_OPTIONS.indexOf(option)), 0),
+    accessFlag: RoadFlag.Car,
+    restrictedFlag: RoadFlag.CarRestricted,
+    connectedFlag: RoadFlag.CarConnected,
+    reachableFlag: RoadFlag.CarReachable,
+    minPace: convertSpeedToPace(MAX_CAR_SPEED_KMH),
+    nodeDelays,
+    nodeCosts,
+    getTravelDelay: (road, lengthDm) => (lengthDm * road.pace) / DECIMETERS_PER_KILOMETER,
+    getTravelCost({flags, pace}, lengthDm) {
+      const factor = flags & avoidedFlags ? getAvoidFactor(flags & avoidedFlags) : 1;
+      const penalty = flags & RoadFlag.CarRestricted ? restrictedPenalty : 0;
+      return Math.ceil((lengthDm * pace * factor) / DECIMETERS_PER_KILOMETER) + penalty;
+    },
+  };
+}
+
+function createWalkProfile(avoid: readonly AvoidOption[]): Profile {
+  const walkPace = convertSpeedToPace(WALK_SPEED_KMH);
+  const ferryFactor = avoid.includes('ferry') ? FERRY_FACTOR : 1;
+  const restrictedPenalty = 15 * MINUTE;
+  const nodeDelays = {
+    [NodeKind.Plain]: 0,
+    [NodeKind.TollBooth]: 0,
+    [NodeKind.Border]: 15 * MINUTE,
+    [NodeKind.Gate]: 0,
+    [NodeKind.PrivateGate]: 0,
+    [NodeKind.CarBarrier]: 0,
+    [NodeKind.Barrier]: Infinity,
+  };
+
+  return {
+    mode: 'walk',
+    index: 0,
+    accessFlag: RoadFlag.Walk,
+    restrictedFlag: RoadFlag.WalkRestricted,
+    connectedFlag: RoadFlag.WalkConnected,
+    reachableFlag: RoadFlag.WalkConnected,
+    minPace: walkPace,
+    nodeDelays,
+    nodeCosts: {...nodeDelays, [NodeKind.PrivateGate]: restrictedPenalty},
+    getTravelDelay: ({flags, pace}, lengthDm) =>
+      (lengthDm * (flags & RoadFlag.Ferry ? pace : walkPace)) / DECIMETERS_PER_KILOMETER,
+    getTravelCost({flags, pace}, lengthDm) {
+      // A ferry costs at least as much as walking its length, which keeps `minPace` true.
+      const costPace = flags & RoadFlag.Ferry ? Math.max(pace, walkPace) * ferryFactor : walkPace;
+      const penalty = flags & RoadFlag.WalkRestricted ? restrictedPenalty : 0;
+      return Math.ceil((lengthDm * costPace) / DECIMETERS_PER_KILOMETER) + penalty;
+    },
+  };
+}
+
+export function createProfile(mode: TravelMode, avoid: readonly AvoidOption[] = []): Profile {
+  return mode === 'car' ? createCarProfile(avoid) : createWalkProfile(avoid);
+}
+
+/** The delay of a car at a junction of three or more roads. `angleDeg` is positive to the right. */
+export function getTurnDelay(from: Road, to: Road, angleDeg: number): number {
+  if (angleDeg < MIN_TURN_ANGLE_DEG && angleDeg > -MIN_TURN_ANGLE_DEG) {
+    return 0;
+  }
+  if (angleDeg >= MIN_U_TURN_ANGLE_DEG || angleDeg <= -MIN_U_TURN_ANGLE_DEG) {
+    return U_TURN_DELAY;
+  }
+  if ((from.flags | to.flags) & RoadFlag.Roundabout || isSameRoad(from, to)) {
+    return 0;
+  }
+  if (angleDeg > 0) {
+    return RIGHT_TURN_DELAY;
+  }
+  return from.flags & RoadFlag.TwoWayAvenue ? AVENUE_LEFT_TURN_DELAY : LEFT_TURN_DELAY;
+}

@@ -1,0 +1,240 @@
+import FlatQueue from 'flatqueue';
+
+import {hasFlag, type Road} from '@infra/routing/road';
+import {
+  DEGREES_PER_BEARING_UNIT,
+  EDGE_INDEX_BITS,
+  EDGE_INDEX_MASK,
+  NODE_INDEX_BITS,
+  NODE_INDEX_MASK,
+} from '@infra/routing/routingFormat';
+import {getAngleDifferenceDeg} from '@utils/geo';
+
+import type {Computation} from '../computation';
+import type {GraphReader} from '../graph/GraphReader';
+import {type ForbiddenPaths, getHead, getRoad, type GraphPage} from '../graph/pages';
+import {getTurnDelay, type Profile, U_TURN_DELAY} from '../profile';
+import {type GetLowerBound, UNREACHABLE} from './lowerBounds';
+import type {Anchor, Snap} from './snapping';
+
+const LABELS_PER_YIELD = 16;
+/** Bounds the memory of a search. Only a walk with a detour across a province comes near it. */
+const MAX_SETTLED_COUNT = 1_500_000;
+/** The `node` of a label that ends at the target. */
+const TARGET_NODE = -1;
+
+export interface PathQuery {
+  source: Snap;
+  target: Snap;
+  headingDeg: number | null;
+  profile: Profile;
+  getLowerBound: GetLowerBound;
+}
+
+export interface Path {
+  start: Anchor;
+  end: Anchor;
+  /** From the edge of `start` to the edge of `end`, each with the delay of turning into it. */
+  edges: {edgeId: number; turnDelay: number}[];
+  cost: number;
+  settledCount: number;
+}
+
+/** A path from the source to the end of an edge. */
+interface Label {
+  parent: Label | null;
+  edgeId: number;
+  road: Road;
+  node: number;
+  twinSlot: number;
+  turnDelay: number;
+  cost: number;
+  /** What remains of the via-way restrictions that the path has begun to follow. */
+  forbiddenPaths: ForbiddenPaths | undefined;
+  isSuperseded: boolean;
+}
+
+/** Returns the remainders of the `paths` that start with `edgeId`, or undefined if none does. */
+function advancePaths(paths: ForbiddenPaths, edgeId: number): ForbiddenPaths | undefined {
+  const remainders = paths.filter(path => path[0] === edgeId).map(path => path.slice(1));
+  return remainders.length > 0 ? remainders : undefined;
+}
+
+/** A* whose states are edges for a car, which pays for turns, and nodes for a walker. */
+class PathSearch {
+  settledCount = 0;
+  readonly queue = new FlatQueue<Label>();
+  private readonly bestLabels = new Map<number | string, Label>();
+  private readonly graph: GraphReader;
+  private readonly profile: Profile;
+  private readonly getLowerBound: GetLowerBound;
+  private readonly isCar: boolean;
+  private readonly targetOffsetsDm: Map<number, number>;
+  /** A usable road has the access flag and no other flag of this mask. */
+  private readonly usabilityMask: number;
+
+  constructor(graph: GraphReader, {target, profile, getLowerBound}: PathQuery) {
+    this.graph = graph;
+    this.profile = profile;
+    this.getLowerBound = getLowerBound;
+    this.isCar = profile.mode === 'car';
+    this.targetOffsetsDm = new Map(target.anchors.map(({edge, offsetDm}) => [edge.id, offsetDm]));
+    // When the main network does not lead to the target, searching it would only delay failure.
+    const isReachable = target.anchors.some(({edge}) => hasFlag(edge.road, profile.reachableFlag));
+    this.usabilityMask = profile.accessFlag | (isReachable ? 0 : profile.reachableFlag);
+  }
+
+  addSource({edge, offsetDm, bearingDeg}: Anchor, headingDeg: number | null): void {
+    const page = this.graph.getGraphPage(edge.id >> EDGE_INDEX_BITS);
+    const isBehind = Math.abs(getAngleDifferenceDeg(headingDeg ?? bearingDeg, bearingDeg)) > 110;
+    const turnDelay = isBehind ? U_TURN_DELAY : 0;
+    this.relaxEdge(null, page, edge.id & EDGE_INDEX_MASK, edge.road, offsetDm, 0, turnDelay);
+  }
+
+  /** Settles up to `labelCount` labels. Returns the label of the target once it is settled. */
+  settleLabels(labelCount: number): Label | null {
+    for (let count = 0; count < labelCount && this.queue.length > 0; count++) {
+      const label = this.queue.pop()!;
+      if (label.node === TARGET_NODE) {
+        return label;
+      }
+      if (!label.isSuperseded) {
+        this.settledCount++;
+        this.expandLabel(label);
+      }
+    }
+    return null;
+  }
+
+  private expandLabel(label: Label): void {
+    const {accessFlag, nodeCosts} = this.profile;
+    const page = this.graph.getGraphPage(label.node >> NODE_INDEX_BITS);
+    const nodeIndex = label.node & NODE_INDEX_MASK;
+    const cost = label.cost + nodeCosts[page.nodeKinds[nodeIndex] as keyof typeof nodeCosts];
+    if (cost === Infinity) {
+      return;
+    }
+    const firstIndex = page.firstEdges[nodeIndex];
+    const endIndex = page.firstEdges[nodeIndex + 1];
+    const twinIndex = firstIndex + label.twinSlot;
+    for (let edgeIndex = firstIndex; edgeIndex < endIndex; edgeIndex++) {
+      if (edgeIndex === twinIndex && !this.isCar) {
+        continue;
+      }
+      const road = getRoad(page, edgeIndex);
+      if ((road.flags & this.usabilityMask) !== accessFlag) {
+        continue;
+      }
+      if (this.isCar) {
+        this.relaxTurn(label, page, twinIndex, edgeIndex, road, cost, endIndex - firstIndex > 2);
+      } else {
+        this.relaxEdge(label, page, edgeIndex, road, 0, cost, 0);
+      }
+    }
+  }
+
+  private relaxTurn(
+    label: Label,
+    page: GraphPage,
+    twinIndex: number,
+    edgeIndex: number,
+    road: Road,
+    cost: number,
+    isJunction: boolean,
+  ): void {
+    const newPaths = page.forbiddenPaths.get(label.edgeId);
+    const paths = newPaths ? newPaths.concat(label.forbiddenPaths ?? []) : label.forbiddenPaths;
+    const remainders = paths && advancePaths(paths, (page.index << EDGE_INDEX_BITS) | edgeIndex);
+    if (remainders?.some(remainder => remainder.length === 0)) {
+      return;
+    }
+    let turnDelay = 0;
+    if (edgeIndex === twinIndex) {
+      turnDelay = U_TURN_DELAY;
+    } else if (isJunction) {
+      const sweep = page.bearings[edgeIndex] - page.bearings[twinIndex];
+      const angleDeg = ((sweep * DEGREES_PER_BEARING_UNIT + 360) % 360) - 180;
+      turnDelay = getTurnDelay(label.road, road, angleDeg);
+    }
+    this.relaxEdge(label, page, edgeIndex, road, 0, cost, turnDelay, remainders);
+  }
+
+  private relaxEdge(
+    parent: Label | null,
+    page: GraphPage,
+    edgeIndex: number,
+    road: Road,
+    startDm: number,
+    startCost: number,
+    turnDelay: number,
+    forbiddenPaths?: ForbiddenPaths,
+  ): void {
+    const {profile, bestLabels, queue} = this;
+    const edgeId = (page.index << EDGE_INDEX_BITS) | edgeIndex;
+    const targetDm = this.targetOffsetsDm.get(edgeId);
+    const endsAtTarget = targetDm !== undefined && targetDm >= startDm;
+    const node = endsAtTarget ? TARGET_NODE : getHead(page, edgeIndex);
+    const lengthDm = (endsAtTarget ? targetDm : page.lengthsDm[edgeIndex]) - startDm;
+    const cost = startCost + turnDelay + profile.getTravelCost(road, lengthDm);
+
+    const state = this.isCar && !endsAtTarget ? edgeId : node;
+    const stateKey = forbiddenPaths ? `${state}:${forbiddenPaths.join(';')}` : state;
+    const rival = bestLabels.get(stateKey);
+    if (rival !== undefined) {
+      if (rival.cost <= cost) {
+        return;
+      }
+      rival.isSuperseded = true;
+    }
+    const lowerBound = endsAtTarget ? 0 : this.getLowerBound(node);
+    if (lowerBound < UNREACHABLE) {
+      const twinSlot = page.twinSlots[edgeIndex];
+      const label = {
+        parent,
+        edgeId,
+        road,
+        node,
+        twinSlot,
+        turnDelay,
+        cost,
+        forbiddenPaths,
+        isSuperseded: false,
+      };
+      bestLabels.set(stateKey, label);
+      queue.push(label, cost + lowerBound);
+    }
+  }
+}
+
+function findAnchor({anchors}: Snap, edgeId: number): Anchor {
+  return anchors.find(({edge}) => edge.id === edgeId)!;
+}
+
+/** Finds the cheapest path, or null when there is none. */
+export function* findPath(graph: GraphReader, query: PathQuery): Computation<Path | null> {
+  const search = new PathSearch(graph, query);
+  for (const anchor of query.source.anchors) {
+    search.addSource(anchor, query.headingDeg);
+  }
+  let lastLabel: Label | null = null;
+  while (!lastLabel) {
+    if (search.queue.length === 0 || search.settledCount > MAX_SETTLED_COUNT) {
+      return null;
+    }
+    yield;
+    lastLabel = search.settleLabels(LABELS_PER_YIELD);
+  }
+
+  const edges = [];
+  for (let label: Label | null = lastLabel; label; label = label.parent) {
+    edges.push(label);
+  }
+  edges.reverse();
+  return {
+    start: findAnchor(query.source, edges[0].edgeId),
+    end: findAnchor(query.target, lastLabel.edgeId),
+    edges,
+    cost: lastLabel.cost,
+    settledCount: search.settledCount,
+  };
+}
