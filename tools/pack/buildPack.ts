@@ -1,24 +1,34 @@
-import {mkdir, mkdtemp, rename, rm} from 'node:fs/promises';
-import {existsSync, readdirSync} from 'node:fs';
+import {once} from 'node:events';
+import {statSync} from 'node:fs';
 import path from 'node:path';
 
 import type {PackManifest} from '@infra/packManifest';
 
 import {buildArticles} from './articles/buildArticles';
+import {InputError} from './inputError';
+import {prepareLandTask} from './land/prepareLand';
 import {writeManifest} from './manifest';
-import {OsmDataBuilder} from './osm/osmData';
-import {readPbfFile} from './osm/readPbfFile';
+import {loadOsmDataTask} from './osm/loadOsmData';
+import {openPbfFile, type PbfFile} from './osm/pbfFile';
 import type {OsmElement, Polygon} from './osm/types';
+import {type BuildDirectories, replacePackDirectory} from './outputDirectory';
 import {buildRouting} from './routing/buildRouting';
 import {buildSearch} from './search/buildSearch';
 import type {StageContext} from './stage';
-import {formatPercentage} from './tasks/task';
 import {WorkerPool} from './tasks/workerPool';
 import {buildTiles} from './tiles/buildTiles';
 import {buildTransit} from './transit/buildTransit';
 
+/** The last status of every stage. */
+export const DONE_STATUS = 'done';
+
+export const DEFAULT_SOURCES: PackManifest['sources'] = [
+  {name: 'OpenStreetMap contributors', license: 'ODbL 1.0'},
+  {name: 'Natural Earth', license: 'Public domain'},
+];
+
 export interface BuildPackOptions {
-  /** Paths of OSM PBF files, which may overlap. */
+  /** Paths of OSM PBF files. Where they overlap, the earlier file's element is used. */
   osmFiles?: readonly string[];
   /** Further elements, in any order. */
   osmElements?: Iterable<OsmElement>;
@@ -26,70 +36,77 @@ export interface BuildPackOptions {
   land?: string | Polygon[];
   outputDirectory: string;
   channel: PackManifest['channel'];
-  /** Default: OpenStreetMap, Natural Earth and the land file. */
+  /** Default: `DEFAULT_SOURCES`. */
   sources?: PackManifest['sources'];
   /** ISO 8601. Default: the date of the first of `osmFiles`, or the current time. */
   dataDate?: string;
   onProgress?: (stageName: string, status: string) => void;
+  signal?: AbortSignal;
 }
 
-export async function buildPack(options: BuildPackOptions): Promise<PackManifest> {
-  const {outputDirectory, channel, sources = [], dataDate = new Date().toISOString()} = options;
-  if (
-    existsSync(outputDirectory) &&
-    readdirSync(outputDirectory).length > 0 &&
-    !existsSync(path.join(outputDirectory, 'tiles.mbtiles'))
-  ) {
-    throw new Error(`outputDirectory ${outputDirectory} is not a pack`);
-  }
-  const builder = new OsmDataBuilder();
-  for (const filePath of options.osmFiles ?? []) {
-    await readPbfFile(
-      filePath,
-      element => builder.addElement(element),
-      fraction => options.onProgress?.('read', formatPercentage(fraction)),
-    );
-  }
-  for (const element of options.osmElements ?? []) {
-    builder.addElement(element);
-  }
-  const osm = builder.build();
-  await mkdir(path.dirname(path.resolve(outputDirectory)), {recursive: true});
-  const workDirectory = await mkdtemp(`${path.resolve(outputDirectory)}.build-`);
-  const stagingDirectory = path.join(workDirectory, 'pack');
-  await mkdir(stagingDirectory);
-  const pool = new WorkerPool();
-  const createContext = (stageName: string): StageContext => {
-    const reportProgress = (status: string) => options.onProgress?.(stageName, status);
-    return {
-      osm,
-      dataDate,
-      outputDirectory: stagingDirectory,
-      workDirectory,
+type StageRuntime = Pick<StageContext, 'runTask' | 'reportProgress'>;
+
+function getDataDate(file: PbfFile | undefined): string {
+  const timestampMs = file ? file.timestampMs ?? statSync(file.filePath).mtimeMs : Date.now();
+  return new Date(timestampMs).toISOString();
+}
+
+async function runStages(
+  options: BuildPackOptions,
+  directories: BuildDirectories,
+  pool: WorkerPool,
+): Promise<PackManifest> {
+  async function runStage<Result>(name: string, stage: (runtime: StageRuntime) => Promise<Result>) {
+    const reportProgress = (status: string) => options.onProgress?.(name, status);
+    reportProgress('started');
+    const result = await stage({
       reportProgress,
       runTask: (task, input) => pool.runTask(task, input, reportProgress),
-    };
-  };
-  try {
-    const [{transitCities}] = await Promise.all([
-      buildTransit(createContext('transit')),
-      buildRouting(createContext('routing')),
-      buildSearch(createContext('search')).then(() => buildArticles(createContext('articles'))),
-      buildTiles(createContext('tiles')),
-    ]);
-    const bounds = {south: -56, west: -74, north: -21, east: -53};
-    const manifest = await writeManifest(stagingDirectory, {
-      dataDate,
-      channel,
-      sources,
-      transitCities,
-      bounds,
     });
-    await rm(outputDirectory, {recursive: true, force: true});
-    await rename(stagingDirectory, outputDirectory);
-    return manifest;
-  } finally {
-    await pool.destroy();
-    await rm(workDirectory, {recursive: true, force: true});
+    reportProgress(DONE_STATUS);
+    return result;
   }
+
+  const {osmFiles = [], osmElements = [], land, channel, sources = DEFAULT_SOURCES} = options;
+  const files = osmFiles.map(openPbfFile);
+  const dataDate = options.dataDate ?? getDataDate(files[0]);
+  const landFilePath = path.join(directories.workDirectory, 'land.json');
+  const [{osm, bounds}] = await Promise.all([
+    runStage('osm', ({runTask}) => runTask(loadOsmDataTask, {files, elements: [...osmElements]})),
+    runStage('land', ({runTask}) => runTask(prepareLandTask, {land, filePath: landFilePath})),
+  ]);
+
+  const inputs = {osm, dataDate, ...directories};
+  const {transitCities, mapData: transit} = await runStage('transit', runtime =>
+    buildTransit({...inputs, ...runtime}),
+  );
+  await Promise.all([
+    runStage('routing', runtime => buildRouting({...inputs, ...runtime})),
+    runStage('search', runtime => buildSearch({...inputs, ...runtime})).then(() =>
+      runStage('articles', runtime => buildArticles({...inputs, ...runtime})),
+    ),
+    runStage('tiles', runtime => buildTiles({...inputs, ...runtime}, {transit, landFilePath})),
+  ]);
+  const fields = {dataDate, channel, sources, transitCities, bounds};
+  return writeManifest(directories.outputDirectory, fields);
+}
+
+async function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  if (!signal.aborted) {
+    await once(signal, 'abort');
+  }
+  throw new InputError('The build was interrupted');
+}
+
+/** Builds a pack into `options.outputDirectory`. On any failure that directory is left as it was. */
+export function buildPack(options: BuildPackOptions): Promise<PackManifest> {
+  const {outputDirectory, signal = new AbortController().signal} = options;
+  return replacePackDirectory(outputDirectory, async directories => {
+    const pool = new WorkerPool();
+    try {
+      return await Promise.race([runStages(options, directories, pool), rejectOnAbort(signal)]);
+    } finally {
+      await pool.destroy();
+    }
+  });
 }

@@ -1,24 +1,24 @@
-import {parseArgs} from 'node:util';
+import path from 'node:path';
 
-import {buildPack} from './buildPack';
+import {runPackCommand} from './cli/runPackCommand';
+import {InputError} from './inputError';
 
-const {values} = parseArgs({
-  options: {
-    osm: {type: 'string', multiple: true},
-    land: {type: 'string'},
-    output: {type: 'string', default: 'pack'},
+const abortController = new AbortController();
+process.on('SIGINT', () => abortController.abort());
+process.on('SIGTERM', () => abortController.abort());
+
+runPackCommand(process.argv.slice(2), {
+  sourceUrls: {
+    argentina: 'https://download.geofabrik.de/south-america/argentina-latest.osm.pbf',
+    chile: 'https://download.geofabrik.de/south-america/chile-latest.osm.pbf',
+    land: 'https://osmdata.openstreetmap.de/download/land-polygons-split-4326.zip',
   },
+  cacheDirectory: path.join(__dirname, '../../.cache/pack-sources'),
+  printLine: console.log,
+  signal: abortController.signal,
+}).catch(error => {
+  // The message of a system error, such as a full disk, names its cause and its path.
+  const isExpected = error instanceof InputError || error.syscall !== undefined;
+  console.error(isExpected ? `Error: ${error.message}` : error);
+  process.exitCode = 1;
 });
-let lastLine = '';
-buildPack({
-  osmFiles: values.osm,
-  land: values.land,
-  outputDirectory: values.output,
-  channel: 'test',
-  onProgress(stageName, status) {
-    if (lastLine !== stageName + status) {
-      lastLine = stageName + status;
-      console.log(`${process.uptime().toFixed(1)} s ${stageName}: ${status}`);
-    }
-  },
-}).then(manifest => console.log(manifest.files, process.resourceUsage().maxRSS));

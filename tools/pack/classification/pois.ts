@@ -1,9 +1,10 @@
 import type {PoiCategory} from '@types';
 
 import type {OsmTags} from '../osm/types';
+import {createTagClassifier, type TagValues} from './tagClassifier';
 
 /** The tags of each category. When several categories match, the earliest applies. */
-const TAGS_BY_CATEGORY: Record<PoiCategory, Record<string, string[]>> = {
+const TAGS_BY_CATEGORY: Record<PoiCategory, TagValues> = {
   aerodrome: {aeroway: ['aerodrome']},
   station: {railway: ['station', 'halt', 'tram_stop']},
   ferry_terminal: {amenity: ['ferry_terminal']},
@@ -81,31 +82,13 @@ const TAGS_BY_CATEGORY: Record<PoiCategory, Record<string, string[]>> = {
   shop: {shop: ['*']},
 };
 
-const CATEGORIES = Object.keys(TAGS_BY_CATEGORY) as PoiCategory[];
-const INACTIVE_VALUES = new Set(['no', 'vacant']);
-
-/** Maps "key=value" to an index in `CATEGORIES`. */
-const categoryIndexByTag = new Map(
-  CATEGORIES.flatMap((category, index) =>
-    Object.entries(TAGS_BY_CATEGORY[category]).flatMap(([key, values]) =>
-      values.map((value): [string, number] => [`${key}=${value}`, index]),
-    ),
-  ),
-);
+const classifier = createTagClassifier(TAGS_BY_CATEGORY);
 
 /** `classifyPoi` returns undefined for an element that has none of these keys. */
-export const POI_KEYS = [...new Set(Object.values(TAGS_BY_CATEGORY).flatMap(Object.keys))];
+export const POI_KEYS = classifier.keys;
 
 export function classifyPoi(tags: OsmTags): PoiCategory | undefined {
-  let categoryIndex = CATEGORIES.length;
-  for (const key of POI_KEYS) {
-    const value = tags[key];
-    if (value && !INACTIVE_VALUES.has(value)) {
-      const index = categoryIndexByTag.get(`${key}=${value}`) ?? categoryIndexByTag.get(`${key}=*`);
-      categoryIndex = Math.min(categoryIndex, index ?? categoryIndex);
-    }
-  }
-  const category = CATEGORIES.at(categoryIndex);
+  const category = classifier.classify(tags);
   // Argentina's national parks are mapped as protected areas as often as with their own tag.
   return category === 'nature_reserve' && tags.name?.startsWith('Parque Nacional')
     ? 'national_park'

@@ -98,3 +98,11 @@ export function getRouteRefs({ref}: OsmTags): string[] {
     .map(part => part.trim().replace(/^(R[NP])[\s-]*(?=[A-Z]?-?\d)/, '$1 '))
     .filter(Boolean);
 }
+
+export function isTunnel({tunnel}: OsmTags): boolean {
+  return tunnel !== undefined && tunnel !== 'no';
+}
+
+export function isBridge({bridge}: OsmTags): boolean {
+  return bridge !== undefined && bridge !== 'no';
+}

@@ -28,3 +28,7 @@ export function defineTask<Input, Output>(
 export function formatPercentage(fraction: number): string {
   return `${Math.floor(fraction * 100)}%`;
 }
+
+export function formatMegabytes(sizeBytes: number): string {
+  return `${(sizeBytes / 1e6).toFixed(1)} MB`;
+}

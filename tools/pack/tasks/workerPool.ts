@@ -4,11 +4,15 @@ import {MessageChannel} from 'node:worker_threads';
 
 import Piscina from 'piscina';
 
+import {InputError} from '../inputError';
 import type {ReportProgress, Task} from './task';
 
 const MAX_WORKER_HEAP_MB = 4096;
 
+type TaskResult<Output> = {output: Output} | {inputErrorMessage: string};
+
 export class WorkerPool {
+  private isDestroyed = false;
   private readonly pool = new Piscina({
     filename: path.join(__dirname, 'worker.js'),
     // An idle worker exits, which returns the memory of its last task to the system.
@@ -24,13 +28,20 @@ export class WorkerPool {
     input: Input,
     reportProgress: ReportProgress,
   ): Promise<Output> {
+    if (this.isDestroyed) {
+      throw new Error(`Task ${run.name} was queued after the pool was destroyed`);
+    }
     const {port1: listenerPort, port2: progressPort} = new MessageChannel();
     listenerPort.on('message', reportProgress);
     try {
-      return await this.pool.run(
+      const result: TaskResult<Output> = await this.pool.run(
         {modulePath, functionName: run.name, input, progressPort},
         {transferList: [progressPort]},
       );
+      if ('inputErrorMessage' in result) {
+        throw new InputError(result.inputErrorMessage);
+      }
+      return result.output;
     } finally {
       listenerPort.close();
     }
@@ -38,6 +49,7 @@ export class WorkerPool {
 
   /** Stops every worker and rejects the unfinished tasks. */
   destroy(): Promise<void> {
+    this.isDestroyed = true;
     return this.pool.destroy();
   }
 }

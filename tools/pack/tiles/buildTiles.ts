@@ -1,25 +1,62 @@
-// PLACEHOLDER
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
-
-import Database from 'better-sqlite3';
+import {Readable} from 'node:stream';
 
 import {PACK_FILE_NAMES} from '@infra/packManifest';
 
-import type {OsmData} from '../osm/types';
 import type {StageContext} from '../stage';
-import {defineTask, type ReportProgress} from '../tasks/task';
+import {formatPercentage} from '../tasks/task';
+import {extractFeaturesTask, EXTRACTOR_NAMES, type TileSources} from './extractFeatures';
+import {type Bucket, groupChunks} from './featureBuckets';
+import {MbtilesWriter} from './MbtilesWriter';
+import {renderBucketsTask} from './renderBuckets';
 
-function writeTilesDatabase(
-  input: {osm: OsmData; filePath: string},
-  reportProgress: ReportProgress,
-) {
-  reportProgress(`${input.osm.ways.ids.length} ways`);
-  new Database(input.filePath).exec('CREATE TABLE metadata (name TEXT, value TEXT)').close();
+/** A batch takes about a second, so that the tasks of other stages never wait long for a worker. */
+const BATCH_SIZE_BYTES = 8_000_000;
+/** The fixed cost of rendering a bucket, as an equivalent size of features. */
+const BUCKET_OVERHEAD_BYTES = 16_000;
+
+function batchBuckets(buckets: readonly Bucket[]): Bucket[][] {
+  const batches: Bucket[][] = [];
+  let sizeBytes = Infinity;
+  for (const bucket of buckets) {
+    if (sizeBytes >= BATCH_SIZE_BYTES) {
+      batches.push([]);
+      sizeBytes = 0;
+    }
+    batches[batches.length - 1].push(bucket);
+    sizeBytes += bucket.chunks.reduce((sum, chunk) => sum + chunk.sizeBytes, BUCKET_OVERHEAD_BYTES);
+  }
+  return batches;
 }
 
-export const writeTilesDatabaseTask = defineTask(__filename, writeTilesDatabase);
+export async function buildTiles(
+  {osm, outputDirectory, workDirectory, runTask, reportProgress}: StageContext,
+  otherSources: Omit<TileSources, 'osm'>,
+): Promise<void> {
+  reportProgress('extracting features');
+  const sources = {osm, ...otherSources};
+  const chunkLists = await Promise.all(
+    EXTRACTOR_NAMES.map(extractorName => {
+      const filePath = path.join(workDirectory, `${extractorName}.features`);
+      return runTask(extractFeaturesTask, {sources, extractorName, filePath});
+    }),
+  );
 
-export async function buildTiles({osm, outputDirectory, runTask}: StageContext): Promise<void> {
-  const filePath = path.join(outputDirectory, PACK_FILE_NAMES.tiles);
-  await runTask(writeTilesDatabaseTask, {osm, filePath});
+  const batches = batchBuckets(groupChunks(chunkLists.flat()));
+  // `map` preserves the order of the batches, so that equal inputs give an identical file.
+  const renderedBatches = Readable.from(batches).map(batch => runTask(renderBucketsTask, batch), {
+    concurrency: 2 * availableParallelism(),
+  });
+  const writer = new MbtilesWriter(path.join(outputDirectory, PACK_FILE_NAMES.tiles));
+  try {
+    let batchCount = 0;
+    for await (const batch of renderedBatches) {
+      writer.addBatch(batch);
+      reportProgress(`rendering ${formatPercentage(++batchCount / batches.length)}`);
+    }
+    writer.commit();
+  } finally {
+    writer.close();
+  }
 }

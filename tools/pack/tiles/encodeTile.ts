@@ -1,0 +1,64 @@
+import type {LegacyFeature} from 'geojson-vt';
+import {fromGeojsonVt} from 'vt-pbf';
+
+import {type FeatureDescriptor, isInZoomRange} from './tileFeature';
+import {TILE_EXTENT} from './tileMath';
+
+type TileRing = [number, number][];
+
+/** Positive for an outer ring and negative for a hole. */
+export function getSignedArea(ring: TileRing): number {
+  let doubleArea = 0;
+  for (let index = 1; index < ring.length; index++) {
+    doubleArea += ring[index - 1][0] * ring[index][1] - ring[index][0] * ring[index - 1][1];
+  }
+  return doubleArea / 2;
+}
+
+/** The slicer carries each feature's descriptor as its tags. */
+export function getDescriptor(feature: LegacyFeature): FeatureDescriptor {
+  return feature.tags as FeatureDescriptor;
+}
+
+/** Simplification can collapse or invert a small ring, which would turn a hole into a polygon. */
+function getValidRings([outerRing, ...holes]: TileRing[]): TileRing[] {
+  return getSignedArea(outerRing) > 0
+    ? [outerRing, ...holes.filter(hole => getSignedArea(hole) < 0)]
+    : [];
+}
+
+function isInsideTile([x, y]: [number, number]): boolean {
+  return x >= 0 && y >= 0 && x < TILE_EXTENT && y < TILE_EXTENT;
+}
+
+/**
+ * Encodes the features visible at `zoom`, or returns undefined if there are none. Consecutive lines
+ * or polygons with the same descriptor become one multi-part feature.
+ */
+export function encodeTile(
+  features: readonly LegacyFeature[],
+  zoom: number,
+): Uint8Array | undefined {
+  const layers: Record<string, {features: LegacyFeature[]}> = {};
+  let previous: LegacyFeature | undefined;
+  for (const feature of features) {
+    const descriptor = getDescriptor(feature);
+    if (!isInZoomRange(descriptor, zoom, zoom)) {
+      continue;
+    }
+    const tags = descriptor.properties;
+    const {type, geometry} = feature;
+    const output: LegacyFeature =
+      type === 1
+        ? {type, tags, geometry: geometry.filter(isInsideTile)}
+        : {type, tags, geometry: type === 3 ? getValidRings(geometry) : geometry};
+    if (output.type !== 1 && previous?.type === output.type && previous.tags === tags) {
+      previous.geometry.push(...output.geometry);
+    } else if (output.geometry.length > 0) {
+      layers[descriptor.layer] ??= {features: []};
+      layers[descriptor.layer].features.push(output);
+      previous = output;
+    }
+  }
+  return previous && fromGeojsonVt(layers, {version: 2, extent: TILE_EXTENT});
+}

@@ -1,0 +1,29 @@
+import type {OsmReader} from '../../osm/OsmReader';
+import {createLineFeature, createPointFeature, type TileFeature} from '../tileFeature';
+import type {TransitMapData} from '../transitMapData';
+
+const LINE_MIN_ZOOM = 8;
+const STATION_MIN_ZOOM = 10;
+const DRAW_ORDER_BY_MODE = {rail: 0, subway: 1};
+
+export function* extractTransit(
+  reader: OsmReader,
+  {lines, stations}: TransitMapData,
+): Generator<TileFeature> {
+  for (const {mode, ref, name, color, wayIds} of lines) {
+    const properties = {kind: mode, ref, name, color};
+    const drawOrder = DRAW_ORDER_BY_MODE[mode];
+    const ways = [...new Set(wayIds)].flatMap(wayId => reader.getWay(wayId) ?? []);
+    for (const {nodeIndexes} of ways) {
+      yield createLineFeature(
+        {layer: 'transit', minZoom: LINE_MIN_ZOOM, drawOrder, properties},
+        reader.getCoordinates(nodeIndexes),
+      );
+    }
+  }
+  for (const station of stations) {
+    const {mode, name, color, lineRefs} = station;
+    const properties = {kind: mode, ref: lineRefs.join(';'), name, color};
+    yield createPointFeature({layer: 'transit', minZoom: STATION_MIN_ZOOM, properties}, station);
+  }
+}
