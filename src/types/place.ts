@@ -6,6 +6,7 @@ export type PlaceKind = 'address' | 'place' | 'poi' | 'station' | 'bookmark';
 /** A subway or rail line that serves a station, as its badge shows it. */
 export interface StationLine {
   ref: string;
+  name: string;
   /** `#RRGGBB`. */
   color: string;
   mode: 'subway' | 'rail';

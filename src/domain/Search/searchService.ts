@@ -1,11 +1,21 @@
 import type {OpenPack} from '@infra/openPack';
-import type {Bookmark, Category, LatLon, Place} from '@types';
+import type {Facet} from '@infra/search/indexTags';
+import {createNameMatcher} from '@infra/search/matchName';
+import {tokenizeText} from '@infra/search/tokenizer';
+import type {Category, LatLon, Place} from '@types';
+import {findMinimum} from '@utils/findMinimum';
+import {getDistanceM} from '@utils/geo';
 
-export interface SearchRequest {
-  query: string;
-  biasPosition: LatLon;
-  bookmarks?: readonly Bookmark[];
-}
+import {findNearestIds} from './index/candidates';
+import {matchFacets} from './index/matchExpression';
+import {createSearchIndex, type Entry, type SearchIndex} from './index/searchIndex';
+import {findCandidates} from './interpretations/searchNames';
+import {getBestNamePenalty, getDistancePenalty} from './ranking';
+import {reverseGeocode} from './reverseGeocode';
+import {searchPlaces, type SearchRequest} from './searchPlaces';
+
+const MAX_STATION_DISTANCE_M = 1_200;
+const OTHER_CATEGORY_PENALTY = 10;
 
 export interface NearbyRequest {
   position: LatLon;
@@ -37,19 +47,58 @@ export interface SearchService {
   findNearestStation(position: LatLon): Place | null;
 }
 
-// PLACEHOLDER: the engine follows.
-export function createSearchService(_pack: Pick<OpenPack, 'searchDatabase'>): SearchService {
+function findNamedEntry(index: SearchIndex, request: NamedPlaceRequest): Entry | undefined {
+  const {name, position, maxDistanceM, category} = request;
+  const tokens = tokenizeText(name);
+  if (tokens.length === 0) {
+    return undefined;
+  }
+  const matchName = createNameMatcher(tokens);
+  return findMinimum(
+    findCandidates({index, biasPosition: position, filters: []}, tokens),
+    entry => {
+      const distanceM = getDistanceM(position, entry.position);
+      const categoryPenalty = category && category !== entry.category ? OTHER_CATEGORY_PENALTY : 0;
+      return distanceM > maxDistanceM + entry.radiusM
+        ? Infinity
+        : getBestNamePenalty(entry, matchName) + categoryPenalty + getDistancePenalty(distanceM);
+    },
+  );
+}
+
+export function createSearchService({
+  searchDatabase,
+}: Pick<OpenPack, 'searchDatabase'>): SearchService {
+  const index = createSearchIndex(searchDatabase);
+
+  function findNearbyFacets(
+    facets: readonly Facet[],
+    {offset = 0, ...options}: Omit<NearbyRequest, 'categories'>,
+  ): Place[] {
+    if (facets.length === 0) {
+      return [];
+    }
+    const ids = findNearestIds(index, matchFacets(facets), {
+      ...options,
+      limit: offset + options.limit,
+    });
+    return index.loadEntries(ids.slice(offset)).map(index.loadPlace);
+  }
+
   return {
-    searchPlaces: () => [],
-    findNearbyPlaces: () => [],
-    reverseGeocode: ({lat, lon}) => ({
-      name: `${lat}, ${lon}`,
-      kind: 'address',
-      category: 'coordinates',
-      lat,
-      lon,
-    }),
-    findNamedPlace: () => null,
-    findNearestStation: () => null,
+    searchPlaces: request => searchPlaces(index, request),
+    findNearbyPlaces: request => findNearbyFacets(request.categories, request),
+    reverseGeocode: position => index.loadPlace(reverseGeocode(index, position)),
+    findNamedPlace(request) {
+      const entry = findNamedEntry(index, request);
+      return entry ? index.loadPlace(entry) : null;
+    },
+    // Hundreds of closed stations are still mapped, so only those that a line serves count.
+    findNearestStation: position =>
+      findNearbyFacets(['subway', 'rail'], {
+        position,
+        limit: 1,
+        maxDistanceM: MAX_STATION_DISTANCE_M,
+      }).at(0) ?? null,
   };
 }

@@ -1,0 +1,119 @@
+import {decodePosition} from '@infra/search/searchFormat';
+import type {LatLon} from '@types';
+import {findMinimum} from '@utils/findMinimum';
+import {getDistanceM, interpolatePosition, projectOntoSegment} from '@utils/geo';
+import {clampNumber} from '@utils/number';
+
+import {getDistanceParameters, ORDER_BY_DISTANCE} from './candidates';
+import type {SearchIndex} from './searchIndex';
+
+// Argentine streets have 100 numbers to a block, about one per metre.
+const MAX_ADJACENT_GAP = 50;
+const MAX_INTERPOLATED_GAP = 300;
+const MAX_APPROXIMATE_GAP = 1_000;
+const MAX_METERS_PER_NUMBER = 3;
+const RANGE_LIMIT = 24;
+
+const SELECT_RANGES_AROUND_NUMBER = `
+  SELECT * FROM (SELECT * FROM address_ranges WHERE street_id = ? AND from_number <= ?
+    ORDER BY from_number DESC LIMIT ${RANGE_LIMIT})
+  UNION ALL
+  SELECT * FROM (SELECT * FROM address_ranges WHERE street_id = ? AND from_number > ?
+    ORDER BY from_number LIMIT ${RANGE_LIMIT / 4})`;
+const SELECT_NEAREST_RANGES = `
+  SELECT * FROM address_ranges WHERE street_id = ? ${ORDER_BY_DISTANCE} LIMIT ${RANGE_LIMIT}`;
+
+interface RangeRow {
+  from_number: number;
+  to_number: number;
+  step: number;
+  lat: number;
+  lon: number;
+  lat_delta: number;
+  lon_delta: number;
+  region_id: number;
+}
+
+interface HouseLocation {
+  position: LatLon;
+  regionId: number;
+  isApproximate: boolean;
+}
+
+function getRangeEnds(range: RangeRow): [LatLon, LatLon] {
+  return [
+    decodePosition(range.lat, range.lon),
+    decodePosition(range.lat + range.lat_delta, range.lon + range.lon_delta),
+  ];
+}
+
+/** Returns the point of `range` that is closest in number to `houseNumber`. */
+function approachNumber(range: RangeRow, houseNumber: number) {
+  const nearestNumber = clampNumber(houseNumber, range.from_number, range.to_number);
+  const span = range.to_number - range.from_number;
+  return {
+    position: interpolatePosition(
+      ...getRangeEnds(range),
+      span && (nearestNumber - range.from_number) / span,
+    ),
+    regionId: range.region_id,
+    offset: nearestNumber - houseNumber,
+    isSameSide: (houseNumber - range.from_number) % range.step === 0,
+    span,
+  };
+}
+
+/** Returns null when the street has no mapped number anywhere near `houseNumber`. */
+export function locateHouseNumber(
+  index: SearchIndex,
+  streetId: number,
+  houseNumber: number,
+): HouseLocation | null {
+  const points = index
+    .selectRows<RangeRow>(SELECT_RANGES_AROUND_NUMBER, [
+      streetId,
+      houseNumber,
+      streetId,
+      houseNumber,
+    ])
+    .map(range => approachNumber(range, houseNumber))
+    .sort((first, second) => first.span - second.span);
+  const findClosest = (candidates: typeof points) =>
+    findMinimum(
+      candidates,
+      ({offset, isSameSide}) => Math.abs(offset) + (isSameSide ? 0 : MAX_ADJACENT_GAP / 2),
+      MAX_APPROXIMATE_GAP,
+    );
+
+  const closest = findClosest(points);
+  const below = findClosest(points.filter(({offset}) => offset < 0));
+  const above = findClosest(points.filter(({offset}) => offset > 0));
+  if (!closest) {
+    return null;
+  }
+  const {regionId} = closest;
+  const isAdjacent = Math.abs(closest.offset) <= MAX_ADJACENT_GAP;
+  if (closest.offset !== 0 && below && above) {
+    const gap = above.offset - below.offset;
+    if (getDistanceM(below.position, above.position) <= gap * MAX_METERS_PER_NUMBER) {
+      const position = interpolatePosition(below.position, above.position, -below.offset / gap);
+      return {position, regionId, isApproximate: !isAdjacent && gap > MAX_INTERPOLATED_GAP};
+    }
+  }
+  return {position: closest.position, regionId, isApproximate: !isAdjacent};
+}
+
+export function findNearestHouseNumber(index: SearchIndex, streetId: number, position: LatLon) {
+  const candidates = index
+    .selectRows<RangeRow>(SELECT_NEAREST_RANGES, [streetId, ...getDistanceParameters(position)])
+    .map(range => {
+      const {fraction, distanceM} = projectOntoSegment(position, ...getRangeEnds(range));
+      const stepCount = Math.round(((range.to_number - range.from_number) * fraction) / range.step);
+      return {
+        houseNumber: range.from_number + stepCount * range.step,
+        distanceM,
+        regionId: range.region_id,
+      };
+    });
+  return findMinimum(candidates, ({distanceM}) => distanceM);
+}

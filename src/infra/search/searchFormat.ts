@@ -1,0 +1,85 @@
+import type {LatLon, Place} from '@types';
+
+/** FTS5 has an index for prefixes up to this length. Longer ones are expanded through `terms`. */
+export const MAX_INDEXED_PREFIX_LENGTH = 4;
+
+export const ALT_NAME_SEPARATOR = '\n';
+
+/** The name of a national route is this prefix and its number. */
+export const NATIONAL_ROUTE_PREFIX = 'Ruta Nacional';
+
+/** Coordinates are stored as integers, in units of about one metre. */
+const UNITS_PER_DEGREE = 1e5;
+
+export const SEARCH_SCHEMA = `
+  -- IDs ascend as importance descends, so the first matches of a query are the most important.
+  CREATE TABLE entries (
+    id INTEGER PRIMARY KEY, name TEXT NOT NULL, alt_names TEXT, category TEXT NOT NULL,
+    importance INTEGER NOT NULL, lat INTEGER NOT NULL, lon INTEGER NOT NULL,
+    radius_m INTEGER NOT NULL, region_id INTEGER NOT NULL, details TEXT
+  );
+  CREATE VIRTUAL TABLE entry_index USING fts5(
+    terms, content='', columnsize=0, detail=none, tokenize=ascii, prefix='1 2 3 4'
+  );
+  CREATE TABLE terms (term TEXT PRIMARY KEY, first_entry_id INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE brands (key TEXT PRIMARY KEY, categories TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE regions (id INTEGER PRIMARY KEY, neighbourhood TEXT, locality TEXT, province TEXT);
+  CREATE TABLE area_names (
+    key TEXT, area_id INTEGER, importance INTEGER NOT NULL, lat INTEGER NOT NULL,
+    lon INTEGER NOT NULL, radius_m INTEGER NOT NULL, parent_ids TEXT NOT NULL,
+    PRIMARY KEY (key, area_id)
+  ) WITHOUT ROWID;
+  CREATE TABLE street_lines (street_id INTEGER PRIMARY KEY, lines TEXT NOT NULL);
+  -- An address point is a range of one number. The step is 2 on one side of a street, otherwise 1.
+  CREATE TABLE address_ranges (
+    street_id INTEGER, from_number INTEGER, to_number INTEGER, step INTEGER NOT NULL,
+    lat INTEGER NOT NULL, lon INTEGER NOT NULL, lat_delta INTEGER NOT NULL,
+    lon_delta INTEGER NOT NULL, region_id INTEGER NOT NULL,
+    PRIMARY KEY (street_id, from_number, to_number)
+  ) WITHOUT ROWID;
+  -- Each pair of streets is stored once, with street_id > cross_street_id.
+  CREATE TABLE intersections (
+    street_id INTEGER, cross_street_id INTEGER, lat INTEGER, lon INTEGER,
+    region_id INTEGER NOT NULL, PRIMARY KEY (street_id, cross_street_id, lat, lon)
+  ) WITHOUT ROWID;
+  CREATE TABLE milestones (
+    road_name TEXT, distance_m INTEGER, street_id INTEGER, lat INTEGER NOT NULL,
+    lon INTEGER NOT NULL, region_id INTEGER NOT NULL, PRIMARY KEY (road_name, distance_m, street_id)
+  ) WITHOUT ROWID;
+`;
+
+/** The JSON in `entries.details`. */
+export type EntryDetails = Pick<Place, 'address' | 'openingHours' | 'phone' | 'website' | 'lines'>;
+
+export function encodePosition({lat, lon}: LatLon): [lat: number, lon: number] {
+  return [Math.round(lat * UNITS_PER_DEGREE), Math.round(lon * UNITS_PER_DEGREE)];
+}
+
+export function decodePosition(lat: number, lon: number): LatLon {
+  return {lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE};
+}
+
+/** Writes JSON with one array per line, of alternating latitude and longitude differences. */
+export function encodeLines(lines: readonly LatLon[][]): string {
+  return JSON.stringify(
+    lines.map(line =>
+      line
+        .flatMap(encodePosition)
+        .map((value, index, values) => value - (index < 2 ? 0 : values[index - 2])),
+    ),
+  );
+}
+
+export function decodeLines(text: string): LatLon[][] {
+  return (JSON.parse(text) as number[][]).map(differences => {
+    const line = [];
+    let lat = 0;
+    let lon = 0;
+    for (let index = 0; index < differences.length; index += 2) {
+      lat += differences[index];
+      lon += differences[index + 1];
+      line.push(decodePosition(lat, lon));
+    }
+    return line;
+  });
+}
