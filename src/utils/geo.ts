@@ -94,3 +94,8 @@ export function getBounds(positions: readonly LatLon[]): Bounds {
 export function toLonLat({lat, lon}: LatLon): [number, number] {
   return [lon, lat];
 }
+
+/** "-34.60370, -58.38160": the form that other map apps accept, in every language. */
+export function formatCoordinates({lat, lon}: LatLon): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

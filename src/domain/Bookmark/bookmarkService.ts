@@ -10,10 +10,10 @@ export const BOOKMARK_NAME_MAX_LENGTH = 60;
 export const BOOKMARK_NOTE_MAX_LENGTH = 500;
 const SAME_POSITION_RADIUS_M = 2;
 
-/** The user-edited fields. Each error message is a translation key under `bookmarks.errors`. */
+/** The fields that the user edits. */
 export const bookmarkTextSchema = z.object({
-  name: z.string().trim().min(1, 'nameRequired').max(BOOKMARK_NAME_MAX_LENGTH, 'nameTooLong'),
-  note: z.string().trim().max(BOOKMARK_NOTE_MAX_LENGTH, 'noteTooLong'),
+  name: z.string().trim().min(1).max(BOOKMARK_NAME_MAX_LENGTH),
+  note: z.string().trim().max(BOOKMARK_NOTE_MAX_LENGTH),
 });
 
 export type BookmarkText = z.infer<typeof bookmarkTextSchema>;

@@ -16,6 +16,7 @@ import {
 } from './packTransfer';
 
 const RECORD_ID = 'installed';
+const MANIFEST_TIMEOUT_MS = 15_000;
 
 export function isNewerPack(candidate: PackManifest, current: PackManifest): boolean {
   return candidate.dataVersion !== current.dataVersion && candidate.builtAt > current.builtAt;
@@ -98,14 +99,18 @@ export function createMapPackService(files: PackFileService, storage: KeyValueSt
     });
   }
 
-  async function fetchRemoteManifest(signal: AbortSignal): Promise<PackManifest> {
+  async function fetchRemoteManifest(): Promise<PackManifest> {
     const url = `${files.baseUrl}/${PACK_FILE_NAMES.manifest}`;
     const destinationPath = `${files.packsDirectory}/${createUuid()}.json`;
-    await files.createDirectory(files.packsDirectory);
+    const controller = new AbortController();
+    const {signal} = controller;
+    const timeout = setTimeout(() => controller.abort(), MANIFEST_TIMEOUT_MS);
     try {
+      await files.createDirectory(files.packsDirectory);
       await downloadPackFile(files, {url, destinationPath, signal, onProgress: () => {}});
       return parsePackManifest(await files.readTextFile(destinationPath));
     } finally {
+      clearTimeout(timeout);
       await files.removePath(destinationPath);
     }
   }

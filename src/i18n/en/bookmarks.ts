@@ -1,2 +1,24 @@
-// PLACEHOLDER
-export const bookmarks = {};
+export const bookmarks = {
+  title: 'Bookmarks',
+  filter: 'Filter bookmarks',
+  emptyTitle: 'No bookmarks yet.',
+  emptyMessage: 'Long-press the map to add one.',
+  openMap: 'Open the map',
+  noMatchTitle: 'No bookmarks match',
+  noMatchMessage: 'Try another word from the name or the note.',
+  editNamed: 'Edit {{name}}',
+  saved: 'Bookmark saved',
+  deleted: 'Bookmark deleted',
+  newTitle: 'New bookmark',
+  editTitle: 'Edit bookmark',
+  delete: 'Delete bookmark',
+  name: 'Name',
+  note: 'Note',
+  notePlaceholder: 'Anything you want to remember',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you typed has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  nameRequired: 'Enter a name',
+  tooLong: 'Use {{limit}} characters or fewer',
+};

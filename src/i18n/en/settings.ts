@@ -1,2 +1,61 @@
-// PLACEHOLDER
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  general: 'General',
+  units: {
+    label: 'Units',
+    metric: 'Kilometres',
+    imperial: 'Miles',
+  },
+  language: {
+    label: 'Language',
+    system: 'Automatic',
+    es: 'Español',
+    en: 'English',
+  },
+  theme: {
+    label: 'Theme',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  voice: {
+    section: 'Voice',
+    label: 'Voice guidance',
+    description: 'Speaks each turn',
+    locked: 'Part of Baqueano Advanced',
+    test: 'Test voice',
+    testDescription: 'Hear how guidance sounds',
+    sample: 'Voice guidance is ready. Have a good trip.',
+    failed: 'The phone’s speech engine did not respond',
+    missingTitle: 'No offline voice is installed',
+    missingMessage:
+      'Download an English voice in your phone’s text-to-speech settings, or guidance will be silent with no signal.',
+  },
+  data: 'Map and data',
+  importExport: 'Import and export',
+  importExportDescription: 'GPX, KML and KMZ files',
+  battery: 'Battery use',
+  batteryDescription: 'How background GPS works',
+  upgrade: 'Upgrade',
+  upgradeDescription: 'Voice, unlimited tracks, transit planner',
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    mapData: 'Map data',
+    credits: 'Credits',
+    osm: '© OpenStreetMap contributors',
+    osmLicense: 'Open Database Licence',
+    sources: 'Sources of this map',
+    articles: 'Guide and wiki',
+    articlesDescription:
+      'The articles are model-written, by a language model. Check important details locally.',
+    privacy: 'Privacy',
+    privacyDescription: 'There is no account. Baqueano sends your bookmarks and tracks to no one.',
+    fonts: 'Fonts',
+    fontsDescription: 'Poppins and Noto Sans, SIL Open Font License 1.1',
+    icons: 'Icons',
+    iconsDescription: 'Material Icons (Apache 2.0) and Maki (CC0)',
+    rendering: 'Map rendering',
+    renderingDescription: 'MapLibre and Protomaps basemaps (BSD)',
+  },
+};

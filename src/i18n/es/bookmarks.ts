@@ -1,4 +1,26 @@
 import type {bookmarks as english} from '../en/bookmarks';
 
-// PLACEHOLDER
-export const bookmarks: typeof english = {};
+export const bookmarks: typeof english = {
+  title: 'Marcadores',
+  filter: 'Filtrar marcadores',
+  emptyTitle: 'Todavía no hay marcadores.',
+  emptyMessage: 'Mantené presionado el mapa para agregar uno.',
+  openMap: 'Abrir el mapa',
+  noMatchTitle: 'Ningún marcador coincide',
+  noMatchMessage: 'Probá con otra palabra del nombre o de la nota.',
+  editNamed: 'Editar {{name}}',
+  saved: 'Marcador guardado',
+  deleted: 'Marcador eliminado',
+  newTitle: 'Nuevo marcador',
+  editTitle: 'Editar marcador',
+  delete: 'Eliminar marcador',
+  name: 'Nombre',
+  note: 'Nota',
+  notePlaceholder: 'Lo que quieras recordar',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'Lo que escribiste no se guardó.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+  nameRequired: 'Escribí un nombre',
+  tooLong: 'Usá {{limit}} caracteres como máximo',
+};

@@ -1,4 +1,40 @@
 import type {common as english} from '../en/common';
 
-// PLACEHOLDER
-export const common: typeof english = {};
+export const common: typeof english = {
+  appName: 'Baqueano',
+  tagline: 'Conoce el camino, aun sin señal',
+  back: 'Volver',
+  cancel: 'Cancelar',
+  clearText: 'Borrar texto',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  loading: 'Cargando',
+  notNow: 'Ahora no',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  approximate: 'Aproximado',
+  distanceAway: 'a {{distance}}',
+  errorTitle: 'Algo salió mal',
+  errorMessage: 'Tus datos guardados están a salvo. Probá de nuevo.',
+  saveFailed: 'No se pudo guardar. Liberá espacio y probá de nuevo.',
+  linkFailed: 'Ninguna app de este teléfono puede abrir ese enlace',
+  linkDuringGuidance: 'Terminá la navegación para abrir otro lugar',
+  linkWithoutLocation: 'Ese enlace no tiene una ubicación',
+  tabs: {
+    Map: 'Mapa',
+    Transit: 'Transporte',
+    Tracker: 'Actividad',
+    Explore: 'Explorar',
+    Bookmarks: 'Marcadores',
+  },
+  location: {
+    off: 'Ubicación desactivada',
+    approximate: 'Ubicación precisa desactivada',
+    required: 'Baqueano necesita tu posición exacta para esto.',
+    allow: 'Permitir ubicación',
+    enable: 'Activar ubicación en Ajustes',
+    backgroundFailed: 'La ubicación puede cortarse al bloquear la pantalla. Dejá Baqueano abierto.',
+  },
+};

@@ -1,0 +1,6 @@
+import type {OpenPack} from '@infra/openPack';
+
+// PLACEHOLDER
+export function createArticleService(_pack: OpenPack) {
+  return {};
+}

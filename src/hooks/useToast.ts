@@ -1,0 +1,6 @@
+import {useContainer} from './useContainer';
+
+/** Returns `showToast`. */
+export function useToast() {
+  return useContainer().toastStore.getState().showToast;
+}

@@ -1,0 +1,19 @@
+import type {TFunction} from 'i18next';
+
+import type {Place} from '@types';
+import {joinDetails} from '@utils/text';
+
+/** An unnamed POI is titled by its category. */
+export function getPlaceTitle(place: Place, t: TFunction): string {
+  return place.name || t(`category.names.${place.category}`);
+}
+
+/** The category and the two smallest areas around the place: "Street · Rosario, Santa Fe". */
+export function getPlaceSubtitle(place: Place, t: TFunction): string {
+  const areaNames = new Set([place.neighbourhood, place.locality, place.province].filter(Boolean));
+  return joinDetails(
+    t(`category.names.${place.category}`),
+    place.isApproximate && t('common.approximate'),
+    [...areaNames].slice(0, 2).join(', '),
+  );
+}

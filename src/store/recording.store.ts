@@ -1,0 +1,8 @@
+import {createStore} from 'zustand/vanilla';
+
+import type {StoreDependencies} from './storeDependencies';
+
+// PLACEHOLDER
+export function createRecordingStore(_dependencies: StoreDependencies) {
+  return createStore(() => ({}));
+}
