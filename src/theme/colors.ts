@@ -27,10 +27,12 @@ export const lightColors = {
   onGuidanceSecondary: '#CFE4F7',
   inverseSurface: '#0E1C2B',
   onInverseSurface: '#FFFFFF',
+  inversePrimary: '#74ACDF',
   scrim: '#0E1C2B66',
   transparent: 'transparent',
   cardBorder: 'transparent',
   white: '#FFFFFF',
+  sky: '#08467A',
 };
 
 export const darkColors: typeof lightColors = {
@@ -62,8 +64,10 @@ export const darkColors: typeof lightColors = {
   onGuidanceSecondary: '#CFE4F7',
   inverseSurface: '#EAF1F8',
   onInverseSurface: '#0E1C2B',
+  inversePrimary: '#0C5FA0',
   scrim: '#00000099',
   transparent: 'transparent',
   cardBorder: '#26384B',
   white: '#FFFFFF',
+  sky: '#08467A',
 };

@@ -13,3 +13,6 @@ export const typography = {
   detail: {fontFamily: 'Poppins-Regular', fontSize: 13, lineHeight: 18},
   micro: {fontFamily: 'Poppins-Medium', fontSize: 11, lineHeight: 16},
 };
+
+/** Largest font scale for labels that share one row of fixed width, such as tabs. */
+export const COMPACT_TEXT_MAX_SCALE = 1.3;

@@ -1,0 +1,55 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {ScrollView, StatusBar, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {radii, spacing} from '@theme/metrics';
+
+import {Box} from '../Box/Box';
+import {ScreenFooter} from '../Screen/ScreenFooter';
+import {SheetPanel} from '../Sheet/SheetPanel';
+import {Landscape, LANDSCAPE_HEIGHT} from './Landscape';
+
+interface HeroScreenProps extends PropsWithChildren {
+  /** Centred in the sky. */
+  hero: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A full screen with the Andes landscape above its content. */
+export function HeroScreen({hero, footer, children}: HeroScreenProps) {
+  const {top, left, right} = useSafeAreaInsets();
+  const sideInsets = {marginLeft: left, marginRight: right};
+
+  return (
+    <Box flex={1} backgroundColor="background">
+      <StatusBar barStyle="light-content" />
+      <Box height={top} backgroundColor="sky" />
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+        <Box flexGrow={1} alignItems="center" justifyContent="center" style={styles.hero}>
+          <Landscape />
+          {hero}
+        </Box>
+        <SheetPanel
+          backgroundColor="background"
+          padding="lg"
+          paddingBottom="sm"
+          style={styles.panel}>
+          <Box gap="md" style={sideInsets}>
+            {children}
+          </Box>
+        </SheetPanel>
+      </ScrollView>
+      <ScreenFooter backgroundColor="background" borderTopWidth={0}>
+        <Box gap="xs" style={sideInsets}>
+          {footer}
+        </Box>
+      </ScreenFooter>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: {flexGrow: 1},
+  hero: {padding: spacing.lg, paddingBottom: LANDSCAPE_HEIGHT + spacing.sm},
+  panel: {marginTop: -radii.sheet},
+});

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+
+import {PACK_FILE_NAMES} from '@infra/packManifest';
+
+import {Icon} from '../Icon/Icon';
+import {Row} from '../Row/Row';
+import {Spinner} from '../Spinner/Spinner';
+import {Text} from '../Text/Text';
+
+const PACK_PARTS = [
+  {name: 'map', pathPrefix: PACK_FILE_NAMES.tiles},
+  {name: 'search', pathPrefix: PACK_FILE_NAMES.search},
+  {name: 'roads', pathPrefix: PACK_FILE_NAMES.routing},
+  {name: 'transit', pathPrefix: 'transit/'},
+] as const;
+
+interface PackPartChecklistProps {
+  /** Undefined before the install starts. */
+  pendingPaths: string[] | undefined;
+}
+
+export function PackPartChecklist({pendingPaths}: PackPartChecklistProps) {
+  const {t} = useTranslation();
+
+  function renderStatus(pathPrefix: string) {
+    if (pendingPaths?.[0]?.startsWith(pathPrefix)) {
+      return <Spinner />;
+    }
+    const isVerified = pendingPaths?.every(path => !path.startsWith(pathPrefix));
+    return isVerified ? (
+      <Icon name="check-circle" color="success" size={20} />
+    ) : (
+      <Icon name="radio-button-unchecked" color="outline" size={20} />
+    );
+  }
+
+  return (
+    <Row flexWrap="wrap" justifyContent="space-between" gap="xs">
+      {PACK_PARTS.map(({name, pathPrefix}) => (
+        <Row key={name} gap="xs">
+          {renderStatus(pathPrefix)}
+          <Text variant="label">{t(`mapPack.parts.${name}`)}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
