@@ -2,7 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {LatLon, Place} from '@types';
+import type {Bookmark, LatLon, Place} from '@types';
 
 export type TabParams = {
   /** `place` opens the Place sheet. `pins` shows a titled set of places, such as an article's. */
@@ -34,7 +34,7 @@ export type StackParams = {
   Article: {articleId: string};
   Hotels: {place: Place};
   Booking: {hotelName: string; url: string};
-  BookmarkEditor: {bookmarkId: string} | {place: Place};
+  BookmarkEditor: {bookmark: Bookmark} | {place: Place};
   Settings: undefined;
   MapPack: undefined;
   About: undefined;

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button, Dialog, IconButton, Screen, ScreenFooter, ScreenScrollView} from '@components';
+import {BOOKMARK_NAME_MAX_LENGTH, BOOKMARK_NOTE_MAX_LENGTH} from '@domain/Bookmark/bookmarkService';
+import {formatCoordinates} from '@utils/geo';
+
+import type {StackScreenProps} from '../screenParams';
+import {BookmarkField} from './BookmarkField';
+import {useBookmarkEditorScreen} from './useBookmarkEditorScreen';
+
+export function BookmarkEditorScreen(props: StackScreenProps<'BookmarkEditor'>) {
+  const {t} = useTranslation();
+  const screen = useBookmarkEditorScreen(props);
+  const {control, deleteBookmark} = screen;
+
+  return (
+    <Screen
+      title={t(deleteBookmark ? 'bookmarks.editTitle' : 'bookmarks.newTitle')}
+      subtitle={formatCoordinates(screen.position)}
+      onBack={screen.goBack}
+      headerAccessory={
+        deleteBookmark && (
+          <IconButton
+            icon="delete-outline"
+            color="danger"
+            label={t('bookmarks.delete')}
+            onPress={deleteBookmark}
+          />
+        )
+      }>
+      <ScreenScrollView>
+        <BookmarkField
+          control={control}
+          name="name"
+          lengthLimit={BOOKMARK_NAME_MAX_LENGTH}
+          selectTextOnFocus
+          enterKeyHint="done"
+        />
+        <BookmarkField
+          control={control}
+          name="note"
+          lengthLimit={BOOKMARK_NOTE_MAX_LENGTH}
+          placeholder={t('bookmarks.notePlaceholder')}
+          multiline
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('common.save')}
+          icon="bookmark"
+          isLoading={screen.isSaving}
+          onPress={() => screen.saveBookmark()}
+        />
+      </ScreenFooter>
+      {screen.isConfirmingDiscard && (
+        <Dialog
+          icon="edit-off"
+          tone="accent"
+          title={t('bookmarks.discardTitle')}
+          message={t('bookmarks.discardMessage')}
+          onDismiss={screen.continueEditing}
+          actions={[
+            {label: t('bookmarks.keepEditing'), onPress: screen.continueEditing},
+            {label: t('bookmarks.discard'), variant: 'danger', onPress: screen.discardChanges},
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}

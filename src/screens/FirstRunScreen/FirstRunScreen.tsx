@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  HeroScreen,
+  IconTile,
+  ListRow,
+  Logo,
+  PackDownloadOffer,
+  PackErrorBanner,
+  PackProgressCard,
+  Text,
+} from '@components';
+
+import {LocationCard} from './LocationCard';
+import {useFirstRunScreen} from './useFirstRunScreen';
+
+/** Shown on the first launch, and again whenever no usable pack is open. */
+export function FirstRunScreen() {
+  const {t} = useTranslation();
+  const screen = useFirstRunScreen();
+
+  const hero = (
+    <>
+      <Logo size={80} />
+      <Text role="heading" variant="display" color="white" marginTop="md">
+        {t('common.appName')}
+      </Text>
+      <Text color="onGuidanceSecondary" textAlign="center">
+        {t('common.tagline')}
+      </Text>
+    </>
+  );
+
+  if (screen.packProblem) {
+    return (
+      <HeroScreen
+        hero={hero}
+        footer={
+          <Button
+            variant="text"
+            isCompact
+            label={t('mapPack.checkAgain')}
+            onPress={screen.checkPackAgain}
+          />
+        }>
+        <Card padding="xs">
+          <ListRow
+            title={t(`mapPack.${screen.packProblem}Title`)}
+            subtitle={t('mapPack.dataIsSafe')}
+            leading={<IconTile icon="map" tone="danger" size={48} />}
+          />
+        </Card>
+        <PackDownloadOffer />
+        {screen.hasInstallError && <PackErrorBanner />}
+      </HeroScreen>
+    );
+  }
+
+  const locationActions = (
+    <>
+      <Button label={t('mapPack.firstRun.allow')} onPress={screen.allowLocation} />
+      <Button variant="text" isCompact label={t('common.notNow')} onPress={screen.skipLocation} />
+    </>
+  );
+
+  return (
+    <HeroScreen hero={hero} footer={screen.isAskingForLocation && locationActions}>
+      <PackProgressCard />
+      {screen.isAskingForLocation && <LocationCard />}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import {useMapPack} from '@domain/MapPack/useCases/useMapPack';
+import {useContainer} from '@hooks/useContainer';
+import {useSettings} from '@hooks/useSettings';
+
+export function useFirstRunScreen() {
+  const {locationStore} = useContainer();
+  const {settings, updateSettings} = useSettings();
+  const {state, activity, failure, loadPack} = useMapPack();
+  const completeFirstRun = () => updateSettings({firstRunCompleted: true});
+
+  return {
+    packProblem: activity === 'idle' && (state === 'missing' || state === 'corrupt') ? state : null,
+    // A damaged file is the problem itself, so it needs no second message.
+    hasInstallError: failure !== null && failure.code !== 'damaged_file',
+    isAskingForLocation: !settings.firstRunCompleted,
+    checkPackAgain: loadPack,
+    skipLocation: completeFirstRun,
+    allowLocation: () => locationStore.getState().requestPermission().finally(completeFirstRun),
+  };
+}

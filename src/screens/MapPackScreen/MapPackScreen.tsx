@@ -1,0 +1,80 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Banner,
+  Box,
+  Card,
+  Divider,
+  IconTile,
+  ListRow,
+  PackDownloadOffer,
+  PackErrorBanner,
+  PackProgressCard,
+  Row,
+  Screen,
+  ScreenScrollView,
+  SectionLabel,
+  Tag,
+  Text,
+} from '@components';
+
+import type {StackScreenProps} from '../screenParams';
+import {useMapPackScreen} from './useMapPackScreen';
+
+export function MapPackScreen(props: StackScreenProps<'MapPack'>) {
+  const {t} = useTranslation();
+  const screen = useMapPackScreen(props);
+
+  function renderUpdateSection() {
+    if (screen.activity === 'installing') {
+      return <PackProgressCard />;
+    }
+    if (screen.activity === 'switching') {
+      return <Banner icon="schedule" tone="primary" title={t('mapPack.switchPending')} />;
+    }
+    return (
+      <Box gap="md">
+        <PackErrorBanner />
+        <PackDownloadOffer />
+      </Box>
+    );
+  }
+
+  return (
+    <Screen title={t('mapPack.title')} onBack={screen.goBack}>
+      <ScreenScrollView>
+        <Card padding="xs">
+          <ListRow
+            title={screen.region}
+            subtitle={t(screen.isReleasePack ? 'mapPack.wholeCountry' : 'mapPack.notForNavigation')}
+            leading={<IconTile icon="map" size={48} />}
+            trailing={
+              <Tag
+                label={t(`mapPack.states.${screen.state}`)}
+                tone={screen.state === 'ready' ? 'success' : 'primary'}
+              />
+            }
+          />
+          <Box gap="md" padding="md" paddingTop="xs">
+            <Divider />
+            {screen.details.map(({label, value}) => (
+              <Row
+                key={label}
+                accessible
+                flexWrap="wrap"
+                justifyContent="space-between"
+                columnGap="md">
+                <Text variant="detail" color="textSecondary">
+                  {label}
+                </Text>
+                <Text variant="label">{value}</Text>
+              </Row>
+            ))}
+          </Box>
+        </Card>
+        <SectionLabel>{t('mapPack.updates')}</SectionLabel>
+        {renderUpdateSection()}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

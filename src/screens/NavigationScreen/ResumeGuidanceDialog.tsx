@@ -1,0 +1,4 @@
+// PLACEHOLDER: mounted inside the ready NavigationContainer, outside every screen.
+export function ResumeGuidanceDialog() {
+  return null;
+}

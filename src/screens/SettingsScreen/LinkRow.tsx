@@ -1,0 +1,17 @@
+import {Icon, type IconName, IconTile, ListRow, type ListRowProps} from '@components';
+import type {Tone} from '@theme/tones';
+
+interface LinkRowProps extends ListRowProps {
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function LinkRow({icon, tone, ...rowProps}: LinkRowProps) {
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<Icon name="chevron-right" color="outline" />}
+      {...rowProps}
+    />
+  );
+}
