@@ -1,0 +1,4 @@
+import type {QueryHandler} from '../queryHandler';
+
+// PLACEHOLDER
+export const handleNavigateQuery: QueryHandler = async () => ({});

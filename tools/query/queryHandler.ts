@@ -1,0 +1,27 @@
+import {z} from 'zod';
+
+import type {ActivePack} from '@store/activePack';
+import type {Fix, Language, Units} from '@types';
+
+export interface QueryContext {
+  pack: ActivePack;
+  language: Language;
+  units: Units;
+}
+
+/** Validates `request` with its own schema and returns the fields of the response. */
+export type QueryHandler = (request: unknown, context: QueryContext) => Promise<object>;
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
+export const fixSchema = positionSchema
+  .extend({
+    t: z.iso.datetime({offset: true}),
+    accuracyM: z.number().nonnegative(),
+    speedMps: z.number().nullable().default(null),
+    courseDeg: z.number().nullable().default(null),
+  })
+  .transform(({t, ...fields}): Fix => ({...fields, timestampMs: Date.parse(t)}));
