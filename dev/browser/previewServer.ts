@@ -1,0 +1,21 @@
+import {fork} from 'node:child_process';
+import path from 'node:path';
+
+export interface PreviewServer {
+  url: string;
+  stopServer(): void;
+}
+
+const SERVER_SCRIPT_PATH = path.resolve(__dirname, '../web/serve.mts');
+
+/** Starts the preview on a free loopback port. It exits with this process. */
+export function startPreviewServer(packDirectory: string): Promise<PreviewServer> {
+  const child = fork(SERVER_SCRIPT_PATH, ['--pack', packDirectory, '--port', '0'], {
+    execArgv: ['--import', 'tsx'],
+  });
+
+  return new Promise((resolve, reject) => {
+    child.once('message', ({url}: {url: string}) => resolve({url, stopServer: () => child.kill()}));
+    child.once('exit', code => reject(new Error(`The preview server exited with code ${code}`)));
+  });
+}

@@ -1,0 +1,4 @@
+import type {Scene} from '../scene';
+
+// PLACEHOLDER
+export const exploreScenes: Scene[] = [];
