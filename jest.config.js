@@ -42,13 +42,19 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit'),
-    createNodeProject('browser'),
+    {...createNodeProject('integration'), globalSetup: '<rootDir>/test/support/setUpSamplePack.ts'},
+    {
+      ...createNodeProject('browser'),
+      globalSetup: '<rootDir>/test/support/setUpPreview.ts',
+      globalTeardown: '<rootDir>/test/support/tearDownPreview.ts',
+    },
     createNodeProject('data'),
     {
       ...sharedOptions,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      globalSetup: '<rootDir>/test/support/setUpSamplePack.ts',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
       testMatch: ['<rootDir>/test/{acceptance,native,screens}/**/*.test.{ts,tsx}'],

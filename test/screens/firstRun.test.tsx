@@ -1,0 +1,47 @@
+import {screen} from '@testing-library/react-native';
+
+import {pressButton, renderApp} from '../support/renderApp';
+
+it('installs the bundled pack on the first launch', async () => {
+  await renderApp({isFreshInstall: true});
+
+  expect(screen.getByText('Your map is ready')).toBeOnTheScreen();
+});
+
+it('opens the map after location is allowed', async () => {
+  await renderApp({isFreshInstall: true});
+
+  await pressButton('Allow while using the app');
+
+  expect(await screen.findByRole('tab', {name: 'Map'})).toBeSelected();
+});
+
+it('is not shown again after a restart', async () => {
+  const app = await renderApp({isFreshInstall: true});
+  await pressButton('Not now');
+
+  await app.restartApp();
+
+  expect(await screen.findByRole('tab', {name: 'Map'})).toBeOnTheScreen();
+});
+
+it('follows the device language', async () => {
+  await renderApp({isFreshInstall: true, conditions: {languageCode: 'es'}});
+
+  expect(screen.getByText('Mirá dónde estás')).toBeOnTheScreen();
+});
+
+it('names the space that the pack needs when the disk is full', async () => {
+  await renderApp({isFreshInstall: true, conditions: {isDiskFull: true}});
+
+  expect(screen.getByText(/It needs \d+ MB of free space/)).toBeOnTheScreen();
+});
+
+it('installs the pack on Retry once there is space', async () => {
+  const app = await renderApp({isFreshInstall: true, conditions: {isDiskFull: true}});
+  await app.setConditions({isDiskFull: false});
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Your map is ready')).toBeOnTheScreen();
+});

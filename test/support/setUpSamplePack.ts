@@ -1,0 +1,1 @@
+export {ensureSamplePack as default} from '../../dev/sample/ensureSamplePack';

@@ -1,0 +1,3 @@
+export default function tearDownPreview() {
+  globalThis.previewServer.stopServer();
+}
