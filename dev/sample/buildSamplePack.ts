@@ -6,6 +6,7 @@ import {writeOsmPbf} from '../../tools/common/writeOsmPbf';
 import {buildPack} from '../../tools/pack/buildPack';
 import {ROOT_DIRECTORY, SAMPLE_PACK_DIRECTORY} from './ensureSamplePack';
 import {generateExtract} from './generator/generateExtract';
+import {generateLand} from './generator/land';
 import {isPackCurrent, writeSourceStamp} from './sourceStamp';
 
 const SOURCES = [
@@ -31,7 +32,13 @@ async function buildSamplePack(): Promise<void> {
     const osmPath = path.join(workDirectory, 'sample.osm.pbf');
     const outputDirectory = path.join(workDirectory, 'pack');
     await writeOsmPbf(osmPath, generateExtract().getElements());
-    await buildPack({osmFiles: [osmPath], outputDirectory, channel: 'sample', sources: SOURCES});
+    await buildPack({
+      osmFiles: [osmPath],
+      land: generateLand(),
+      outputDirectory,
+      channel: 'sample',
+      sources: SOURCES,
+    });
     writeSourceStamp(outputDirectory, ROOT_DIRECTORY, listSourcePaths());
     // A concurrent build may have finished first, and its pack may be in use.
     if (!isPackCurrent(SAMPLE_PACK_DIRECTORY, ROOT_DIRECTORY)) {

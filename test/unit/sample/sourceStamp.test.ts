@@ -1,0 +1,39 @@
+import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {isPackCurrent, writeSourceStamp} from '../../../dev/sample/sourceStamp';
+
+let directory;
+
+const writeSource = (filePath, text) => writeFileSync(path.join(directory, filePath), text);
+
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'source-stamp-'));
+  mkdirSync(path.join(directory, 'tables'));
+  writeSource('tables/streets.psv', 'Florida');
+  writeSource('builder.ts', 'export {}');
+  writeSourceStamp(directory, directory, ['tables', 'builder.ts']);
+});
+
+afterEach(() => rmSync(directory, {recursive: true}));
+
+it('keeps a pack current when a file that is not a source changes', () => {
+  writeSource('screen.tsx', 'export {}');
+
+  expect(isPackCurrent(directory, directory)).toBe(true);
+});
+
+it.each([
+  ['changed', () => writeSource('tables/streets.psv', 'Lavalle')],
+  ['added', () => writeSource('tables/areas.psv', '')],
+  ['removed', () => rmSync(path.join(directory, 'builder.ts'))],
+])('reports a pack as stale when a source is %s', (_, editSources) => {
+  editSources();
+
+  expect(isPackCurrent(directory, directory)).toBe(false);
+});
+
+it('reports a missing pack as stale', () => {
+  expect(isPackCurrent(path.join(directory, 'missing'), directory)).toBe(false);
+});
