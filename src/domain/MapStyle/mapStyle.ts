@@ -10,7 +10,7 @@ import {dayFlavor} from './dayFlavor';
 import type {MapFlavor} from './flavor';
 import {createBoundaryLayers, createGroundLayers} from './layers/groundLayers';
 import {createPlaceLayers, createWaterLabelLayers, PLACE_LAYER_IDS} from './layers/placeLayers';
-import {createPeakLayer, createPoiLayer, POI_LAYER_IDS} from './layers/poiLayers';
+import {createPeakLayer, createPoiLayers, POI_LAYER_IDS} from './layers/poiLayers';
 import {
   createHouseNumberLayer,
   createOnewayLayer,
@@ -58,6 +58,8 @@ function createLayers(options: MapStyleOptions): LayerSpecification[] {
   const flavor = MAP_FLAVORS[options.colorScheme];
   const hasStreets = visibility.streets || isGuidance;
   const hasTransit = visibility.transit && !isGuidance;
+  const pois = createPoiLayers(flavor, {isGuidance, hasTransit});
+  const roadNames = createRoadNameLayers(flavor);
   return [
     createGroundLayers(flavor),
     createBoundaryLayers(flavor),
@@ -65,12 +67,12 @@ function createLayers(options: MapStyleOptions): LayerSpecification[] {
     hasStreets && !isGuidance ? [createOnewayLayer(flavor)] : [],
     hasTransit ? createTransitLineLayers(flavor) : [],
     SLOTS_BELOW_LABELS.map(createSlotLayer),
-    hasStreets ? [createHouseNumberLayer(flavor), ...createRoadNameLayers(flavor)] : [],
-    hasStreets ? createShieldLayers(flavor) : [],
+    hasStreets ? [createHouseNumberLayer(flavor)] : [],
+    visibility.pois ? [pois.minor] : [],
+    hasStreets ? [roadNames.minor] : [],
+    visibility.pois ? [pois.major, createPeakLayer(flavor, units)] : [],
+    hasStreets ? [roadNames.major, ...createShieldLayers(flavor)] : [],
     createWaterLabelLayers(flavor, language),
-    visibility.pois
-      ? [createPoiLayer(flavor, {isGuidance, hasTransit}), createPeakLayer(flavor, units)]
-      : [],
     hasTransit ? createTransitLabelLayers(flavor) : [],
     createPlaceLayers(flavor, language),
     SLOTS_ABOVE_LABELS.map(createSlotLayer),

@@ -116,7 +116,7 @@ describe('layer toggles', () => {
   it('keeps fuel and hides cafés during guidance', () => {
     const fuel = addProperties(CAFE, {kind: 'fuel'});
 
-    expect(findDrawingLayerIds(fuel, {isGuidance: true})).toEqual(['pois']);
+    expect(findDrawingLayerIds(fuel, {isGuidance: true})).toEqual(['pois_minor']);
     expect(findDrawingLayerIds(CAFE, {isGuidance: true})).toEqual([]);
   });
 });

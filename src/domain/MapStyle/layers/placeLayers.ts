@@ -65,7 +65,7 @@ const LOCALITY_RANKS: LocalityRank[] = [
     filter: IS_METROPOLIS,
     font: MAP_FONTS.bold,
     sizes: {3: 11.5, 7: 15.5, 12: 21},
-    maxzoom: 12,
+    maxzoom: 12.8,
   },
 ];
 
@@ -158,7 +158,10 @@ export function createWaterLabelLayers(
         'text-letter-spacing': ['case', isSea, 0.2, 0.04],
         'text-max-width': 6,
       },
-      paint: {...createTextPaint(flavor.ocean_label, flavor.water), 'text-halo-width': 1},
+      paint: {
+        ...createTextPaint(flavor.ocean_label, flavor.earth),
+        'text-halo-width': ['case', hasKind('lake'), 1, 0],
+      },
     },
   ];
 }

@@ -12,9 +12,19 @@ import {createTextPaint, hasKind, interpolateByZoom, IS_PAST_MIN_ZOOM} from '../
 import {MAP_FONTS, type MapFlavor} from '../flavor';
 import {selectTileLayer} from './tileLayer';
 
-export const POI_LAYER_IDS = ['pois', 'pois_peaks'];
+export const POI_LAYER_IDS = ['pois_minor', 'pois_major', 'pois_peaks'];
 
 const LANDMARK_MAX_MIN_ZOOM = 14;
+
+const IS_MAJOR: ExpressionSpecification = ['>=', ['zoom'], ['+', ['get', 'min_zoom'], 1]];
+
+/** A label of three or more lines would cover whole blocks, so it waits for zoom 16. */
+const IS_LONG_URBAN_NAME: ExpressionSpecification = [
+  'all',
+  ['<', ['zoom'], 16],
+  ['>=', ['get', 'min_zoom'], 13],
+  ['>', ['length', ['to-string', ['get', 'name']]], 36],
+];
 
 /** What a driver needs or steers by. */
 const IS_GUIDANCE_POI: ExpressionSpecification = [
@@ -42,29 +52,35 @@ interface PoiLayerOptions {
   hasTransit: boolean;
 }
 
-export function createPoiLayer(
+/** `minor` holds the POIs in their first zoom level, which give way to street names. */
+export function createPoiLayers(
   flavor: MapFlavor,
   {isGuidance, hasTransit}: PoiLayerOptions,
-): SymbolLayerSpecification {
-  return {
-    id: 'pois',
+): Record<'minor' | 'major', SymbolLayerSpecification> {
+  const createLayer = (
+    id: string,
+    rankFilter: ExpressionSpecification,
+  ): SymbolLayerSpecification => ({
+    id,
     type: 'symbol',
     ...selectTileLayer('pois'),
     filter: [
       'all',
       IS_PAST_MIN_ZOOM,
-      ['!', hasKind('peak', 'lake', 'river')],
+      rankFilter,
+      ['!', hasKind('peak')],
+      ['!', IS_LONG_URBAN_NAME],
       isGuidance ? IS_GUIDANCE_POI : true,
       hasTransit ? ['!', ['has', 'is_transit']] : true,
     ],
     layout: {
       'symbol-sort-key': ['get', 'min_zoom'],
       'icon-image': ['concat', 'poi-', ['get', 'kind']],
-      'icon-size': interpolateByZoom({8: 0.75, 15: 0.92, 17: 1}),
-      'icon-padding': interpolateByZoom({13: 18, 16: 12, 18: 4}),
+      'icon-size': interpolateByZoom({8: 0.75, 15: 0.88, 17: 1}),
+      'icon-padding': interpolateByZoom({13: 12, 16: 7, 18: 2}),
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.bold],
-      'text-size': interpolateByZoom({8: 10, 15: 11, 18: 12}),
+      'text-size': interpolateByZoom({8: 10, 15: 10.5, 18: 12}),
       'text-anchor': 'top',
       'text-offset': [0, 1.1],
       'text-line-height': 1.1,
@@ -72,6 +88,10 @@ export function createPoiLayer(
       'text-padding': 4,
     },
     paint: createTextPaint(getLabelColor(flavor), flavor.city_label_halo),
+  });
+  return {
+    minor: createLayer('pois_minor', ['!', IS_MAJOR]),
+    major: createLayer('pois_major', IS_MAJOR),
   };
 }
 

@@ -77,7 +77,7 @@ export function getRoadClasses(flavor: MapFlavor): RoadClass[] {
     },
     {
       name: 'secondary',
-      widths: {7: 0.5, 10: 1, 11: 1.3, 13: 2.2, 14: 3.6, 15: 6.2, 16: 10.5, 19: 46},
+      widths: {7: 0.7, 10: 1.1, 11: 1.3, 13: 2.2, 14: 3.6, 15: 6.2, 16: 10.5, 19: 46},
       color: interpolateByZoom({10: extras.distantMinor, 11.5: flavor.minor_a}),
       casingColor: flavor.minor_casing,
       casingMinZoom: 10,
@@ -91,21 +91,21 @@ export function getRoadClasses(flavor: MapFlavor): RoadClass[] {
     },
     {
       name: 'avenue',
-      widths: {5: 0.4, 8: 1, 9: 1.3, 11: 1.7, 13: 3, 14: 5, 15: 8.5, 16: 14, 19: 56},
+      widths: {5: 0.5, 8: 1.4, 9: 1.4, 11: 1.7, 13: 3, 14: 5, 15: 8.5, 16: 14, 19: 56},
       color: interpolateByZoom({8: extras.distantPrimary, 10: flavor.major}),
       casingColor: flavor.major_casing_late,
       casingMinZoom: 8,
     },
     {
       name: 'trunk',
-      widths: {3: 0.4, 5: 0.9, 7: 1.4, 8: 1.7, 11: 2.4, 13: 3.8, 15: 9, 16: 14, 19: 56},
+      widths: {3: 0.4, 5: 1, 6: 1.5, 7: 1.8, 8: 1.8, 11: 2.4, 13: 3.8, 15: 9, 16: 14, 19: 56},
       color: interpolateByZoom({7: extras.distantTrunk, 9: extras.trunk}),
       casingColor: extras.trunkCasing,
       casingMinZoom: 7,
     },
     {
       name: 'motorway',
-      widths: {3: 0.6, 5: 1.2, 7: 1.7, 8: 2, 11: 2.7, 13: 4.2, 15: 9, 16: 14, 19: 56},
+      widths: {3: 0.6, 5: 1.2, 7: 1.9, 8: 2.1, 11: 2.7, 13: 4.2, 15: 9, 16: 14, 19: 56},
       color: interpolateByZoom({7: extras.distantTrunk, 9: flavor.highway}),
       casingColor: flavor.highway_casing_late,
       casingMinZoom: 5,

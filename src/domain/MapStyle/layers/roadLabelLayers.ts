@@ -19,7 +19,7 @@ const SHORT_NAME: ExpressionSpecification = [
 
 const NAME_LAYOUT: SymbolLayerSpecification['layout'] = {
   'symbol-placement': 'line',
-  'symbol-spacing': 280,
+  'symbol-spacing': interpolateByZoom({13: 200, 17: 300}),
   'text-field': SHORT_NAME,
   'text-max-angle': 30,
   'text-pitch-alignment': 'viewport',
@@ -57,10 +57,11 @@ export function createHouseNumberLayer(flavor: MapFlavor): SymbolLayerSpecificat
   };
 }
 
-export function createRoadNameLayers(flavor: MapFlavor): SymbolLayerSpecification[] {
-  const isMajor = hasRoadClass('avenue', 'trunk', 'motorway');
-  return [
-    {
+export function createRoadNameLayers(
+  flavor: MapFlavor,
+): Record<'minor' | 'major', SymbolLayerSpecification> {
+  return {
+    minor: {
       ...ROAD_SYMBOL,
       id: 'roads_labels_minor',
       minzoom: 14,
@@ -69,24 +70,24 @@ export function createRoadNameLayers(flavor: MapFlavor): SymbolLayerSpecificatio
         ...NAME_LAYOUT,
         'text-font': [MAP_FONTS.regular],
         'text-size': interpolateByZoom({14: 10, 16: 11.5, 18: 13.5}),
-        'text-padding': interpolateByZoom({14: 12, 16: 4}),
+        'text-padding': interpolateByZoom({14: 8, 15: 2}),
       },
       paint: createTextPaint(flavor.roads_label_minor, flavor.roads_label_minor_halo),
     },
-    {
+    major: {
       ...ROAD_SYMBOL,
       id: 'roads_labels_major',
       minzoom: 12,
-      filter: isMajor,
+      filter: hasRoadClass('avenue', 'trunk', 'motorway'),
       layout: {
         ...NAME_LAYOUT,
         'text-font': [MAP_FONTS.bold],
         'text-size': interpolateByZoom({12: 10, 15: 11.5, 18: 14}),
-        'text-padding': 8,
+        'text-padding': 5,
       },
       paint: createTextPaint(flavor.roads_label_major, flavor.roads_label_major_halo),
     },
-  ];
+  };
 }
 
 function createShieldLayer(
