@@ -1,6 +1,7 @@
 import {dayFlavor} from '@domain/MapStyle/dayFlavor';
 import type {MapFlavor} from '@domain/MapStyle/flavor';
 import {nightFlavor} from '@domain/MapStyle/nightFlavor';
+import {PUCK_ARROW_PATH} from '@domain/MapStyle/sprites';
 import {darkColors, lightColors} from '@theme/colors';
 
 import {createCenteredSprite, type Sprite} from './sprite';
@@ -93,7 +94,7 @@ function createOverlaySprites(): Sprite[] {
       52,
       `<circle r="25" fill="${route}" opacity=".18"/>
        <circle r="19" fill="#FFF" filter="url(#shadow)"/>
-       <path d="M0-11.5 9 9.5 0 5-9 9.5z" fill="${route}" stroke="${route}" stroke-linejoin="round"/>`,
+       <path d="${PUCK_ARROW_PATH}" fill="${route}" stroke="${route}" stroke-linejoin="round"/>`,
     ),
     createCenteredSprite(
       'maneuver-head',

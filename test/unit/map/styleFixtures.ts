@@ -1,6 +1,6 @@
 import {createMapStyle, MAP_FLAVORS, type MapStyleOptions} from '@domain/MapStyle/mapStyle';
 import {createMarkerOverlay} from '@domain/MapStyle/overlays/markerOverlay';
-import {resolveOverlay} from '@domain/MapStyle/overlays/overlay';
+import {createOverlayResolver} from '@domain/MapStyle/overlays/overlay';
 import {
   createTrackMarkerOverlay,
   createTrackOverlay,
@@ -49,7 +49,7 @@ export function createAllOverlays(colorScheme = 'light') {
     createTransitLegOverlay([{color: '#00835F', positions: line}]),
     createPinOverlay([{...position, name: 'Tortoni', kind: 'poi', category: 'cafe'}]),
     createBookmarkOverlay([{...position, id: 'b1', name: 'Hotel base'}]),
-  ].map(overlay => resolveOverlay(overlay, MAP_FLAVORS[colorScheme]));
+  ].map(createOverlayResolver(MAP_FLAVORS[colorScheme]));
 }
 
 /** The style as a renderer holds it once every overlay is added. */

@@ -32,14 +32,19 @@ export function getSlotLayerId(slot: OverlaySlot): string {
   return `slot_${slot}`;
 }
 
-export function resolveOverlay(overlay: Overlay, flavor: MapFlavor): MapOverlay {
-  return {
-    id: overlay.id,
-    data: overlay.data,
-    layers: overlay
-      .createLayers(flavor)
-      .map(layer => ({...layer, id: `${overlay.id}-${layer.id}`})),
-    beforeLayerId: getSlotLayerId(overlay.slot),
+/** Returns a function that colours an overlay, and returns the same result for the same overlay. */
+export function createOverlayResolver(flavor: MapFlavor): (overlay: Overlay) => MapOverlay {
+  const resolvedOverlays = new WeakMap<Overlay, MapOverlay>();
+  return overlay => {
+    const {id, data, slot, createLayers} = overlay;
+    const resolved = resolvedOverlays.get(overlay) ?? {
+      id,
+      data,
+      layers: createLayers(flavor).map(layer => ({...layer, id: `${id}-${layer.id}`})),
+      beforeLayerId: getSlotLayerId(slot),
+    };
+    resolvedOverlays.set(overlay, resolved);
+    return resolved;
   };
 }
 

@@ -1,0 +1,26 @@
+import {useMemo, useState} from 'react';
+
+import {type CameraTarget, resolveCamera, type ViewSize} from '@domain/MapStyle/camera';
+import type {MapInsets} from '@services';
+import {CAPITAL_POSITION} from '@utils/geo';
+
+const DEFAULT_TARGET: CameraTarget = {center: CAPITAL_POSITION, zoom: 12};
+
+/** Keeps `target` framed as the size and insets change, until `releaseTarget` is called. */
+export function useMapCamera(target: CameraTarget | undefined, size: ViewSize, insets: MapInsets) {
+  const {width, height} = size;
+  const {top, right, bottom, left} = insets;
+  const [releasedTarget, setReleasedTarget] = useState<CameraTarget>();
+  const activeTarget = target === releasedTarget ? undefined : target;
+
+  const activeCamera = useMemo(
+    () => activeTarget && resolveCamera(activeTarget, {width, height}, {top, right, bottom, left}),
+    [activeTarget, width, height, top, right, bottom, left],
+  );
+  const [camera, setCamera] = useState(activeCamera ?? resolveCamera(DEFAULT_TARGET, size, insets));
+  if (activeCamera && activeCamera !== camera) {
+    setCamera(activeCamera);
+  }
+
+  return {camera, releaseTarget: () => setReleasedTarget(target)};
+}
