@@ -7,8 +7,7 @@ import {getDistanceM} from '@utils/geo';
 
 import {matchAny} from './index/matchExpression';
 import type {SearchIndex} from './index/searchIndex';
-import {BLOCK_WORDS, CORNER_WORDS} from './interpretations/searchIntersections';
-import {isStreetName} from './interpretations/streets';
+import {BLOCK_WORDS, CORNER_WORDS, isStreetName} from './interpretations/streets';
 import {trimEnd} from './parseQuery';
 import {getDistancePenalty} from './ranking';
 import type {SearchScope} from './searchTypes';
@@ -86,8 +85,9 @@ export function splitAreaSuffixes(
     start++
   ) {
     const remainingTokens = trimEnd(tokens.slice(0, start), PREPOSITIONS);
-    const {text: previousText} = tokens[start - 1];
-    const isCrossStreet = CORNER_WORDS.has(previousText) || BLOCK_WORDS.has(previousText);
+    const isCrossStreet =
+      CORNER_WORDS.has(tokens[start].text) ||
+      [CORNER_WORDS, BLOCK_WORDS].some(words => words.has(tokens[start - 1].text));
     const isRepeated = splits.some(
       split => getPhraseKey(split.tokens) === getPhraseKey(remainingTokens),
     );

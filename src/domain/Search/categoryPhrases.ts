@@ -48,9 +48,9 @@ export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
   [['zoo'], 'zoologico, zoo'],
   [['peak'], 'cerro, montana, volcan, mountain, mount, peak, volcano'],
   [['glacier'], 'glaciar, glacier'],
-  [['waterfall'], 'cascada, catarata, waterfall, falls'],
+  [['waterfall'], 'cascada, waterfall'],
   [['lake'], 'lago, laguna, lake'],
-  [['river'], 'river'],
+
   [['beach'], 'playa, balneario, beach'],
   [['stadium'], 'estadio, cancha, stadium'],
   [['sports_centre'], 'gimnasio, polideportivo, gym, sports centre'],
@@ -86,6 +86,9 @@ export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
 
 /** These choose between namesakes, as in "provincia de Salta", but are not searches on their own. */
 export const QUALIFIER_PHRASES: typeof CATEGORY_PHRASES = [
+  [['waterfall'], 'catarata, salto, falls'],
+  [['river'], 'rio, river'],
+  [['peak'], 'monte, mt'],
   [['province'], 'provincia'],
   [['city', 'town', 'village'], 'ciudad, pueblo, localidad, city, town'],
   [['neighbourhood'], 'barrio, neighbourhood, neighborhood'],

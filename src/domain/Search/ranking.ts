@@ -13,7 +13,7 @@ const DISTANCE_UNIT_M = 1_000;
 /** People look for towns and landmarks from afar, but for streets and shops near them. */
 const FAR_SOUGHT_DISTANCE_WEIGHT = 0.7;
 const MIN_LANDMARK_IMPORTANCE = 34;
-const COMPLETE_PLACE_NAME_BONUS = 12;
+const COMPLETE_PLACE_NAME_BONUS = 8;
 const ALT_NAME_PENALTY = 3;
 
 export type Rankable = Pick<
@@ -56,7 +56,9 @@ export function scoreEntry(entry: Rankable, matchName: NameMatcher, biasPosition
   entry.names.forEach((name, nameIndex) => {
     const match = matchName(name);
     if (match) {
-      const tier = !match.hasTypo && isPrefixMatch(entry, name, match) ? 'prefix' : 'otherWord';
+      // Only streets go by their name with or without its type and titles.
+      const isLoose = match.hasTypo || (match.hasSurplus && entry.kind !== 'address');
+      const tier = !isLoose && isPrefixMatch(entry, name, match) ? 'prefix' : 'otherWord';
       const bonus = match.isComplete && entry.kind === 'place' ? COMPLETE_PLACE_NAME_BONUS : 0;
       matchScore = Math.max(
         matchScore,

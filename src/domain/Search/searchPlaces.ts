@@ -80,7 +80,7 @@ export function searchPlaces(
     return [];
   }
   const scope = {index, biasPosition: input.biasPosition ?? biasPosition, filters: []};
-  return selectResults(index, [
+  return selectResults(scope, [
     ...searchBookmarks(scope, tokens, bookmarks),
     ...searchTokens(scope, tokens),
   ]);

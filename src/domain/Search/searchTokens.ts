@@ -1,26 +1,25 @@
 import {STREET_TAG} from '@infra/search/indexTags';
-import type {QueryToken} from '@infra/search/matchName';
-import {parseCardinal} from '@infra/search/tokenizer';
 
 import {type AreaSplit, splitAreaSuffixes} from './areaSuffixes';
-import {findCorrections} from './index/matchExpression';
 import {NUMBER_MARKERS, searchAddresses} from './interpretations/searchAddresses';
 import {
   searchBrand,
   searchCategory,
   searchNameInCategory,
 } from './interpretations/searchCategories';
+import {searchBlocks, searchIntersections} from './interpretations/searchIntersections';
+import {searchMilestones} from './interpretations/searchMilestones';
+import {addFilter, searchNames} from './interpretations/searchNames';
 import {
   BLOCK_WORDS,
   CORNER_WORDS,
-  searchBlocks,
-  searchIntersections,
-} from './interpretations/searchIntersections';
-import {searchMilestones} from './interpretations/searchMilestones';
-import {addFilter, searchNames} from './interpretations/searchNames';
-import {isStreetName} from './interpretations/streets';
+  findStreets,
+  isStreetName,
+  scoreStreetPoint,
+} from './interpretations/streets';
 import {TIER_SCORES} from './ranking';
-import type {Interpretation, ScoredResult, SearchScope} from './searchTypes';
+import {relaxTokens, respaceTokens, shortenTokens} from './relaxQuery';
+import type {Interpretation, ScoredResult} from './searchTypes';
 
 const INTERPRETATIONS = [
   searchNames,
@@ -50,29 +49,10 @@ function shiftScores(results: readonly ScoredResult[], offset: number): ScoredRe
 }
 
 const interpretTokens: Interpretation = (scope, tokens) =>
-  INTERPRETATIONS.flatMap(interpret => interpret(scope, tokens));
+  tokens.length > 0 ? INTERPRETATIONS.flatMap(interpret => interpret(scope, tokens)) : [];
 
-/** Makes first names, descriptors and years optional, and allows one typo in each other word. */
-function relaxTokens({index}: SearchScope, tokens: readonly QueryToken[]): QueryToken[] {
-  const hasWord = tokens.some(
-    ({role, text}) => role === 'word' && text !== 'san' && text.length > 2,
-  );
-  return tokens.map((token, tokenIndex) => {
-    const isYear = tokens[tokenIndex - 1]?.text === 'de' && /^1[89]\d\d$/.test(token.text);
-    if (hasWord && (token.role === 'firstName' || token.role === 'descriptor' || isYear)) {
-      return {...token, role: 'title'};
-    }
-    const corrections = findCorrections(index, token);
-    return corrections.length > 0 ? {...token, corrections} : token;
-  });
-}
-
-const interpretLeniently: Interpretation = (scope, tokens) => {
-  const relaxedTokens = relaxTokens(scope, tokens);
-  return relaxedTokens.some((token, index) => token !== tokens[index])
-    ? interpretTokens(scope, relaxedTokens)
-    : [];
-};
+const interpretLeniently: Interpretation = (scope, tokens) =>
+  interpretTokens(scope, relaxTokens(scope.index, tokens));
 
 function searchAreas(splits: readonly AreaSplit[], interpret: Interpretation): ScoredResult[] {
   const searchSplits = (isExplicit: boolean) =>
@@ -106,14 +86,13 @@ const searchUnfinishedQuery: Interpretation = (scope, tokens) => {
     : [];
 };
 
-/** Returns `tokens` without what follows the last comma or number: a place the index lacks. */
-function removeUnknownSuffix(tokens: readonly QueryToken[]): readonly QueryToken[] {
-  const suffixIndex = tokens.findLastIndex(
-    (token, index) =>
-      token.followsComma || (index > 1 && parseCardinal(tokens[index - 1]) !== null),
+/** The first street of a corner that the index does not have. */
+const searchLeadingStreet: Interpretation = (scope, tokens) => {
+  const wordIndex = tokens.findIndex(({text}) => CORNER_WORDS.has(text) || BLOCK_WORDS.has(text));
+  return findStreets(scope, tokens.slice(0, Math.max(0, wordIndex))).map(({street, nameScore}) =>
+    scoreStreetPoint(scope, {...street, isApproximate: true}, nameScore),
   );
-  return tokens.slice(0, Math.max(0, suffixIndex));
-}
+};
 
 /** Reads the query strictly first, and then more and more loosely until something convinces. */
 export const searchTokens: Interpretation = (scope, tokens) => {
@@ -121,20 +100,34 @@ export const searchTokens: Interpretation = (scope, tokens) => {
     return [];
   }
   const splits = splitAreaSuffixes(scope, tokens);
-  const results = [...interpretTokens(scope, tokens), ...searchAreas(splits, interpretTokens)];
-  if (getBestScore(results) < CONVINCING_SCORE) {
-    results.push(...searchUnfinishedQuery(scope, tokens));
+  // When nothing is inside the named area, the results nearest to it are the best answer.
+  const unrestrictedSplits = splits.map(split => ({
+    ...split,
+    scope: {...split.scope, filters: []},
+  }));
+  const searchEverywhere = (interpret: Interpretation) => [
+    ...interpret(scope, tokens),
+    ...searchAreas(splits, interpret),
+  ];
+
+  const results: ScoredResult[] = [];
+  for (const interpret of [interpretTokens, searchUnfinishedQuery, interpretLeniently]) {
+    if (getBestScore(results) < CONVINCING_SCORE) {
+      results.push(...searchEverywhere(interpret));
+    }
   }
-  if (getBestScore(results) < CONVINCING_SCORE) {
-    results.push(...interpretLeniently(scope, tokens), ...searchAreas(splits, interpretLeniently));
-  }
-  if (results.length === 0) {
-    // Nothing is inside the named area, so the results nearest to it follow.
-    const unrestrictedSplits = splits.map(split => ({
-      ...split,
-      scope: {...split.scope, filters: []},
-    }));
-    results.push(...searchAreas(unrestrictedSplits, interpretTokens));
-  }
-  return results.length > 0 ? results : searchTokens(scope, removeUnknownSuffix(tokens));
+
+  const fallbacks = [
+    () =>
+      [interpretTokens, searchLeadingStreet].flatMap(interpret =>
+        searchAreas(unrestrictedSplits, interpret),
+      ),
+    () => interpretTokens(scope, respaceTokens(scope.index, tokens)),
+    () => searchTokens(scope, shortenTokens(tokens)),
+    () => searchLeadingStreet(scope, tokens),
+  ];
+  return fallbacks.reduce(
+    (found, runFallback) => (found.length > 0 ? found : runFallback()),
+    results,
+  );
 };

@@ -2,9 +2,10 @@ import {NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
 import type {Place, PlaceKind} from '@types';
 import {getDistanceM} from '@utils/geo';
 
-import type {SearchIndex} from './index/searchIndex';
+import type {PlaceRecord} from './index/searchIndex';
+import {projectOntoStreets} from './index/streetLines';
 import {TIER_SCORES} from './ranking';
-import type {ScoredResult} from './searchTypes';
+import type {ScoredResult, SearchScope} from './searchTypes';
 
 export const MAX_CATEGORY_RESULTS = 20;
 /** Keeps one kind, such as the many streets named San Martín, from crowding out the others. */
@@ -16,6 +17,7 @@ export const MAX_COUNTS_BY_KIND: Record<PlaceKind, number> = {
   bookmark: 5,
 };
 const MIN_CATEGORY_SCORE = (TIER_SCORES.category + TIER_SCORES.prefix) / 2;
+const NEARBY_STREET_DISTANCE_M = 3_000;
 const SAME_ADDRESS_DISTANCE_M = 140;
 
 function isSamePlace(first: Place, second: Place): boolean {
@@ -44,8 +46,17 @@ function isSamePlace(first: Place, second: Place): boolean {
   }
 }
 
+/** A street that passes near the user is shown at its nearest point rather than at its middle. */
+function loadNearestPlace({index, biasPosition}: SearchScope, record: PlaceRecord): Place {
+  const [nearest] = record.streetId
+    ? projectOntoStreets(index, [record.streetId], biasPosition)
+    : [];
+  const isNear = nearest && nearest.distanceM < NEARBY_STREET_DISTANCE_M;
+  return index.loadPlace(isNear ? {...record, position: nearest.position} : record);
+}
+
 /** Returns the best results, each place once. */
-export function selectResults(index: SearchIndex, results: ScoredResult[]): Place[] {
+export function selectResults(scope: SearchScope, results: ScoredResult[]): Place[] {
   const places: Place[] = [];
   const countsByKind = {address: 0, place: 0, station: 0, poi: 0, bookmark: 0};
   let hasExactAddress = false;
@@ -56,7 +67,7 @@ export function selectResults(index: SearchIndex, results: ScoredResult[]): Plac
     if (countsByKind[record.kind] >= maxCount || (record.isApproximate && hasExactAddress)) {
       continue;
     }
-    const place = index.loadPlace(record);
+    const place = loadNearestPlace(scope, record);
     if (!places.some(other => isSamePlace(other, place))) {
       places.push(place);
       countsByKind[record.kind]++;

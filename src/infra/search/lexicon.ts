@@ -17,6 +17,7 @@ export const VARIANTS_BY_WORD: Record<string, string> = {
   calle: 'street st',
   camino: 'cno',
   capitan: 'cap',
+  ciudad: 'cdad',
   comandante: 'cte cmte cdte',
   comodoro: 'cdro cmdro',
   cordoba: 'cba',

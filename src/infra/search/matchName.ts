@@ -13,9 +13,11 @@ export interface NameMatch {
   penalty: number;
   /** Index of the first matched name token that is not a stop word. */
   startIndex: number;
-  /** True when every word and number of the name was typed in full. */
+  /** True when every word, first name and number of the name was typed in full. */
   isComplete: boolean;
   hasTypo: boolean;
+  /** True when the query has a street type, title or initial that the name lacks. */
+  hasSurplus: boolean;
 }
 
 const TOKEN_PENALTIES = {identical: 0, variant: 1, initial: 2, partial: 4, typo: 15};
@@ -90,7 +92,13 @@ export function createNameMatcher(queryTokens: readonly QueryToken[]): NameMatch
   const optionalTokens = queryTokens.filter(token => !requiredTokens.includes(token));
 
   return nameTokens => {
-    const match = {penalty: 0, startIndex: nameTokens.length, isComplete: true, hasTypo: false};
+    const match = {
+      penalty: 0,
+      startIndex: nameTokens.length,
+      isComplete: true,
+      hasTypo: false,
+      hasSurplus: false,
+    };
     const isMatched: boolean[] = [];
 
     /** Pairs `queryToken` with the closest unpaired name token, and returns its index or -1. */
@@ -128,7 +136,7 @@ export function createNameMatcher(queryTokens: readonly QueryToken[]): NameMatch
     for (const token of optionalTokens) {
       if (pairToken(token, compareTokens) === -1 && pairToken(token, compareInitials) === -1) {
         match.penalty += getSurplusPenalty(token);
-        match.isComplete &&= token.role === 'stopWord';
+        match.hasSurplus ||= token.role !== 'stopWord';
       }
     }
 
@@ -136,7 +144,7 @@ export function createNameMatcher(queryTokens: readonly QueryToken[]): NameMatch
     nameTokens.forEach((token, index) => {
       if (!isMatched[index]) {
         omissionPenalty += OMISSION_PENALTIES[token.role];
-        match.isComplete &&= !isSignificant(token);
+        match.isComplete &&= !isSignificant(token) && token.role !== 'firstName';
       }
     });
     match.penalty += Math.min(omissionPenalty, MAX_OMISSION_PENALTY);

@@ -58,7 +58,7 @@ function startsWithDigit(word: string): boolean {
  */
 function getTerm(word: string): string {
   if (startsWithDigit(word)) {
-    return word.replace(/^0+(?=\d)|\D/g, '');
+    return word.replace(/\D/g, '');
   }
   return word
     .replace(/([^c])h+/g, '$1')

@@ -66,7 +66,7 @@ export class StreetResolver {
       name,
       altNames: [],
       category: classifyStreetName(name),
-      importance: getStreetImportance('service', 0),
+      importance: getStreetImportance(name, 'service', 0),
       position,
       radiusM: 0,
       region,

@@ -1,3 +1,4 @@
+import {NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
 import type {PoiCategory} from '@types';
 import {clampNumber} from '@utils/number';
 
@@ -35,6 +36,7 @@ const POI_IMPORTANCE: Partial<Record<PoiCategory, number>> = {
   cemetery: 11,
 };
 
+const NATIONAL_ROUTE_IMPORTANCE = 40;
 const DEFAULT_STREET_IMPORTANCE = 10;
 const STREET_IMPORTANCE: Partial<Record<RoadClass, number>> = {
   motorway: 24,
@@ -67,7 +69,7 @@ export function getAreaImportance(area: Area): number {
       if (getCapitalLevel(area.tags) <= PROVINCE_ADMIN_LEVEL) {
         return MIN_CAPITAL_IMPORTANCE + 3 * magnitude;
       }
-      return (isInhabited(area) ? 20 + 12 * magnitude : 10) + notabilityBonus;
+      return (isInhabited(area) ? 24 + 9 * magnitude : 10) + notabilityBonus;
     }
   }
 }
@@ -89,7 +91,11 @@ export function getPoiImportance(category: PoiCategory, feature: Feature): numbe
   );
 }
 
-export function getStreetImportance(roadClass: RoadClass, lengthM: number): number {
+export function getStreetImportance(name: string, roadClass: RoadClass, lengthM: number): number {
+  if (name.startsWith(NATIONAL_ROUTE_PREFIX)) {
+    return NATIONAL_ROUTE_IMPORTANCE;
+  }
+
   const lengthBonus = clampNumber(2 * Math.log2(lengthM / 1000), -2, 8);
   return (STREET_IMPORTANCE[roadClass] ?? DEFAULT_STREET_IMPORTANCE) + lengthBonus;
 }

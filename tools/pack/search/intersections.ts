@@ -3,6 +3,7 @@ import {getDistanceM, interpolatePosition} from '@utils/geo';
 
 import type {OsmReader} from '../osm/OsmReader';
 import {getOrCreate} from './collections';
+import {createImpliedCrossingFinder} from './impliedIntersections';
 import type {Street} from './types';
 
 /** The carriageways of Avenida 9 de Julio, the widest street, make one intersection. */
@@ -29,7 +30,7 @@ function clusterPositions(positions: readonly LatLon[]): LatLon[] {
   return clusters.map(({mean}) => mean);
 }
 
-/** Yields the nodes that each street shares with the streets before it in `streets`. */
+/** Yields where each of `streets`, which are in order of ID, meets the streets before it. */
 export function* iterateIntersections(
   reader: OsmReader,
   streets: readonly Street[],
@@ -40,6 +41,7 @@ export function* iterateIntersections(
   const nextLinks = new Uint32Array(linkCount);
   const streetIndexes = new Uint32Array(linkCount);
   let freeLink = 1;
+  const findImpliedCrossings = createImpliedCrossingFinder(streets);
 
   for (const [streetIndex, street] of streets.entries()) {
     const offsetsByCrossStreet = new Map<Street, number[]>();
@@ -52,11 +54,18 @@ export function* iterateIntersections(
       firstLinks[nodeIndex] = freeLink++;
     });
 
+    const positionsByCrossStreet = new Map<Street, LatLon[]>();
+    for (const {crossStreet, position} of findImpliedCrossings(street)) {
+      getOrCreate(positionsByCrossStreet, crossStreet, () => []).push(position);
+    }
+    // Shared nodes replace the implied crossings of the same pair.
     for (const [crossStreet, offsets] of offsetsByCrossStreet) {
-      if (crossStreet.name !== street.name) {
-        const positions = removeSharedStretches(offsets).map(offset =>
-          reader.getPosition(street.nodeIndexes[offset]),
-        );
+      const nodeIndexes = removeSharedStretches(offsets).map(offset => street.nodeIndexes[offset]);
+      positionsByCrossStreet.set(crossStreet, reader.getPositions(nodeIndexes));
+    }
+
+    for (const [crossStreet, positions] of positionsByCrossStreet) {
+      if (crossStreet.id < street.id && crossStreet.name !== street.name) {
         for (const position of clusterPositions(positions)) {
           yield {street, crossStreet, position};
         }

@@ -55,6 +55,8 @@ const DUPLICATE_DISTANCES_M: Partial<Record<Category, number>> = {
   peak: 1_000,
   border_control: 1_000,
   toll_booth: 500,
+  hospital: 400,
+  museum: 400,
   park: 400,
 };
 

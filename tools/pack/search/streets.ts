@@ -117,7 +117,7 @@ function createStreet(group: WayGroup, reader: OsmReader, locator: RegionLocator
     name,
     altNames: selectAltNames(name, group.altNames),
     category: classifyStreetName(name),
-    importance: getStreetImportance(mainClass, 2 * radiusM),
+    importance: getStreetImportance(name, mainClass, 2 * radiusM),
     position: projectOntoLines(center, lines).position,
     radiusM,
     region: locator.getCommonRegion([...regions]),

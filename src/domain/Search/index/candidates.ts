@@ -84,6 +84,7 @@ export function findNearestIds(
 /** For an expression with many matches: the important ones of the region and town, and the nearest. */
 export function findLocalIds(index: SearchIndex, expression: string, position: LatLon): number[] {
   const ids = [];
+  let crowdedExpression = expression;
   for (const level of [
     GRID_LEVELS.region,
     GRID_LEVELS.city,
@@ -93,19 +94,13 @@ export function findLocalIds(index: SearchIndex, expression: string, position: L
     const localExpression = matchAround(expression, position, level);
     const importantIds = findImportantIds(index, localExpression);
     ids.push(...importantIds);
-    const isExhaustive = importantIds.length < CANDIDATES_PER_SOURCE;
-    if (isExhaustive || level === GRID_LEVELS.district) {
-      const crowdedExpression = isExhaustive
-        ? matchAround(expression, position, level + 1)
-        : localExpression;
-      const options = {position, limit: CANDIDATES_PER_SOURCE};
-      ids.push(
-        ...selectNearestRows(index, crowdedExpression, options, MAX_SCANNED_CANDIDATES).map(
-          ({id}) => id,
-        ),
-      );
+    if (importantIds.length < CANDIDATES_PER_SOURCE) {
       break;
     }
+    crowdedExpression = localExpression;
   }
-  return ids;
+  // The smallest area that overflowed the limit may hold nearer matches of less importance.
+  const options = {position, limit: CANDIDATES_PER_SOURCE};
+  const nearestRows = selectNearestRows(index, crowdedExpression, options, MAX_SCANNED_CANDIDATES);
+  return [...ids, ...nearestRows.map(({id}) => id)];
 }

@@ -49,6 +49,10 @@ export function matchTokens(index: SearchIndex, tokens: readonly QueryToken[]): 
   );
 }
 
+export function isIndexedTerm(index: SearchIndex, {terms}: QueryToken): boolean {
+  return index.selectRows('SELECT term FROM terms WHERE term = ?', [terms[0]]).length > 0;
+}
+
 /** Returns every deletion, transposition, substitution and insertion of one letter. */
 function generateEdits(term: string): string[] {
   const edits = [];
@@ -73,5 +77,8 @@ export function findCorrections(
   }
   const upperBoundSuffix = isPartial && term.length >= MIN_CORRECTED_PREFIX_LENGTH ? '{' : '';
   const parameters = [JSON.stringify(generateEdits(term)), upperBoundSuffix];
-  return index.selectRows<{term: string}>(SELECT_CORRECTIONS, parameters).map(row => row.term);
+  return index
+    .selectRows<{term: string}>(SELECT_CORRECTIONS, parameters)
+    .map(row => row.term)
+    .filter(correction => correction !== term);
 }

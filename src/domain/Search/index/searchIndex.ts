@@ -35,6 +35,8 @@ export interface PlaceRecord {
   regionId: number | null;
   details?: string | null;
   isApproximate?: boolean;
+  /** Set for a street as a whole, whose `position` is its middle. */
+  streetId?: number;
 }
 
 export interface Entry extends PlaceRecord {
@@ -57,17 +59,19 @@ function getPlaceKind(category: Category): PlaceKind {
 }
 
 function parseEntry(row: EntryRow): Entry {
+  const kind = getPlaceKind(row.category);
   return {
     id: row.id,
     name: row.name,
     names: [row.name, ...(row.alt_names?.split(ALT_NAME_SEPARATOR) ?? [])].map(tokenizeText),
-    kind: getPlaceKind(row.category),
+    kind,
     category: row.category,
     importance: row.importance,
     position: decodePosition(row.lat, row.lon),
     radiusM: row.radius_m,
     regionId: row.region_id,
     details: row.details,
+    streetId: kind === 'address' ? row.id : undefined,
   };
 }
 

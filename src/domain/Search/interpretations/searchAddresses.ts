@@ -5,7 +5,7 @@ import {locateHouseNumber} from '../index/houseNumbers';
 import type {Entry, PlaceRecord, SearchIndex} from '../index/searchIndex';
 import {trimEnd} from '../parseQuery';
 import type {Interpretation} from '../searchTypes';
-import {findStreets, scoreStreetPoint} from './streets';
+import {CORNER_WORDS, findStreets, scoreStreetPoint} from './streets';
 
 const MAX_STREET_COUNT = 8;
 /** "Corrientes al 300", "Corrientes N° 348". */
@@ -40,7 +40,9 @@ function getStreetTokens(
     const role = followingTokens.at(0)?.role;
     return role === 'stopWord' || role === 'number' || role === 'initial' ? [] : followingTokens;
   }
-  return isAddressDetail(followingTokens)
+  const isCrossStreet =
+    CORNER_WORDS.has(tokens[numberIndex - 1].text) && tokens[numberIndex - 2]?.role === 'number';
+  return isAddressDetail(followingTokens) && !isCrossStreet
     ? trimEnd(tokens.slice(0, numberIndex), NUMBER_MARKERS)
     : [];
 }
@@ -53,9 +55,12 @@ export function removeHouseNumber(tokens: readonly QueryToken[]): readonly Query
 
 function locateAddress(index: SearchIndex, street: Entry, houseNumber: number): PlaceRecord {
   const location = locateHouseNumber(index, street.id, houseNumber);
-  return location && !location.isApproximate
-    ? {...location, name: `${street.name} ${houseNumber}`, kind: 'address', category: 'address'}
-    : {...street, ...location, isApproximate: true};
+  if (!location) {
+    return {...street, isApproximate: true};
+  }
+  return location.isApproximate
+    ? {...location, name: street.name, kind: 'address', category: street.category}
+    : {...location, name: `${street.name} ${houseNumber}`, kind: 'address', category: 'address'};
 }
 
 /** Tries each number as the house number, because numbers also occur in street names. */

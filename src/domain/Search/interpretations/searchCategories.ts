@@ -1,5 +1,4 @@
 import type {Facet} from '@infra/search/indexTags';
-import type {QueryToken} from '@infra/search/matchName';
 import {getPhraseKey, type Token, tokenizeText} from '@infra/search/tokenizer';
 import {getDistanceM} from '@utils/geo';
 
@@ -17,6 +16,9 @@ const MAX_PHRASE_LENGTH = 3;
 const MIN_PARTIAL_PHRASE_LENGTH = 5;
 /** "Hotel Colón" is a better match for "hotel colon" than a hotel named "Colón". */
 const IMPLIED_CATEGORY_PENALTY = 3;
+
+/** Above other shops, but below a city that a chain is named after. */
+const BRAND_IMPORTANCE = 32;
 
 /** Ignores plural endings. */
 function getStemKey(tokens: readonly Token[]): string {
@@ -94,7 +96,7 @@ export const searchBrand: Interpretation = (scope, tokens) => {
   return searchNearest(
     scope,
     matchRequiredTokens(brandScope, completeTokens),
-    TIER_SCORES.category,
+    TIER_SCORES.prefix + BRAND_IMPORTANCE,
   );
 };
 

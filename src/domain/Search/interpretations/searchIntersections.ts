@@ -16,10 +16,7 @@ import {trimEnd} from '../parseQuery';
 import type {Interpretation, ScoredResult, SearchScope} from '../searchTypes';
 import {removeHouseNumber} from './searchAddresses';
 import {addFilter, matchRequiredTokens} from './searchNames';
-import {isStreetName, scoreStreet, scoreStreetPoint} from './streets';
-
-export const CORNER_WORDS = new Set(['y', 'e', 'esq', 'esquina', 'con', 'casi', 'and', 'at']);
-export const BLOCK_WORDS = new Set(['entre', 'between']);
+import {BLOCK_WORDS, CORNER_WORDS, isStreetName, scoreStreet, scoreStreetPoint} from './streets';
 
 const MAX_STREETS_PER_NAME = 400;
 const MAX_DISTANT_STREETS = 24;

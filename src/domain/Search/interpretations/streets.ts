@@ -8,6 +8,9 @@ import {estimateDistanceM, getBestNamePenalty, getDistancePenalty, TIER_SCORES} 
 import type {ScoredResult, SearchScope} from '../searchTypes';
 import {addFilter, findCandidates} from './searchNames';
 
+export const CORNER_WORDS = new Set(['y', 'e', 'esq', 'esquina', 'con', 'casi', 'and', 'at']);
+export const BLOCK_WORDS = new Set(['entre', 'between']);
+
 /** Once a number or a corner is given, a small street is almost as likely as an avenue. */
 const STREET_IMPORTANCE_WEIGHT = 0.3;
 const EXACT_POSITION_BONUS = 18;
