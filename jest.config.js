@@ -18,6 +18,7 @@ const transformedPackages = [
   'pbf',
   'polylabel',
   'react-error-boundary',
+  'saxen',
   'potpack',
   'standard-navigation',
   'suncalc',

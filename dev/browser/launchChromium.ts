@@ -15,6 +15,11 @@ export function launchChromium(): Promise<Browser> {
   // Software WebGL draws the map on a machine with no GPU.
   return chromium.launch({
     executablePath,
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      '--font-render-hinting=none',
+    ],
   });
 }
