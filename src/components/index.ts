@@ -18,6 +18,7 @@ export * from './LineBadge/LineBadge';
 export * from './ListRow/ListRow';
 export * from './LocationRequiredBanner/LocationRequiredBanner';
 export * from './Logo/Logo';
+export * from './MapCanvas/MapCanvas';
 export * from './PackDownload/PackDownloadOffer';
 export * from './PackDownload/PackErrorBanner';
 export * from './PackProgressCard/PackProgressCard';
