@@ -1,5 +1,3 @@
-import FlatQueue from 'flatqueue';
-
 import {createProfile} from '@domain/Routing/profile';
 import {type NodeKind, RoadFlag} from '@infra/routing/road';
 import {CAR_PROFILE_COUNT} from '@infra/routing/routingFormat';
@@ -10,9 +8,11 @@ import {getEdgeRoad, type RoadGraph} from '../roadGraph';
 import {ArcLists} from './ArcLists';
 import {ShortcutFinder} from './ShortcutFinder';
 
-const MAX_WITNESS_SETTLED_COUNT = 1000;
-const DEPTH_WEIGHT = 0.25;
-const NODES_PER_REPORT = 4096;
+/** Limits a witness search, for each arc of the contracted node. */
+const SETTLED_COUNT_PER_ARC = 25;
+/** Spreads contraction evenly, which keeps the hierarchy shallow. */
+const DEPTH_WEIGHT = 0.15;
+const THRESHOLD_STEP = 0.1;
 
 /** The arcs of each node lead to and from nodes that are later in `order`. */
 export interface Hierarchy {
@@ -49,14 +49,19 @@ function createArcs(graph: RoadGraph): Pick<Hierarchy, 'outgoing' | 'incoming'> 
   return {outgoing, incoming};
 }
 
-/** Builds one contraction hierarchy that is exact for every car profile. */
+/**
+ * Builds one contraction hierarchy that is exact for every car profile. Each round contracts the
+ * nodes whose priority is under a rising threshold, in spatial order, which suits the CPU cache.
+ */
 export function contractGraph(graph: RoadGraph, reportProgress: ReportProgress): Hierarchy {
   const {nodeCount} = graph;
   const {outgoing, incoming} = createArcs(graph);
   const finder = new ShortcutFinder(outgoing, incoming);
   const depths = new Uint16Array(nodeCount);
+  // Updated lazily, when the threshold reaches the last known value.
+  const priorities = new Float32Array(nodeCount);
   const order = new Uint32Array(nodeCount);
-  const queue = new FlatQueue<number>(nodeCount);
+  let contractedCount = 0;
 
   function detachNode(node: number, arcs: ArcLists, oppositeArcs: ArcLists) {
     arcs.forEachArc(node, neighbor => {
@@ -65,18 +70,12 @@ export function contractGraph(graph: RoadGraph, reportProgress: ReportProgress):
     });
   }
 
-  for (let node = 0; node < nodeCount; node++) {
-    queue.push(node, node / nodeCount - 1);
-  }
-  for (let rank = 0; rank < nodeCount; ) {
-    const node = queue.pop()!;
-    const shortcuts = finder.findShortcuts(node, MAX_WITNESS_SETTLED_COUNT);
-    const arcCount = outgoing.countArcs(node) + incoming.countArcs(node);
-    const priority = shortcuts.length / Math.max(arcCount, 1) + depths[node] * DEPTH_WEIGHT;
-    // Priorities are updated lazily: a node whose priority has risen goes back in the queue.
-    if (priority > (queue.peekValue() ?? Infinity)) {
-      queue.push(node, priority);
-      continue;
+  function tryContractNode(node: number, threshold: number): boolean {
+    const arcCount = Math.max(outgoing.countArcs(node) + incoming.countArcs(node), 1);
+    const shortcuts = finder.findShortcuts(node, arcCount * SETTLED_COUNT_PER_ARC);
+    priorities[node] = shortcuts.length / arcCount + depths[node] * DEPTH_WEIGHT;
+    if (priorities[node] > threshold) {
+      return false;
     }
     detachNode(node, outgoing, incoming);
     detachNode(node, incoming, outgoing);
@@ -84,10 +83,16 @@ export function contractGraph(graph: RoadGraph, reportProgress: ReportProgress):
       outgoing.addArc(tail, head, cost, mask);
       incoming.addArc(head, tail, cost, mask);
     }
-    order[rank++] = node;
-    if (rank % NODES_PER_REPORT === 0) {
-      reportProgress(`contracting ${formatPercentage(rank / nodeCount)}`);
-    }
+    order[contractedCount++] = node;
+    return true;
+  }
+
+  let remainingNodes = order.map((_, node) => node);
+  for (let threshold = 0; remainingNodes.length > 0; threshold += THRESHOLD_STEP) {
+    reportProgress(`contracting ${formatPercentage(contractedCount / nodeCount)}`);
+    remainingNodes = remainingNodes.filter(
+      node => priorities[node] > threshold || !tryContractNode(node, threshold),
+    );
   }
   return {outgoing, incoming, order};
 }
