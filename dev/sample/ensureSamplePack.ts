@@ -10,7 +10,7 @@ export const SAMPLE_PACK_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache', 'sample
 /** Builds the sample pack if it is missing or stale, and returns its directory. */
 export async function ensureSamplePack(): Promise<string> {
   if (!isPackCurrent(SAMPLE_PACK_DIRECTORY, ROOT_DIRECTORY)) {
-    // A child process, so that callers never load the builder, and its module cache holds nothing else.
+    // In a child process, the module cache lists exactly the modules that shape the pack.
     const scriptPath = path.join(__dirname, 'buildSamplePack.ts');
     await promisify(execFile)(process.execPath, ['--require', 'tsx/cjs', scriptPath], {
       cwd: ROOT_DIRECTORY,

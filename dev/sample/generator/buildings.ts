@@ -1,19 +1,12 @@
 import {randomLcg} from 'd3-random';
 
 import type {LatLon} from '@types';
-import {
-  getBearingDeg,
-  getDistanceM,
-  interpolatePosition,
-  RADIANS_PER_DEGREE,
-  toLonLat,
-} from '@utils/geo';
+import {getDistanceM, interpolatePosition, METERS_PER_DEGREE, RADIANS_PER_DEGREE} from '@utils/geo';
 
 import {getRingAreaM2, isInsideRing} from '../../../tools/pack/osm/polygons';
-import type {Ring} from '../../../tools/pack/osm/types';
 import type {BlockSide} from './blocks';
 import type {Area} from './features';
-import {createSpatialIndex, listSegments} from './geometry';
+import {createSpatialIndex, listSegments, toRing} from './geometry';
 import type {OsmExtract} from './OsmExtract';
 
 /** Measures a position's signed distance in metres along some direction. */
@@ -24,7 +17,7 @@ const MAX_BLOCK_AREA_M2 = 60_000;
 const MIN_BUILDING_AREA_M2 = 150;
 const LOT_WIDTH_M = 36;
 const LOT_WIDTH_VARIATION_M = 18;
-const SIDE_YARD_M = 0.6;
+const SIDE_YARD_M = 1.2;
 const DEFAULT_SETBACK_M = 8;
 const SETBACK_M_BY_HIGHWAY: Record<string, number> = {trunk: 45, primary: 16, secondary: 13};
 
@@ -48,10 +41,6 @@ export function addBuildings(
   }
 }
 
-function toRing(outline: LatLon[]): Ring {
-  return [...outline, outline[0]].map(toLonLat);
-}
-
 /** Cuts a block into a grid of lots and leaves out the inner ones, which are its courtyard. */
 function divideBlock(block: BlockSide[], random: () => number): LatLon[][] {
   let outline: LatLon[] = block.map(side => side.start);
@@ -71,9 +60,11 @@ function divideBlock(block: BlockSide[], random: () => number): LatLon[][] {
 }
 
 function createAxis(origin: LatLon, bearingDeg: number): Axis {
-  return position =>
-    getDistanceM(origin, position) *
-    Math.cos((getBearingDeg(origin, position) - bearingDeg) * RADIANS_PER_DEGREE);
+  const bearing = bearingDeg * RADIANS_PER_DEGREE;
+  const metersPerLat = METERS_PER_DEGREE * Math.cos(bearing);
+  const metersPerLon =
+    METERS_PER_DEGREE * Math.sin(bearing) * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return ({lat, lon}) => (lat - origin.lat) * metersPerLat + (lon - origin.lon) * metersPerLon;
 }
 
 /** Cuts `outline` across `axis` into strips that are about `LOT_WIDTH_M` wide. */

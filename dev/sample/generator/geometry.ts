@@ -1,7 +1,15 @@
 import Flatbush from 'flatbush';
 
 import type {LatLon} from '@types';
-import {getBounds, getDistanceM, interpolatePosition, METERS_PER_DEGREE} from '@utils/geo';
+import {
+  getBounds,
+  getDistanceM,
+  interpolatePosition,
+  METERS_PER_DEGREE,
+  toLonLat,
+} from '@utils/geo';
+
+import type {Ring} from '../../../tools/pack/osm/types';
 
 export type Segment = [start: LatLon, end: LatLon];
 
@@ -12,10 +20,21 @@ export function listSegments<Vertex>(vertices: Vertex[]): [Vertex, Vertex][] {
   return vertices.slice(1).map((end, index) => [vertices[index], end]);
 }
 
+export function toRing(outline: LatLon[]): Ring {
+  return [...outline, outline[0]].map(toLonLat);
+}
+
 export function findNearest<Item extends LatLon>(items: Item[], target: LatLon): Item {
-  return items.reduce((nearest, item) =>
-    getDistanceM(item, target) < getDistanceM(nearest, target) ? item : nearest,
-  );
+  let nearest = items[0];
+  let nearestDistanceM = Infinity;
+  for (const item of items) {
+    const distanceM = getDistanceM(item, target);
+    if (distanceM < nearestDistanceM) {
+      nearest = item;
+      nearestDistanceM = distanceM;
+    }
+  }
+  return nearest;
 }
 
 /** Returns a function that finds the items whose bounds are within `marginM` of those of `area`. */

@@ -4,20 +4,24 @@ import {toLonLat} from '@utils/geo';
 import {readNaturalEarthLand} from '../../../tools/pack/land/naturalEarth';
 import {isInsideRing} from '../../../tools/pack/osm/polygons';
 import type {Polygon, Ring} from '../../../tools/pack/osm/types';
-import {findNearest} from './geometry';
-import {parsePath} from './path';
+import {findNearest, toRing} from './geometry';
+import {parseOutline, parsePath} from './path';
 import {readTable} from './table';
 
 const MAINLAND_POSITION = {lat: -35, lon: -64};
 
-/** Returns Natural Earth's land, with a bank of the Río de la Plata that agrees with the streets. */
+/** Returns Natural Earth's land, with its coast corrected where the sample has streets. */
 export function generateLand(): Polygon[] {
   const riverbank = readTable<'path'>('riverbank').flatMap(row => parsePath(row.path));
-  return readNaturalEarthLand('10m').map(polygon =>
+  const patches = readTable<'outline'>('landPatches').map(row => [
+    toRing(parseOutline(row.outline)),
+  ]);
+  const land = readNaturalEarthLand('10m').map(polygon =>
     polygon.map(ring =>
       isInsideRing(ring, MAINLAND_POSITION) ? replaceSection(ring, riverbank) : ring,
     ),
   );
+  return [...land, ...patches];
 }
 
 /** Replaces the part of `ring` between the vertices nearest to the two ends of `section`. */
