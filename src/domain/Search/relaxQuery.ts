@@ -4,11 +4,12 @@ import {parseCardinal, tokenizeText} from '@infra/search/tokenizer';
 import {findCorrections, isIndexedTerm} from './index/matchExpression';
 import type {SearchIndex} from './index/searchIndex';
 
-// Each function returns a looser form of a query, or no tokens when it has none to offer.
+// Each function returns looser forms of a query, or an empty array when it has none to offer.
 
 type Tokens = readonly QueryToken[];
 
 const MIN_WORD_PART_LENGTH = 2;
+const MAX_RESPACINGS = 3;
 
 /** Makes first names and years optional, like titles, and allows one typo in each word. */
 export function relaxTokens(index: SearchIndex, tokens: Tokens): Tokens {
@@ -28,32 +29,34 @@ export function relaxTokens(index: SearchIndex, tokens: Tokens): Tokens {
     : [];
 }
 
-/** Moves one space: "mc donalds" to "mcdonalds", "sanmartin" to "san martin". */
-export function respaceTokens(index: SearchIndex, tokens: Tokens): Tokens {
-  for (const [tokenIndex, token] of tokens.entries()) {
-    const {text, role} = token;
-    const nextToken = tokens.at(tokenIndex + 1);
-    const spellings =
-      nextToken?.role === 'word' && role !== 'number'
-        ? [{text: text + nextToken.text, tokenCount: 2}]
-        : [];
-    if (role === 'word' && !isIndexedTerm(index, token)) {
-      for (
-        let offset = MIN_WORD_PART_LENGTH;
-        offset <= text.length - MIN_WORD_PART_LENGTH;
-        offset++
-      ) {
-        spellings.push({text: `${text.slice(0, offset)} ${text.slice(offset)}`, tokenCount: 1});
-      }
-    }
-    const spelling = spellings.find(candidate =>
-      tokenizeText(candidate.text).every(part => isIndexedTerm(index, part)),
-    );
-    if (spelling) {
-      return tokens.toSpliced(tokenIndex, spelling.tokenCount, ...tokenizeText(spelling.text));
-    }
-  }
-  return [];
+function listSplits(word: string): string[] {
+  const offsets = Array.from(word, (_, offset) => offset).slice(
+    MIN_WORD_PART_LENGTH,
+    -MIN_WORD_PART_LENGTH,
+  );
+  return offsets.map(offset => `${word.slice(0, offset)} ${word.slice(offset)}`);
+}
+
+/** Removes or adds one space: "mc donalds" to "mcdonalds", "sanmartin" to "san martin". */
+export function listRespacings(index: SearchIndex, tokens: Tokens): Tokens[] {
+  const replaceTokens = (start: number, count: number, text: string): Tokens[] => {
+    const replacement = tokenizeText(text);
+    return replacement.every(token => isIndexedTerm(index, token))
+      ? [tokens.toSpliced(start, count, ...replacement)]
+      : [];
+  };
+  return tokens
+    .flatMap(({text, role}, tokenIndex) => {
+      const nextToken = tokens.at(tokenIndex + 1);
+      const isJoinable = role !== 'number' && nextToken?.role === 'word';
+      return [
+        ...(isJoinable ? replaceTokens(tokenIndex, 2, text + nextToken.text) : []),
+        ...(role === 'word' ? listSplits(text) : []).flatMap(split =>
+          replaceTokens(tokenIndex, 1, split),
+        ),
+      ];
+    })
+    .slice(0, MAX_RESPACINGS);
 }
 
 /** Drops what follows the last comma or number, or else a leading descriptor such as "hotel". */

@@ -18,7 +18,7 @@ import {
   scoreStreetPoint,
 } from './interpretations/streets';
 import {TIER_SCORES} from './ranking';
-import {relaxTokens, respaceTokens, shortenTokens} from './relaxQuery';
+import {listRespacings, relaxTokens, shortenTokens} from './relaxQuery';
 import type {Interpretation, ScoredResult} from './searchTypes';
 
 const INTERPRETATIONS = [
@@ -122,7 +122,8 @@ export const searchTokens: Interpretation = (scope, tokens) => {
       [interpretTokens, searchLeadingStreet].flatMap(interpret =>
         searchAreas(unrestrictedSplits, interpret),
       ),
-    () => interpretTokens(scope, respaceTokens(scope.index, tokens)),
+    () =>
+      listRespacings(scope.index, tokens).flatMap(respacing => interpretTokens(scope, respacing)),
     () => searchTokens(scope, shortenTokens(tokens)),
     () => searchLeadingStreet(scope, tokens),
   ];

@@ -46,12 +46,13 @@ function isSamePlace(first: Place, second: Place): boolean {
   }
 }
 
-/** A street that passes near the user is shown at its nearest point rather than at its middle. */
+/** A road, or a street that passes near the user, is shown at its nearest point. */
 function loadNearestPlace({index, biasPosition}: SearchScope, record: PlaceRecord): Place {
   const [nearest] = record.streetId
     ? projectOntoStreets(index, [record.streetId], biasPosition)
     : [];
-  const isNear = nearest && nearest.distanceM < NEARBY_STREET_DISTANCE_M;
+  const isNear =
+    nearest && (record.category === 'road' || nearest.distanceM < NEARBY_STREET_DISTANCE_M);
   return index.loadPlace(isNear ? {...record, position: nearest.position} : record);
 }
 

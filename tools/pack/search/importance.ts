@@ -36,7 +36,7 @@ const POI_IMPORTANCE: Partial<Record<PoiCategory, number>> = {
   cemetery: 11,
 };
 
-const NATIONAL_ROUTE_IMPORTANCE = 40;
+const NATIONAL_ROUTE_IMPORTANCE = 44;
 const DEFAULT_STREET_IMPORTANCE = 10;
 const STREET_IMPORTANCE: Partial<Record<RoadClass, number>> = {
   motorway: 24,

@@ -20,6 +20,9 @@ import type {Region, Street} from './types';
 
 const SIMPLIFICATION_TOLERANCE_DEG = 8 / METERS_PER_DEGREE;
 
+/** A circle says little about where a longer road runs. */
+const MAX_RADIUS_M = 50_000;
+
 interface WayGroup {
   name: string;
   altNames: Set<string>;
@@ -111,7 +114,7 @@ function createStreet(group: WayGroup, reader: OsmReader, locator: RegionLocator
   const [mainClass] = findMinimum(lengthsByClassM, ([, lengthM]) => -lengthM) ?? [
     'residential' as const,
   ];
-  const radiusM = getDistanceM(center, {lat: north, lon: east});
+  const radiusM = Math.min(MAX_RADIUS_M, getDistanceM(center, {lat: north, lon: east}));
   return {
     id: 0,
     name,
