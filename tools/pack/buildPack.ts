@@ -82,7 +82,7 @@ async function runStages(
   );
   await Promise.all([
     runStage('routing', runtime => buildRouting({...inputs, ...runtime})),
-    runStage('search', runtime => buildSearch({...inputs, ...runtime})).then(() =>
+    runStage('search', runtime => buildSearch({...inputs, ...runtime}, transit)).then(() =>
       runStage('articles', runtime => buildArticles({...inputs, ...runtime})),
     ),
     runStage('tiles', runtime => buildTiles({...inputs, ...runtime}, {transit, landFilePath})),

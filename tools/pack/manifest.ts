@@ -14,6 +14,12 @@ import {
 
 const REGION = 'Argentina';
 const VERSION_DIGEST_LENGTH = 8;
+/** The app installs the files in the manifest's order. */
+const LEADING_FILE_PATHS: string[] = [
+  PACK_FILE_NAMES.tiles,
+  PACK_FILE_NAMES.search,
+  PACK_FILE_NAMES.routing,
+];
 
 type ManifestFields = Pick<
   PackManifest,
@@ -24,6 +30,11 @@ async function hashFile(filePath: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(filePath), hash);
   return hash.digest('hex');
+}
+
+function getFileRank(file: PackFile): number {
+  const index = LEADING_FILE_PATHS.indexOf(file.path);
+  return index === -1 ? LEADING_FILE_PATHS.length : index;
 }
 
 async function listPackFiles(packDirectory: string): Promise<PackFile[]> {
@@ -39,7 +50,7 @@ async function listPackFiles(packDirectory: string): Promise<PackFile[]> {
       });
     }
   }
-  return files;
+  return files.sort((first, second) => getFileRank(first) - getFileRank(second));
 }
 
 /** Describes every file in `packDirectory`, and writes the manifest beside them. */

@@ -74,7 +74,7 @@ const TAGS_BY_CATEGORY: Record<PoiCategory, TagValues> = {
   viewpoint: {tourism: ['viewpoint']},
   artwork: {tourism: ['artwork']},
   attraction: {
-    tourism: ['attraction', 'theme_park'],
+    tourism: ['attraction', 'theme_park', 'yes'],
     historic: ['ruins', 'archaeological_site', 'castle', 'fort'],
     man_made: ['lighthouse'],
   },

@@ -8,6 +8,9 @@ import {InputError} from '../inputError';
 import type {ReportProgress, Task} from './task';
 
 const MAX_WORKER_HEAP_MB = 4096;
+/** Twice the default, so that fewer short-lived geometries are promoted. */
+const MAX_YOUNG_HEAP_MB = 96;
+const WORKER_IDLE_TIMEOUT_MS = 3000;
 
 type TaskResult<Output> = {output: Output} | {inputErrorMessage: string};
 
@@ -18,9 +21,12 @@ export class WorkerPool {
     // An idle worker exits, which returns the memory of its last task to the system.
     minThreads: 0,
     maxThreads: availableParallelism(),
-    idleTimeout: 500,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
     execArgv: [],
-    resourceLimits: {maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB},
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB,
+      maxYoungGenerationSizeMb: MAX_YOUNG_HEAP_MB,
+    },
   });
 
   async runTask<Input, Output>(

@@ -76,8 +76,8 @@ export class MbtilesWriter {
     this.database.close();
   }
 
-  private addTile(tile: RenderedTile, imageId: number): void {
-    for (let zoom = tile.minZoom; zoom <= tile.maxZoom; zoom++) {
+  private addTile({tile, minZoom, maxZoom}: RenderedTile, imageId: number): void {
+    for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
       const size = 1 << (zoom - tile.zoom);
       for (let x = tile.x * size; x < (tile.x + 1) * size; x++) {
         this.addRun({zoom, x, minY: tile.y * size, maxY: (tile.y + 1) * size - 1, imageId});

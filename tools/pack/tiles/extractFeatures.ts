@@ -15,7 +15,7 @@ import {extractTransit} from './layers/transit';
 import {extractWater} from './layers/water';
 import type {TileFeature} from './tileFeature';
 import type {TransitMapData} from './transitMapData';
-import {DETAILED_REGION} from './zoomBands';
+import {createBucketGrids, DETAILED_REGION} from './zoomBands';
 
 const OUTLYING_PLACE_MARGIN_DEG = 0.25;
 
@@ -59,7 +59,8 @@ function extractFeatures(input: {
 }): BucketChunk[] {
   const reader = new OsmReader(input.sources.osm);
   const features = EXTRACTORS[input.extractorName](reader, input.sources);
-  return writeBucketChunks(features, input.filePath, getDetailedBoxes(reader));
+  const grids = createBucketGrids(getDetailedBoxes(reader), reader.data.nodes.ids.length);
+  return writeBucketChunks(features, input.filePath, grids);
 }
 
 export const extractFeaturesTask = defineTask(__filename, extractFeatures);

@@ -1,6 +1,5 @@
 import {appendFileSync} from 'node:fs';
 
-import type {BoundingBox} from '../boundingBox';
 import {readFileRange} from '../readFileRange';
 import {splitGeometry} from './splitGeometry';
 import {
@@ -10,7 +9,7 @@ import {
   type TileGeometry,
 } from './tileFeature';
 import {getTileKey, type TileId} from './tileMath';
-import {getCoveredTileKeys, ZOOM_BANDS} from './zoomBands';
+import {type BucketGrid, ZOOM_BANDS} from './zoomBands';
 
 const MAX_BUFFERED_LENGTH = 32_000_000;
 
@@ -81,18 +80,14 @@ class ChunkWriter {
 export function writeBucketChunks(
   features: Iterable<TileFeature>,
   filePath: string,
-  detailedBoxes: readonly BoundingBox[],
+  grids: readonly BucketGrid[],
 ): BucketChunk[] {
-  const bands = ZOOM_BANDS.map(band => ({
-    ...band,
-    coveredTileKeys: getCoveredTileKeys(band, detailedBoxes),
-  }));
   const writer = new ChunkWriter(filePath);
   for (const feature of features) {
     const descriptorJson = JSON.stringify(feature.descriptor);
-    bands.forEach((band, bandIndex) => {
+    ZOOM_BANDS.forEach((band, bandIndex) => {
       if (isInZoomRange(feature.descriptor, band.minZoom, band.maxZoom)) {
-        for (const {tile, geometry} of splitGeometry(feature.geometry, band)) {
+        for (const {tile, geometry} of splitGeometry(feature.geometry, grids[bandIndex])) {
           writer.addLine({bandIndex, tile}, `${descriptorJson}\t${JSON.stringify(geometry)}`);
         }
       }

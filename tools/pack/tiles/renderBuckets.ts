@@ -1,22 +1,17 @@
-import {gzipSync} from 'node:zlib';
-
 import GeoJSONVT, {type LegacyFeature} from 'geojson-vt';
 
 import {type BoundingBox, intersectsBox} from '../boundingBox';
 import {defineTask} from '../tasks/task';
-import {encodeTile, getDescriptor, getSignedArea} from './encodeTile';
+import {coversTile, encodeTile, getDescriptor, POLYGON_TYPE} from './encodeTile';
 import {type Bucket, type FeatureGroup, readBucket} from './featureBuckets';
-import {ImageTable} from './imageTable';
+import {compressImage, ImageTable} from './imageTable';
 import {mergeLines} from './mergeLines';
 import {getGeometryBox, isInZoomRange, type TileGeometry} from './tileFeature';
-import {getChildTiles, getTileBox, TILE_EXTENT, type TileId} from './tileMath';
+import {getChildTiles, getTileBox, TILE_BUFFER, TILE_EXTENT, type TileId} from './tileMath';
 import {ZOOM_BANDS, type ZoomBand} from './zoomBands';
 
-/** In tile units: how far geometry extends beyond its tile, so that wide lines join. */
-const TILE_BUFFER = 64;
-const BUFFERED_TILE_AREA = (TILE_EXTENT + 2 * TILE_BUFFER) ** 2;
-
-export interface RenderedTile extends TileId {
+export interface RenderedTile {
+  tile: TileId;
   imageIndex: number;
   /** The image applies to the tile's whole area at each zoom from `minZoom` to `maxZoom`. */
   minZoom: number;
@@ -78,44 +73,55 @@ function indexBucket(bucket: Bucket): BucketIndex {
   return {band, slicer, smallFeatureBoxes};
 }
 
-function sliceTile(slicer: GeoJSONVT, {zoom, x, y}: TileId): LegacyFeature[] {
-  return slicer.getTile(zoom, x, y)?.features ?? [];
-}
-
-function coversTile(feature: LegacyFeature): boolean {
-  return (
-    feature.type === 3 && feature.geometry.every(ring => getSignedArea(ring) === BUFFERED_TILE_AREA)
-  );
-}
-
 /** Tells whether the tile's descendants in the band are all equal, like open land or sea. */
-function isUniform({band, slicer, smallFeatureBoxes}: BucketIndex, tile: TileId): boolean {
-  const minZoom = Math.max(tile.zoom, band.minZoom);
+function isUniform(index: BucketIndex, tile: TileId, features: readonly LegacyFeature[]): boolean {
+  const zooms = [Math.max(tile.zoom, index.band.minZoom), index.band.maxZoom];
+  const isCovered = features.every(
+    feature =>
+      coversTile(feature) && zooms.every(zoom => isInZoomRange(getDescriptor(feature), zoom, zoom)),
+  );
+  if (!isCovered) {
+    return false;
+  }
   const tileBox = getTileBox(tile);
+  return !index.smallFeatureBoxes.some(box => intersectsBox(box, tileBox));
+}
+
+function isOpenLand(features: readonly LegacyFeature[]): boolean {
   return (
-    !smallFeatureBoxes.some(box => intersectsBox(box, tileBox)) &&
-    sliceTile(slicer, tile).every(
-      feature =>
-        coversTile(feature) &&
-        isInZoomRange(getDescriptor(feature), minZoom, minZoom) &&
-        isInZoomRange(getDescriptor(feature), band.maxZoom, band.maxZoom),
-    )
+    features.every(
+      feature => feature.type === POLYGON_TYPE && getDescriptor(feature).layer === 'earth',
+    ) && features.some(coversTile)
   );
 }
 
 function renderBuckets(buckets: readonly Bucket[]): RenderedBatch {
   const batch: RenderedBatch = {images: [], tiles: []};
-  // The copy detaches the image from zlib's larger buffer, which would be cloned along with it.
-  const imageTable = new ImageTable(data => batch.images.push(new Uint8Array(gzipSync(data))) - 1);
+  const imageTable = new ImageTable(data => batch.images.push(compressImage(data)) - 1);
+  let openLandImageIndex: number | undefined;
+
+  function addImage(features: readonly LegacyFeature[], zoom: number): number | undefined {
+    const data = encodeTile(features, zoom);
+    return data && imageTable.addImage(data);
+  }
+
+  function getImageIndex(features: readonly LegacyFeature[], zoom: number): number | undefined {
+    if (!isOpenLand(features)) {
+      return addImage(features, zoom);
+    }
+    openLandImageIndex ??= addImage(features.filter(coversTile).slice(0, 1), zoom);
+    return openLandImageIndex;
+  }
 
   function renderSubtree(index: BucketIndex, tile: TileId): void {
     const {band, slicer} = index;
-    const isLeaf = tile.zoom === band.maxZoom || isUniform(index, tile);
+    const features = slicer.getTile(tile.zoom, tile.x, tile.y)?.features ?? [];
+    const isLeaf = tile.zoom === band.maxZoom || isUniform(index, tile, features);
     const minZoom = Math.max(tile.zoom, band.minZoom);
     const maxZoom = isLeaf ? band.maxZoom : tile.zoom;
-    const data = minZoom <= maxZoom && encodeTile(sliceTile(slicer, tile), minZoom);
-    if (data) {
-      batch.tiles.push({...tile, minZoom, maxZoom, imageIndex: imageTable.addImage(data)});
+    const imageIndex = minZoom <= maxZoom ? getImageIndex(features, minZoom) : undefined;
+    if (imageIndex !== undefined) {
+      batch.tiles.push({tile, minZoom, maxZoom, imageIndex});
     }
     if (!isLeaf) {
       getChildTiles(tile).forEach(child => renderSubtree(index, child));

@@ -16,17 +16,12 @@ import {
   listTiles,
   type TileId,
 } from './tileMath';
+import type {BucketGrid} from './zoomBands';
 
 /** As a fraction of the bucket's width. It exceeds a tile's buffer, so no tile shows a cut. */
 const BUCKET_PADDING_RATIO = 1 / 50;
 /** A geometry that touches no more buckets than this is copied to each of them unclipped. */
 const MAX_COPY_COUNT = 4;
-
-export interface BucketGrid {
-  bucketZoom: number;
-  /** The bucket tiles that exist, and their ancestors. */
-  coveredTileKeys: ReadonlySet<number>;
-}
 
 interface GeometryPart {
   tile: TileId;

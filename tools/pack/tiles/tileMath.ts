@@ -6,6 +6,8 @@ import type {BoundingBox} from '../boundingBox';
 export const MAX_ZOOM = 14;
 /** The side of a tile, in the integer units of its coordinates. */
 export const TILE_EXTENT = 4096;
+/** In the same units, how far geometry extends beyond its tile, so that wide lines join. */
+export const TILE_BUFFER = 64;
 
 const TILE_SIZE_PX = 512;
 /** Zoom thresholds use the scale at the middle of the country. */

@@ -8,9 +8,9 @@ export const FIELDS_BY_LAYER = {
   landuse: {kind: 'String'},
   buildings: {kind: 'String', addr_housenumber: 'String'},
   roads: {
-    ...LABEL_FIELDS,
+    kind: 'String',
     kind_detail: 'String',
-    ref: 'String',
+    name: 'String',
     shield_text: 'String',
     network: 'String',
     surface: 'String',

@@ -1,7 +1,11 @@
 import Flatbush from 'flatbush';
 
 import {getBoundingBox} from '../../boundingBox';
-import {COUNTRY_ADMIN_LEVEL, getAdminLevel} from '../../classification/places';
+import {
+  COUNTRY_ADMIN_LEVEL,
+  getAdminLevel,
+  PROVINCE_ADMIN_LEVEL,
+} from '../../classification/places';
 import {type NaturalEarthBorders, readNaturalEarthBorders} from '../../land/naturalEarth';
 import type {OsmReader} from '../../osm/OsmReader';
 import {
@@ -19,10 +23,15 @@ const COUNTRY_BORDER: FeatureDescriptor = {
   properties: {kind: 'country', kind_detail: COUNTRY_ADMIN_LEVEL},
 };
 
-const INTERNAL_BORDER_BY_LEVEL = new Map<number, FeatureDescriptor>([
-  [4, {layer: 'boundaries', minZoom: 3, properties: {kind: 'region', kind_detail: 4}}],
-  [5, {layer: 'boundaries', minZoom: 9, maxZoom: 13, properties: {kind: 'county', kind_detail: 5}}],
-]);
+/** Natural Earth can be kilometres off, which would mislead at a higher zoom. */
+const APPROXIMATE_COUNTRY_BORDER: FeatureDescriptor = {...COUNTRY_BORDER, maxZoom: 10};
+
+const PROVINCE_BORDER: FeatureDescriptor = {
+  layer: 'boundaries',
+  minZoom: 3,
+  maxZoom: 11,
+  properties: {kind: 'region', kind_detail: PROVINCE_ADMIN_LEVEL},
+};
 
 const FOREIGN_LAND: FeatureDescriptor = {
   layer: 'landuse',
@@ -87,21 +96,20 @@ export function* extractBoundaries(reader: OsmReader): Generator<TileFeature> {
     if (!way || way.tags.maritime === 'yes' || way.tags.natural === 'coastline') {
       continue;
     }
-    const internalBorder = INTERNAL_BORDER_BY_LEVEL.get(level);
-    if (internalBorder) {
-      yield createLineFeature(internalBorder, reader.getCoordinates(way.nodeIndexes));
+    if (level === PROVINCE_ADMIN_LEVEL) {
+      yield createLineFeature(PROVINCE_BORDER, reader.getCoordinates(way.nodeIndexes));
     } else if (level === COUNTRY_ADMIN_LEVEL) {
       nationalLines.push(reader.getCoordinates(way.nodeIndexes));
     }
   }
 
   const borders = readNaturalEarthBorders();
-  const nationalBorder =
-    nationalLines.length > 0
-      ? selectLandSegments(nationalLines, borders)
-      : borders.argentinaLandBorder;
-  for (const line of [...nationalBorder, ...borders.foreignBorders]) {
-    yield createLineFeature(COUNTRY_BORDER, line);
+  yield* selectLandSegments(nationalLines, borders).map(line =>
+    createLineFeature(COUNTRY_BORDER, line),
+  );
+  const fallbackLines = nationalLines.length === 0 ? borders.argentinaLandBorder : [];
+  for (const line of [...fallbackLines, ...borders.foreignBorders]) {
+    yield createLineFeature(APPROXIMATE_COUNTRY_BORDER, line);
   }
   yield* borders.foreignLand.map(polygon => createPolygonFeature(FOREIGN_LAND, polygon));
 }

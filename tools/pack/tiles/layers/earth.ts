@@ -23,7 +23,7 @@ export function* extractEarth(reader: OsmReader, landFilePath: string): Generato
   const polygons: Polygon[] = JSON.parse(readFileSync(landFilePath, 'utf8'));
   for (const polygon of polygons) {
     const minZoom = Math.max(0, getZoomForArea(getRingAreaM2(polygon[0]), MIN_ISLAND_SIDE_PX));
-    yield createPolygonFeature({layer: 'earth', minZoom, properties: {kind: 'earth'}}, polygon);
+    yield createPolygonFeature({layer: 'earth', minZoom, properties: {}}, polygon);
   }
 
   yield* createOverviewFeatures('earth', ISLAND_LABELS);

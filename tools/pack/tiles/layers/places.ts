@@ -21,7 +21,9 @@ const RULE_BY_CATEGORY = {
 /** `place=locality` and `place=isolated_dwelling` name a spot with few or no inhabitants. */
 const UNINHABITED_ZOOMS = [11, 14] as const;
 const NATIONAL_CAPITAL_ZOOMS = [2, 2] as const;
-const PROVINCIAL_CAPITAL_ZOOMS = [3, 5] as const;
+const PROVINCIAL_CAPITAL_ZOOMS = [3, 4] as const;
+const METROPOLIS_ZOOMS = [3, 3] as const;
+const MIN_METROPOLIS_POPULATION = 800_000;
 const CAPITAL_IMPORTANCE_FACTOR = 3;
 
 const PROVINCE_MIN_ZOOM = 4;
@@ -63,8 +65,14 @@ function getImportance({category, tags}: Locality): number {
 
 function getZoomLimits({category, tags}: Locality): readonly [number, number] {
   const capital = getCapital(tags);
+  if (capital === 'yes') {
+    return NATIONAL_CAPITAL_ZOOMS;
+  }
+  if (getPopulation(tags) >= MIN_METROPOLIS_POPULATION) {
+    return METROPOLIS_ZOOMS;
+  }
   if (capital) {
-    return capital === 'yes' ? NATIONAL_CAPITAL_ZOOMS : PROVINCIAL_CAPITAL_ZOOMS;
+    return PROVINCIAL_CAPITAL_ZOOMS;
   }
   return tags.place === category ? RULE_BY_CATEGORY[category].zooms : UNINHABITED_ZOOMS;
 }

@@ -17,8 +17,7 @@ type ZoomLimits = readonly [earliestZoom: number, latestZoom: number];
 const NEIGHBOUR_COUNT = 3;
 const SPACING_PX = 200;
 const MIN_LABELLED_SIDE_PX = 40;
-/** How many zoom levels earlier a POI appears when it has an encyclopedia entry. */
-const NOTABLE_ZOOM_BONUS = 2;
+const MIN_TRANSLATION_COUNT = 3;
 const MAJOR_PEAK_ELEVATION_M = 6500;
 const TRANSIT_STATION_RADIUS_M = 250;
 
@@ -51,8 +50,9 @@ const ZOOM_LIMITS_BY_CATEGORY: Partial<Record<PoiCategory, ZoomLimits>> = {
   cemetery: [13, 16],
   charging_station: [13, 16],
   hotel: [13, 17],
-  monument: [14, 17],
-  theatre: [14, 16],
+  monument: [13, 16],
+  theatre: [13, 16],
+  place_of_worship: [14, 17],
   mall: [14, 16],
   townhall: [14, 16],
   police: [14, 16],
@@ -95,6 +95,16 @@ function getElevationM({category, tags}: Poi): number | undefined {
   return (category === 'peak' && Math.round(parseFloat(tags.ele ?? ''))) || undefined;
 }
 
+/** Counts the signs that a POI is well known. Each makes it appear one zoom earlier. */
+function getNotability({category, tags}: Poi): number {
+  return [
+    tags.wikipedia ?? tags.wikidata,
+    tags.heritage ?? tags.landmark,
+    tags.tourism === 'attraction' && category !== 'attraction',
+    Object.keys(tags).filter(key => key.startsWith('name:')).length >= MIN_TRANSLATION_COUNT,
+  ].filter(Boolean).length;
+}
+
 function getMinZoom(poi: Poi, neighbourDistanceM: number): number {
   const {category, tags, areaM2} = poi;
   const [earliestZoom, latestZoom] =
@@ -105,8 +115,8 @@ function getMinZoom(poi: Poi, neighbourDistanceM: number): number {
     return earliestZoom;
   }
   const densityZoom = Math.min(latestZoom, getZoomForLength(neighbourDistanceM, SPACING_PX));
-  const bonus = tags.wikipedia || tags.wikidata ? NOTABLE_ZOOM_BONUS : 0;
-  const zoom = Math.min(densityZoom - bonus, getZoomForArea(areaM2, MIN_LABELLED_SIDE_PX));
+  const areaZoom = getZoomForArea(areaM2, MIN_LABELLED_SIDE_PX);
+  const zoom = Math.min(densityZoom - getNotability(poi), areaZoom);
   return clampNumber(zoom, earliestZoom, latestZoom);
 }
 

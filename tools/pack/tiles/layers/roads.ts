@@ -69,10 +69,10 @@ function getShield(tags: OsmTags): LayerProperties<'roads'> {
   for (const [prefix, network] of Object.entries(NETWORK_BY_REF_PREFIX)) {
     const ref = refs.find(candidate => candidate.startsWith(prefix));
     if (ref) {
-      return {ref, network, shield_text: ref.slice(prefix.length)};
+      return {network, shield_text: ref.slice(prefix.length)};
     }
   }
-  return {ref: refs[0]};
+  return {};
 }
 
 function getRoadStyle({roadClass, isLink, surface}: Road, tags: OsmTags): LineStyle {
@@ -136,7 +136,6 @@ export function* extractRoads(reader: OsmReader): Generator<TileFeature> {
         drawOrder,
         properties: {
           name: getDisplayName(tags),
-          min_zoom: minZoom,
           oneway: direction === 0 ? undefined : 'yes',
           is_bridge: isBridge(tags) || undefined,
           is_tunnel: isTunnel(tags) || undefined,

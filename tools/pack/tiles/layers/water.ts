@@ -20,6 +20,9 @@ import {createOverviewFeatures, hasOverviewLabel, SEA_LABELS} from './overviewLa
 const WATER_KEYS = ['natural', 'waterway', 'landuse'];
 const MIN_WATER_SIDE_PX = 1.5;
 const MIN_LABELLED_SIDE_PX = 24;
+/** A pond or a dock competes with the labels of a city, so it needs more room than a lake. */
+const MIN_LABELLED_POND_SIDE_PX = 80;
+const MAX_POND_AREA_M2 = 5e6;
 const MIN_WATERWAY_LENGTH_PX = 200;
 
 /** The first zoom of the longest and of the shortest waterways. */
@@ -98,7 +101,9 @@ function* extractWaterLabels(reader: OsmReader): Generator<TileFeature> {
   yield* createOverviewFeatures('water', SEA_LABELS);
   for (const point of collectLabelPoints(reader, WATER_KEYS, classifyWaterLabel)) {
     const [earliestZoom, latestZoom] = LABEL_ZOOMS_BY_KIND[point.category];
-    const areaZoom = getZoomForArea(point.areaM2, MIN_LABELLED_SIDE_PX);
+    const sidePx =
+      point.areaM2 > MAX_POND_AREA_M2 ? MIN_LABELLED_SIDE_PX : MIN_LABELLED_POND_SIDE_PX;
+    const areaZoom = getZoomForArea(point.areaM2, sidePx);
     const minZoom = clampNumber(areaZoom, earliestZoom, latestZoom);
     const properties = {kind: point.category, name: point.name, min_zoom: minZoom};
     yield createPointFeature({layer: 'water', minZoom, properties}, point);
