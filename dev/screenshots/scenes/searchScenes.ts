@@ -1,4 +1,64 @@
+import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
+import {createRecentSearchService, type RecentSearch} from '@domain/Search/recentSearchService';
+import type {StorageService} from '@services';
+
+import type {AppPage} from '../../browser/appPage';
 import type {Scene} from '../scene';
 
-// PLACEHOLDER
-export const searchScenes: Scene[] = [];
+const RECENT_SEARCHES: RecentSearch[] = [
+  {type: 'query', query: 'ruta 40'},
+  {
+    type: 'place',
+    place: {
+      name: 'El Chaltén',
+      kind: 'place',
+      category: 'village',
+      province: 'Santa Cruz',
+      lat: -49.3315,
+      lon: -72.8863,
+    },
+  },
+  {
+    type: 'place',
+    place: {
+      name: 'Café Tortoni',
+      kind: 'poi',
+      category: 'cafe',
+      locality: 'Buenos Aires',
+      lat: -34.6088,
+      lon: -58.3784,
+    },
+  },
+];
+
+function seedStorage({profile, history}: StorageService): void {
+  createBookmarkService(profile).createBookmark({
+    name: 'Hostel Córdoba',
+    note: 'Check-in 15:00',
+    lat: -31.4242,
+    lon: -64.1915,
+  });
+  RECENT_SEARCHES.forEach(createRecentSearchService(history).addSearch);
+}
+
+const openSearch = (app: AppPage) => app.pressButton(app.t('map.search'));
+
+async function searchFor(app: AppPage, query: string): Promise<void> {
+  await openSearch(app);
+  await app.fillField(app.t('search.placeholder'), query);
+}
+
+function createResultScene(name: string, query: string): Scene {
+  return {name, setup: {seedStorage}, reachState: app => searchFor(app, query)};
+}
+
+export const searchScenes: Scene[] = [
+  {name: 'search-first-use', reachState: openSearch},
+  {name: 'search-recents', setup: {seedStorage}, reachState: openSearch},
+  createResultScene('search-results', 'cordoba'),
+  createResultScene('search-stations', 'calla'),
+  createResultScene('search-intersection', 'corrientes y callao'),
+  createResultScene('search-approximate', 'corrientes 99999'),
+  createResultScene('search-category', 'nafta'),
+  createResultScene('search-no-results', 'xyzzy'),
+];

@@ -35,7 +35,7 @@ export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
   [['clinic', 'hospital'], 'clinica, sanatorio, medico, salita, centro de salud, clinic'],
   [['pharmacy'], 'farmacia, pharmacy, chemist, drugstore'],
   [['veterinary'], 'veterinaria, vet'],
-  [['supermarket'], 'supermercado, super, supermarket, grocery'],
+  [['supermarket'], 'supermercado, super, supermarket, grocery, groceries'],
   [['convenience'], 'kiosco, quiosco, almacen, despensa, convenience store'],
   [['mall'], 'shopping, centro comercial, mall'],
   [['marketplace'], 'mercado, feria, market'],

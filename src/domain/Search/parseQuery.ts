@@ -1,7 +1,7 @@
 import type {QueryToken} from '@infra/search/matchName';
 import {tokenizeText} from '@infra/search/tokenizer';
 
-const MAX_QUERY_LENGTH = 200;
+export const MAX_QUERY_LENGTH = 200;
 const MAX_TOKEN_COUNT = 16;
 /** No name has a longer word, and looking for typos takes time in proportion to the length. */
 const OVERLONG_WORD_PATTERN = /([a-z]{30})[a-z]+/gi;

@@ -1,7 +1,7 @@
 import {CELL_RADII_M, STREET_TAG} from '@infra/search/indexTags';
 import type {LatLon} from '@types';
 import {findMinimum} from '@utils/findMinimum';
-import {formatCoordinates} from '@utils/formatCoordinates';
+import {formatCoordinates} from '@utils/geo';
 
 import {findImportantIds, findNearestIds, GRID_LEVELS, matchAround} from './index/candidates';
 import {findNearestHouseNumber} from './index/houseNumbers';

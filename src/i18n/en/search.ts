@@ -1,2 +1,36 @@
-// PLACEHOLDER
-export const search = {};
+export const search = {
+  placeholder: 'Place, address or corner',
+  groups: {
+    address: 'Addresses',
+    place: 'Places',
+    poi: 'Points of interest',
+    station: 'Stations',
+    bookmark: 'Bookmarks',
+  },
+  noResults: 'No results in Argentina',
+  noResultsHint: 'Check the spelling, or try fewer words.',
+  nearby: 'Nearby',
+  // Each label is also the text that its shortcut searches for.
+  shortcuts: {
+    fuel: 'Fuel',
+    restaurant: 'Food',
+    hotel: 'Hotels',
+    atm: 'ATM',
+    pharmacy: 'Pharmacy',
+    hospital: 'Hospital',
+    supermarket: 'Groceries',
+    parking: 'Parking',
+  },
+  recent: 'Recent searches',
+  clear: 'Clear',
+  clearRecent: 'Clear recent searches',
+  examples: 'Ways to search',
+  exampleKinds: {
+    address: 'A street and number',
+    intersection: 'A corner',
+    milestone: 'A kilometre on a route',
+    coordinates: 'Coordinates or a map link',
+  },
+  myLocation: 'My location',
+  chooseOnMap: 'Choose on map',
+};

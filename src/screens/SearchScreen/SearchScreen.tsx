@@ -1,4 +1,56 @@
-// PLACEHOLDER
-export function SearchScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+
+import {Box, Screen, ScreenScrollView, SearchField} from '@components';
+
+import type {StackScreenProps} from '../screenParams';
+import {CategoryShortcuts} from './CategoryShortcuts';
+import {RecentSearchList} from './RecentSearchList';
+import {SearchExamples} from './SearchExamples';
+import {SearchResults} from './SearchResults';
+import {useSearchScreen} from './useSearchScreen';
+import {WaypointBookmarks, WaypointOptions} from './WaypointOptions';
+
+export function SearchScreen(props: StackScreenProps<'Search'>) {
+  const {t} = useTranslation();
+  const screen = useSearchScreen(props);
+  const {recentSearches, waypointActions} = screen;
+  const listProps = {origin: screen.userPosition, onOpenPlace: screen.openPlace};
+
+  return (
+    <Screen>
+      <Box paddingHorizontal="lg" paddingTop="sm" paddingBottom="xs">
+        <SearchField
+          autoFocus
+          placeholder={t('search.placeholder')}
+          value={screen.text}
+          onChangeText={screen.setText}
+          onSubmitEditing={screen.submitText}
+          onBack={screen.goBack}
+        />
+      </Box>
+      {screen.hasQuery ? (
+        <SearchResults query={screen.query} biasPosition={screen.biasPosition} {...listProps} />
+      ) : (
+        <ScreenScrollView>
+          {waypointActions ? (
+            <WaypointOptions {...waypointActions} />
+          ) : (
+            <CategoryShortcuts onSearch={screen.searchFor} />
+          )}
+          {recentSearches.length > 0 && (
+            <RecentSearchList
+              searches={recentSearches}
+              onSearch={screen.searchFor}
+              onClear={screen.clearRecentSearches}
+              {...listProps}
+            />
+          )}
+          {waypointActions && <WaypointBookmarks {...listProps} />}
+          {!waypointActions && recentSearches.length === 0 && (
+            <SearchExamples onSearch={screen.searchFor} />
+          )}
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
 }

@@ -1,4 +1,25 @@
-import type {QueryHandler} from '../queryHandler';
+import {z} from 'zod';
 
-// PLACEHOLDER
-export const handleSearchQuery: QueryHandler = async () => ({});
+import {createI18n} from '@i18n/createI18n';
+import {getPlaceTitle} from '@i18n/placeText';
+import {CAPITAL_POSITION} from '@utils/geo';
+
+import {positionSchema, type QueryHandler} from '../queryHandler';
+
+const requestSchema = z.object({
+  query: z.string(),
+  biasPosition: positionSchema.default(CAPITAL_POSITION),
+});
+const i18n = createI18n('en');
+
+export const handleSearchQuery: QueryHandler = async (request, {pack, language}) => {
+  const t = i18n.getFixedT(language);
+  const places = pack.searchService.searchPlaces(requestSchema.parse(request));
+  return {
+    results: places.map(place => ({
+      ...place,
+      name: getPlaceTitle(place, t),
+      locality: place.locality ?? null,
+    })),
+  };
+};
