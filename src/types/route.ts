@@ -52,8 +52,10 @@ export interface Step extends RoadLabel {
   fork?: Side;
   /** The exit of a roundabout, counted from 1. Absent when the leg ends inside the roundabout. */
   exitNumber?: number;
-  /** What the signs of a ramp or fork point to, or else the road that it leads to. */
+  /** What the signs of a ramp or fork point to. */
   toward?: string;
+  /** The manoeuvre is needed to remain on the same road. */
+  staysOnRoad?: true;
   ferry?: true;
   border?: true;
   /** The step has a toll road or a toll booth. */

@@ -24,6 +24,8 @@ const LEFT_TURN_DELAY = 6 * SECOND;
 const AVENUE_LEFT_TURN_DELAY = 20 * SECOND;
 /** Longer than driving around a block, because a U-turn is illegal in towns. */
 export const U_TURN_DELAY = 90 * SECOND;
+/** Of the many equally long walks across a street grid, this selects one with few turns. */
+const WALK_TURN_PENALTY = 6 * SECOND;
 
 export interface Profile {
   mode: TravelMode;
@@ -38,6 +40,10 @@ export interface Profile {
   nodeDelays: Record<NodeKind, number>;
   /** Infinity where the mode cannot pass. */
   nodeCosts: Record<NodeKind, number>;
+  /** For going back along the same edge. Infinity where that is never useful. */
+  uTurnCost: number;
+  /** At a junction of three or more roads. `angleDeg` is positive to the right. */
+  getTurnCost(from: Road, to: Road, angleDeg: number): number;
   getTravelDelay(road: Road, lengthDm: number): number;
   getTravelCost(road: Road, lengthDm: number): number;
 }
@@ -54,6 +60,22 @@ function getAvoidFactor(avoidedFlags: number): number {
     (avoidedFlags & RoadFlag.UnmappedSurface ? UNMAPPED_SURFACE_FACTOR - 1 : 0) +
     (avoidedFlags & RoadFlag.Ferry ? FERRY_FACTOR - 1 : 0)
   );
+}
+
+function getCarTurnDelay(from: Road, to: Road, angleDeg: number): number {
+  if (angleDeg < MIN_TURN_ANGLE_DEG && angleDeg > -MIN_TURN_ANGLE_DEG) {
+    return 0;
+  }
+  if (angleDeg >= MIN_U_TURN_ANGLE_DEG || angleDeg <= -MIN_U_TURN_ANGLE_DEG) {
+    return U_TURN_DELAY;
+  }
+  if ((from.flags | to.flags) & RoadFlag.Roundabout || isSameRoad(from, to)) {
+    return 0;
+  }
+  if (angleDeg > 0) {
+    return RIGHT_TURN_DELAY;
+  }
+  return from.flags & RoadFlag.TwoWayAvenue ? AVENUE_LEFT_TURN_DELAY : LEFT_TURN_DELAY;
 }
 
 function createCarProfile(avoid: readonly AvoidOption[]): Profile {
@@ -85,6 +107,8 @@ function createCarProfile(avoid: readonly AvoidOption[]): Profile {
     minPace: convertSpeedToPace(MAX_CAR_SPEED_KMH),
     nodeDelays,
     nodeCosts,
+    uTurnCost: U_TURN_DELAY,
+    getTurnCost: getCarTurnDelay,
     getTravelDelay: (road, lengthDm) => (lengthDm * road.pace) / DECIMETERS_PER_KILOMETER,
     getTravelCost({flags, pace}, lengthDm) {
       const factor = flags & avoidedFlags ? getAvoidFactor(flags & avoidedFlags) : 1;
@@ -118,6 +142,9 @@ function createWalkProfile(avoid: readonly AvoidOption[]): Profile {
     minPace: walkPace,
     nodeDelays,
     nodeCosts: {...nodeDelays, [NodeKind.PrivateGate]: restrictedPenalty},
+    uTurnCost: Infinity,
+    getTurnCost: (_from, _to, angleDeg) =>
+      angleDeg < MIN_TURN_ANGLE_DEG && angleDeg > -MIN_TURN_ANGLE_DEG ? 0 : WALK_TURN_PENALTY,
     getTravelDelay: ({flags, pace}, lengthDm) =>
       (lengthDm * (flags & RoadFlag.Ferry ? pace : walkPace)) / DECIMETERS_PER_KILOMETER,
     getTravelCost({flags, pace}, lengthDm) {
@@ -131,21 +158,4 @@ function createWalkProfile(avoid: readonly AvoidOption[]): Profile {
 
 export function createProfile(mode: TravelMode, avoid: readonly AvoidOption[] = []): Profile {
   return mode === 'car' ? createCarProfile(avoid) : createWalkProfile(avoid);
-}
-
-/** The delay of a car at a junction of three or more roads. `angleDeg` is positive to the right. */
-export function getTurnDelay(from: Road, to: Road, angleDeg: number): number {
-  if (angleDeg < MIN_TURN_ANGLE_DEG && angleDeg > -MIN_TURN_ANGLE_DEG) {
-    return 0;
-  }
-  if (angleDeg >= MIN_U_TURN_ANGLE_DEG || angleDeg <= -MIN_U_TURN_ANGLE_DEG) {
-    return U_TURN_DELAY;
-  }
-  if ((from.flags | to.flags) & RoadFlag.Roundabout || isSameRoad(from, to)) {
-    return 0;
-  }
-  if (angleDeg > 0) {
-    return RIGHT_TURN_DELAY;
-  }
-  return from.flags & RoadFlag.TwoWayAvenue ? AVENUE_LEFT_TURN_DELAY : LEFT_TURN_DELAY;
 }

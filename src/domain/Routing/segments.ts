@@ -74,7 +74,7 @@ function* tracePath(
   const firstSegmentIndex = segments.length;
   let offsetM = sumDistancesM(segments);
   for (let index = 0; index < path.edges.length; index++) {
-    const {edgeId, turnDelay} = path.edges[index];
+    const {edgeId, turnCost} = path.edges[index];
     const edge = graph.getEdge(edgeId);
     const isFirst = index === 0;
     const isLast = index === path.edges.length - 1;
@@ -87,6 +87,7 @@ function* tracePath(
     }
     const {road} = edge;
     const entryKind = isFirst ? NodeKind.Plain : graph.getNodeKind(edge.tail);
+    const turnDelay = profile.mode === 'car' ? turnCost : 0;
     const delay =
       profile.nodeDelays[entryKind] + turnDelay + profile.getTravelDelay(road, lengthDm);
     const polylineIndex = polyline.length - 1;

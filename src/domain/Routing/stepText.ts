@@ -71,7 +71,10 @@ function getSentenceForm(step: DescribedStep) {
   if (step.ferry) {
     return 'named';
   }
-  if (step.toward || step.ramp || step.fork || step.maneuver === 'roundabout') {
+  if (step.staysOnRoad && !step.toward) {
+    return 'stay';
+  }
+  if (step.ramp || step.fork || step.maneuver === 'roundabout') {
     return 'toward';
   }
   return step.maneuver === 'straight' ? 'along' : 'onto';

@@ -37,6 +37,7 @@ export const routing = {
   sentence: {
     along: '{{action}} on {{road}}',
     onto: '{{action}} onto {{road}}',
+    stay: '{{action}} to stay on {{road}}',
     toward: '{{action}} towards {{road}}',
     named: '{{action}}: {{road}}',
   },

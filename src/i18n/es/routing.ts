@@ -39,6 +39,7 @@ export const routing: typeof english = {
   sentence: {
     along: '{{action}} por {{road}}',
     onto: '{{action}} en {{road}}',
+    stay: '{{action}} para seguir por {{road}}',
     toward: '{{action}} hacia {{road}}',
     named: '{{action}}: {{road}}',
   },

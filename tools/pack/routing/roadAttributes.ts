@@ -92,6 +92,12 @@ function getStreetName({tags}: RoadWay): string | undefined {
     : name;
 }
 
+/** A named road keeps only the numbers of national, provincial and Chilean routes. */
+function getSignedRefs(way: RoadWay): string[] {
+  const refs = getRouteRefs(way.tags);
+  return getStreetName(way) ? refs.filter(ref => /^R[NP]|\bCH\b/.test(ref)) : refs;
+}
+
 /** `texts` must hold the empty text at index 0. */
 export function describeRoad(traversal: Traversal, texts: IndexTable<string>): Road {
   const {way, direction, isUrban} = traversal;
@@ -109,7 +115,7 @@ export function describeRoad(traversal: Traversal, texts: IndexTable<string>): R
     pace: convertSpeedToPace(speedKmh),
     limitKmh,
     nameId: texts.addValue(getStreetName(way) ?? ''),
-    refId: texts.addValue(getRouteRefs(tags).join(LIST_SEPARATOR)),
+    refId: texts.addValue(getSignedRefs(way).join(LIST_SEPARATOR)),
     destinationId: texts.addValue(getDestination(traversal)),
     lanesId: texts.addValue(getDirectedTag(traversal, 'turn:lanes') ?? ''),
   };

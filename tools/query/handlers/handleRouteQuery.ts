@@ -1,4 +1,18 @@
-import type {QueryHandler} from '../queryHandler';
+import {z} from 'zod';
 
-// PLACEHOLDER
-export const handleRouteQuery: QueryHandler = async () => ({});
+import {AVOID_OPTIONS} from '@types';
+
+import {positionSchema, type QueryHandler} from '../queryHandler';
+
+const requestSchema = z.object({
+  mode: z.enum(['car', 'walk']),
+  from: positionSchema,
+  to: positionSchema,
+  via: z.array(positionSchema).optional(),
+  headingDeg: z.number().nullish(),
+  avoid: z.array(z.enum(AVOID_OPTIONS)).optional(),
+});
+
+export const handleRouteQuery: QueryHandler = async (request, {pack, language}) => ({
+  route: await pack.routingService.findRoute({...requestSchema.parse(request), language}),
+});

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import {hasFlag, type Road} from '@infra/routing/road';
+import {hasFlag, type NodeKind, type Road} from '@infra/routing/road';
 import {
   DEGREES_PER_BEARING_UNIT,
   EDGE_INDEX_BITS,
@@ -13,13 +13,15 @@ import {getAngleDifferenceDeg} from '@utils/geo';
 import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
 import {type ForbiddenPaths, getHead, getRoad, type GraphPage} from '../graph/pages';
-import {getTurnDelay, type Profile, U_TURN_DELAY} from '../profile';
+import type {Profile} from '../profile';
 import {type GetLowerBound, UNREACHABLE} from './lowerBounds';
 import type {Anchor, Snap} from './snapping';
 
 const LABELS_PER_YIELD = 16;
 /** Bounds the memory of a search. Only a walk with a detour across a province comes near it. */
 const MAX_SETTLED_COUNT = 1_500_000;
+/** A departure further than this from the heading is a U-turn. */
+const MAX_DEPARTURE_ANGLE_DEG = 110;
 /** The `node` of a label that ends at the target. */
 const TARGET_NODE = -1;
 
@@ -34,8 +36,8 @@ export interface PathQuery {
 export interface Path {
   start: Anchor;
   end: Anchor;
-  /** From the edge of `start` to the edge of `end`, each with the delay of turning into it. */
-  edges: {edgeId: number; turnDelay: number}[];
+  /** From the edge of `start` to the edge of `end`, each with the cost of turning into it. */
+  edges: {edgeId: number; turnCost: number}[];
   cost: number;
   settledCount: number;
 }
@@ -47,11 +49,21 @@ interface Label {
   road: Road;
   node: number;
   twinSlot: number;
-  turnDelay: number;
+  turnCost: number;
   cost: number;
+  lowerBound: number;
   /** What remains of the via-way restrictions that the path has begun to follow. */
   forbiddenPaths: ForbiddenPaths | undefined;
   isSuperseded: boolean;
+}
+
+function getForbiddenPaths(page: GraphPage, label: Label): ForbiddenPaths | undefined {
+  const newPaths = page.forbiddenPaths.get(label.edgeId);
+  return newPaths ? newPaths.concat(label.forbiddenPaths ?? []) : label.forbiddenPaths;
+}
+
+function isEmpty(path: readonly number[]): boolean {
+  return path.length === 0;
 }
 
 /** Returns the remainders of the `paths` that start with `edgeId`, or undefined if none does. */
@@ -60,7 +72,7 @@ function advancePaths(paths: ForbiddenPaths, edgeId: number): ForbiddenPaths | u
   return remainders.length > 0 ? remainders : undefined;
 }
 
-/** A* whose states are edges for a car, which pays for turns, and nodes for a walker. */
+/** A* whose states are edges for a car. A walker keeps only the best arrival at each node. */
 class PathSearch {
   settledCount = 0;
   readonly queue = new FlatQueue<Label>();
@@ -86,9 +98,10 @@ class PathSearch {
 
   addSource({edge, offsetDm, bearingDeg}: Anchor, headingDeg: number | null): void {
     const page = this.graph.getGraphPage(edge.id >> EDGE_INDEX_BITS);
-    const isBehind = Math.abs(getAngleDifferenceDeg(headingDeg ?? bearingDeg, bearingDeg)) > 110;
-    const turnDelay = isBehind ? U_TURN_DELAY : 0;
-    this.relaxEdge(null, page, edge.id & EDGE_INDEX_MASK, edge.road, offsetDm, 0, turnDelay);
+    const angleDeg = getAngleDifferenceDeg(headingDeg ?? bearingDeg, bearingDeg);
+    const isBehind = Math.abs(angleDeg) > MAX_DEPARTURE_ANGLE_DEG;
+    const turnCost = isBehind ? this.profile.uTurnCost : 0;
+    this.relaxEdge(null, page, edge.id & EDGE_INDEX_MASK, edge.road, offsetDm, 0, turnCost);
   }
 
   /** Settles up to `labelCount` labels. Returns the label of the target once it is settled. */
@@ -107,56 +120,32 @@ class PathSearch {
   }
 
   private expandLabel(label: Label): void {
-    const {accessFlag, nodeCosts} = this.profile;
+    const {accessFlag, nodeCosts, uTurnCost, getTurnCost} = this.profile;
     const page = this.graph.getGraphPage(label.node >> NODE_INDEX_BITS);
     const nodeIndex = label.node & NODE_INDEX_MASK;
-    const cost = label.cost + nodeCosts[page.nodeKinds[nodeIndex] as keyof typeof nodeCosts];
-    if (cost === Infinity) {
-      return;
-    }
+    const cost = label.cost + nodeCosts[page.nodeKinds[nodeIndex] as NodeKind];
     const firstIndex = page.firstEdges[nodeIndex];
     const endIndex = page.firstEdges[nodeIndex + 1];
     const twinIndex = firstIndex + label.twinSlot;
+    const paths = this.isCar ? getForbiddenPaths(page, label) : undefined;
+
     for (let edgeIndex = firstIndex; edgeIndex < endIndex; edgeIndex++) {
-      if (edgeIndex === twinIndex && !this.isCar) {
-        continue;
-      }
       const road = getRoad(page, edgeIndex);
       if ((road.flags & this.usabilityMask) !== accessFlag) {
         continue;
       }
-      if (this.isCar) {
-        this.relaxTurn(label, page, twinIndex, edgeIndex, road, cost, endIndex - firstIndex > 2);
-      } else {
-        this.relaxEdge(label, page, edgeIndex, road, 0, cost, 0);
+      let turnCost = 0;
+      if (edgeIndex === twinIndex) {
+        turnCost = uTurnCost;
+      } else if (endIndex - firstIndex > 2) {
+        const sweep = page.bearings[edgeIndex] - page.bearings[twinIndex];
+        const angleDeg = ((sweep * DEGREES_PER_BEARING_UNIT + 360) % 360) - 180;
+        turnCost = getTurnCost(label.road, road, angleDeg);
+      }
+      if (cost + turnCost < UNREACHABLE) {
+        this.relaxEdge(label, page, edgeIndex, road, 0, cost, turnCost, paths);
       }
     }
-  }
-
-  private relaxTurn(
-    label: Label,
-    page: GraphPage,
-    twinIndex: number,
-    edgeIndex: number,
-    road: Road,
-    cost: number,
-    isJunction: boolean,
-  ): void {
-    const newPaths = page.forbiddenPaths.get(label.edgeId);
-    const paths = newPaths ? newPaths.concat(label.forbiddenPaths ?? []) : label.forbiddenPaths;
-    const remainders = paths && advancePaths(paths, (page.index << EDGE_INDEX_BITS) | edgeIndex);
-    if (remainders?.some(remainder => remainder.length === 0)) {
-      return;
-    }
-    let turnDelay = 0;
-    if (edgeIndex === twinIndex) {
-      turnDelay = U_TURN_DELAY;
-    } else if (isJunction) {
-      const sweep = page.bearings[edgeIndex] - page.bearings[twinIndex];
-      const angleDeg = ((sweep * DEGREES_PER_BEARING_UNIT + 360) % 360) - 180;
-      turnDelay = getTurnDelay(label.road, road, angleDeg);
-    }
-    this.relaxEdge(label, page, edgeIndex, road, 0, cost, turnDelay, remainders);
   }
 
   private relaxEdge(
@@ -166,16 +155,20 @@ class PathSearch {
     road: Road,
     startDm: number,
     startCost: number,
-    turnDelay: number,
-    forbiddenPaths?: ForbiddenPaths,
+    turnCost: number,
+    activePaths?: ForbiddenPaths,
   ): void {
     const {profile, bestLabels, queue} = this;
     const edgeId = (page.index << EDGE_INDEX_BITS) | edgeIndex;
+    const forbiddenPaths = activePaths && advancePaths(activePaths, edgeId);
+    if (forbiddenPaths?.some(isEmpty)) {
+      return;
+    }
     const targetDm = this.targetOffsetsDm.get(edgeId);
     const endsAtTarget = targetDm !== undefined && targetDm >= startDm;
     const node = endsAtTarget ? TARGET_NODE : getHead(page, edgeIndex);
     const lengthDm = (endsAtTarget ? targetDm : page.lengthsDm[edgeIndex]) - startDm;
-    const cost = startCost + turnDelay + profile.getTravelCost(road, lengthDm);
+    const cost = startCost + turnCost + profile.getTravelCost(road, lengthDm);
 
     const state = this.isCar && !endsAtTarget ? edgeId : node;
     const stateKey = forbiddenPaths ? `${state}:${forbiddenPaths.join(';')}` : state;
@@ -186,7 +179,7 @@ class PathSearch {
       }
       rival.isSuperseded = true;
     }
-    const lowerBound = endsAtTarget ? 0 : this.getLowerBound(node);
+    const lowerBound = endsAtTarget ? 0 : rival?.lowerBound ?? this.getLowerBound(node);
     if (lowerBound < UNREACHABLE) {
       const twinSlot = page.twinSlots[edgeIndex];
       const label = {
@@ -195,8 +188,9 @@ class PathSearch {
         road,
         node,
         twinSlot,
-        turnDelay,
+        turnCost,
         cost,
+        lowerBound,
         forbiddenPaths,
         isSuperseded: false,
       };

@@ -1,5 +1,5 @@
 import {hasFlag, type RoadFlag} from '@infra/routing/road';
-import {NODES_PER_BLOCK} from '@infra/routing/routingFormat';
+import {DECIMETERS_PER_METER, NODES_PER_BLOCK} from '@infra/routing/routingFormat';
 import type {LatLon} from '@types';
 import {
   getAngleDifferenceDeg,
@@ -63,6 +63,10 @@ function projectOntoShape(pin: LatLon, shape: LatLon[]) {
 
 /** Returns the point nearest to `pin` on `edge` and on its twin, if within `maxDistanceM`. */
 function findAnchors(graph: GraphReader, edge: Edge, pin: LatLon, maxDistanceM: number): Anchor[] {
+  const tailDistanceM = getDistanceM(pin, graph.getNodePosition(edge.tail));
+  if (tailDistanceM - edge.lengthDm / DECIMETERS_PER_METER > maxDistanceM) {
+    return [];
+  }
   const shape = graph.getEdgeShape(edge);
   const {shapeIndex, fraction, distanceM} = projectOntoShape(pin, shape);
   if (distanceM > maxDistanceM) {

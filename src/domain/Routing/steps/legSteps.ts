@@ -1,3 +1,4 @@
+import {hasFlag, isSameRoad, RoadFlag} from '@infra/routing/road';
 import type {Side, Step} from '@types';
 import {getAngleDifferenceDeg, getBearingDeg} from '@utils/geo';
 
@@ -55,9 +56,15 @@ function createTurnStep(
   const {polylineIndex} = segments[segmentIndex];
   const {streetName, routeRef, toward} = labelStretch(segments.slice(exitIndex, endIndex), texts);
   const turnLanes = segmentIndex > 0 && texts.get(segments[segmentIndex - 1].road.lanesId);
+  const isTurn = action.maneuver !== 'straight' && action.maneuver !== 'u_turn' && !action.ramp;
+  const staysOnRoad =
+    isTurn &&
+    isSameRoad(segments[segmentIndex - 1].road, segments[exitIndex].road) &&
+    !hasFlag(segments[exitIndex].road, RoadFlag.Link);
   return {
     streetName,
     routeRef,
+    staysOnRoad: staysOnRoad || undefined,
     toward: action.ramp || action.fork ? toward : undefined,
     distanceM: sumDistancesM(stepSegments),
     durationS: sumDurationsS(stepSegments),
@@ -88,6 +95,6 @@ export function* createLegSteps(
   steps[0].departBearingDeg =
     edge.id === path.start.edge.id ? path.start.bearingDeg : edge.startBearingDeg;
   const firstTurn = path.edges.find(({edgeId}) => edgeId === edge.id);
-  steps[0].maneuver = firstTurn?.turnDelay === U_TURN_DELAY ? 'u_turn' : 'straight';
+  steps[0].maneuver = firstTurn?.turnCost === U_TURN_DELAY ? 'u_turn' : 'straight';
   return [...steps, createArrivalStep(trace, leg)];
 }

@@ -1,4 +1,4 @@
-import {hasFlag, isSameRoad, RoadFlag} from '@infra/routing/road';
+import {hasFlag, isSameRoad, RoadFlag, RoadRank} from '@infra/routing/road';
 
 import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
@@ -93,7 +93,7 @@ function findTurn(
   } else {
     action = describeJunction(from, to, getOtherBranches(graph, profile, from, to));
   }
-  const isSlipLane = action && !action.ramp && gainedFlags & RoadFlag.Link;
+  const isSlipLane = action && gainedFlags & RoadFlag.Link && to.road.rank > RoadRank.Motorway;
   const slipLaneTurn = isSlipLane ? crossSlipLane(segments, segmentIndex) : null;
   return slipLaneTurn ?? (action && {action, segmentIndex, exitIndex: segmentIndex});
 }
