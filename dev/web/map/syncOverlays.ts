@@ -20,10 +20,10 @@ function updateOverlay(map: MapLibreMap, previous: MapOverlay, next: MapOverlay)
   for (const {id, filter, layout = {}, paint = {}} of next.layers) {
     map.setFilter(id, filter);
     for (const [name, value] of Object.entries(layout)) {
-      map.setLayoutProperty(id, name as keyof typeof layout, value);
+      map.setLayoutProperty(...([id, name, value] as Parameters<MapLibreMap['setLayoutProperty']>));
     }
     for (const [name, value] of Object.entries(paint)) {
-      map.setPaintProperty(id, name as keyof typeof paint, value as never);
+      map.setPaintProperty(...([id, name, value] as Parameters<MapLibreMap['setPaintProperty']>));
     }
   }
 }

@@ -1,10 +1,12 @@
 import {useMemo, useState} from 'react';
 
-import {type CameraTarget, resolveCamera, type ViewSize} from '@domain/MapStyle/camera';
+import {
+  type CameraTarget,
+  CAPITAL_VIEWPORT,
+  resolveCamera,
+  type ViewSize,
+} from '@domain/MapStyle/camera';
 import type {MapInsets} from '@services';
-import {CAPITAL_POSITION} from '@utils/geo';
-
-const DEFAULT_TARGET: CameraTarget = {center: CAPITAL_POSITION, zoom: 12};
 
 /** Keeps `target` framed as the size and insets change, until `releaseTarget` is called. */
 export function useMapCamera(target: CameraTarget | undefined, size: ViewSize, insets: MapInsets) {
@@ -17,7 +19,9 @@ export function useMapCamera(target: CameraTarget | undefined, size: ViewSize, i
     () => activeTarget && resolveCamera(activeTarget, {width, height}, {top, right, bottom, left}),
     [activeTarget, width, height, top, right, bottom, left],
   );
-  const [camera, setCamera] = useState(activeCamera ?? resolveCamera(DEFAULT_TARGET, size, insets));
+  const [camera, setCamera] = useState(
+    activeCamera ?? resolveCamera(CAPITAL_VIEWPORT, size, insets),
+  );
   if (activeCamera && activeCamera !== camera) {
     setCamera(activeCamera);
   }

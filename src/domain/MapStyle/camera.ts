@@ -1,10 +1,24 @@
-import type {MapCamera, MapInsets} from '@services';
+import type {MapCamera, MapInsets, MapViewport} from '@services';
 import type {Bounds, LatLon} from '@types';
-import {EARTH_RADIUS_M, normalizeDegrees, RADIANS_PER_DEGREE, toLonLat} from '@utils/geo';
+import {
+  CAPITAL_POSITION,
+  EARTH_RADIUS_M,
+  normalizeDegrees,
+  RADIANS_PER_DEGREE,
+  toLonLat,
+} from '@utils/geo';
 import {clampNumber} from '@utils/number';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
+
+/** What a map shows until it has a camera target. */
+export const CAPITAL_VIEWPORT: MapViewport = {
+  center: CAPITAL_POSITION,
+  zoom: 12,
+  bearingDeg: 0,
+  pitchDeg: 0,
+};
 
 const DEFAULT_MAX_FIT_ZOOM = 16.5;
 /** MapLibre's world is this wide at zoom 0. */

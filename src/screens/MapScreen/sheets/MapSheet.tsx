@@ -1,0 +1,83 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {type PropsWithChildren, useLayoutEffect, useMemo, useState} from 'react';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Box, SheetHeader, SheetPanel} from '@components';
+import {spacing} from '@theme/metrics';
+
+import {useSideSheetWidth} from '../useMapLayout';
+
+const HANDLE_HEIGHT = 18;
+const RESTING_HEIGHT_RATIO = 0.5;
+/** Shows the Place sheet's buttons on the smallest phones. */
+const MIN_RESTING_HEIGHT = 310;
+
+export interface SheetCallbacks {
+  onClose(): void;
+  /** Reports the height at which the sheet rests, before the user expands it. */
+  onHeightChange(height: number): void;
+}
+
+interface MapSheetProps extends SheetCallbacks, PropsWithChildren {
+  title: string;
+  subtitle?: string;
+}
+
+function SheetBackground({style}: BottomSheetBackgroundProps) {
+  return <SheetPanel pointerEvents="none" style={style} />;
+}
+
+function SheetHandle() {
+  return (
+    <Box height={HANDLE_HEIGHT} alignItems="center" justifyContent="center">
+      <Box width={36} height={4} borderRadius="pill" backgroundColor="outline" opacity={0.45} />
+    </Box>
+  );
+}
+
+/** Rests at half the screen, expands to fit its content and closes when dragged down. */
+export function MapSheet({title, subtitle, onClose, onHeightChange, children}: MapSheetProps) {
+  const frame = useSafeAreaFrame();
+  const {top, bottom, left} = useSafeAreaInsets();
+  const sideWidth = useSideSheetWidth();
+  const [contentHeight, setContentHeight] = useState(Infinity);
+
+  const fullHeight = Math.min(HANDLE_HEIGHT + contentHeight, frame.height - top - spacing.sm);
+  const halfHeight = Math.max(frame.height * RESTING_HEIGHT_RATIO, MIN_RESTING_HEIGHT);
+  const restingHeight = sideWidth ? fullHeight : Math.min(fullHeight, halfHeight);
+  const snapPoints = useMemo(
+    () => [...new Set([restingHeight, fullHeight])],
+    [restingHeight, fullHeight],
+  );
+
+  useLayoutEffect(() => onHeightChange(restingHeight), [onHeightChange, restingHeight]);
+
+  return (
+    <BottomSheet
+      // An accessible container would hide its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      snapPoints={snapPoints}
+      style={{width: sideWidth ?? frame.width}}
+      onClose={onClose}>
+      <BottomSheetScrollView>
+        <Box
+          style={{paddingBottom: bottom + spacing.sm, paddingLeft: left}}
+          onLayout={({nativeEvent: {layout}}) =>
+            layout.height > 0 && setContentHeight(layout.height)
+          }>
+          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          {children}
+        </Box>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Icon,
+  IconButton,
+  type IconName,
+  IconTile,
+  ListRow,
+  type ListRowProps,
+  Row,
+} from '@components';
+import {formatOpeningHours} from '@domain/Place/openingHoursText';
+import {
+  getPhoneUrl,
+  getWebsiteLabel,
+  getWebsiteUrl,
+  splitTagValues,
+} from '@domain/Place/placeLinks';
+import {useOpenUrl} from '@hooks/useOpenUrl';
+import type {Bookmark, Place} from '@types';
+import {formatCoordinates} from '@utils/geo';
+
+type Fact = ListRowProps & {icon: IconName};
+
+interface PlaceFactsProps {
+  place: Place;
+  bookmark: Bookmark | undefined;
+  onEditBookmark(): void;
+  onCopyCoordinates(): void;
+  onShare(): void;
+}
+
+/** The facts that OpenStreetMap has for `place`. */
+function useMappedFacts({address, openingHours, phone, website}: Place): Fact[] {
+  const {t} = useTranslation();
+  const openUrl = useOpenUrl();
+  const facts: Fact[] = [
+    {icon: 'place', title: address, subtitle: t('map.place.address')},
+    {
+      icon: 'schedule',
+      title: openingHours && formatOpeningHours(openingHours, t).join('\n'),
+      subtitle: t('map.place.openingHours'),
+    },
+    ...splitTagValues(phone).map(number => ({
+      icon: 'call' as const,
+      title: number,
+      subtitle: t('map.place.phone'),
+      onPress: () => openUrl(getPhoneUrl(number)),
+    })),
+    ...splitTagValues(website).map(url => ({
+      icon: 'language' as const,
+      title: getWebsiteLabel(url),
+      subtitle: t('map.place.website'),
+      numberOfLines: 1,
+      onPress: () => openUrl(getWebsiteUrl(url)),
+    })),
+  ];
+  return facts.filter(({title}) => title);
+}
+
+export function PlaceFacts({place, bookmark, ...actions}: PlaceFactsProps) {
+  const {t} = useTranslation();
+  const bookmarkFact: Fact | undefined = bookmark && {
+    icon: 'bookmark',
+    title: bookmark.note || bookmark.name,
+    subtitle: t('bookmarks.editTitle'),
+    trailing: <Icon name="chevron-right" color="outline" />,
+    onPress: actions.onEditBookmark,
+  };
+  const coordinatesFact: Fact = {
+    icon: 'location-searching',
+    title: formatCoordinates(place),
+    subtitle: t('map.place.coordinates'),
+    trailing: (
+      <Row>
+        <IconButton
+          icon="content-copy"
+          color="primary"
+          label={t('map.place.copyCoordinates')}
+          onPress={actions.onCopyCoordinates}
+        />
+        <IconButton
+          icon="share"
+          color="primary"
+          label={t('map.place.share')}
+          onPress={actions.onShare}
+        />
+      </Row>
+    ),
+  };
+  const facts = [
+    ...(bookmarkFact ? [bookmarkFact] : []),
+    ...useMappedFacts(place),
+    coordinatesFact,
+  ];
+
+  return facts.map(({icon, ...rowProps}, index) => (
+    <ListRow
+      key={index}
+      leading={<IconTile isRound icon={icon} tone={rowProps.onPress ? 'primary' : 'neutral'} />}
+      hasDivider={index > 0}
+      paddingHorizontal="lg"
+      {...rowProps}
+    />
+  ));
+}

@@ -1,0 +1,58 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useNearbyPlaces} from '@domain/Search/useCases/useNearbyPlaces';
+import {type LatLon, type Place, POI_CATEGORIES_BY_GROUP, type PoiGroup} from '@types';
+
+import type {CameraActions} from './useCameraControl';
+
+const RESULT_LIMIT = 30;
+/** In Patagonia the last result can be a day's drive away, so the camera frames the nearest. */
+const FRAMED_RESULT_COUNT = 8;
+const NO_PLACES: Place[] = [];
+
+interface PlaceList {
+  title: string;
+  places: Place[];
+}
+
+interface CategorySearch {
+  group: PoiGroup;
+  position: LatLon;
+}
+
+export type PinnedPlaces = ReturnType<typeof usePinnedPlaces>;
+
+/** The places pinned on the map: the results of a category chip, or a list from another screen. */
+export function usePinnedPlaces({fitPositions, getCenter}: CameraActions) {
+  const {t} = useTranslation();
+  const [source, setSource] = useState<PlaceList | CategorySearch | null>(null);
+  const search = source && 'group' in source ? source : null;
+  const list = source && 'places' in source ? source : null;
+  const query = useNearbyPlaces(
+    search && {
+      position: search.position,
+      categories: POI_CATEGORIES_BY_GROUP[search.group],
+      limit: RESULT_LIMIT,
+    },
+  );
+  const places = (search ? query.data : list?.places) ?? NO_PLACES;
+
+  useEffect(() => {
+    if (places.length > 0) {
+      fitPositions(search ? [search.position, ...places.slice(0, FRAMED_RESULT_COUNT)] : places);
+    }
+  }, [fitPositions, places, search]);
+
+  return {
+    isActive: source !== null,
+    title: search ? t(`category.groups.${search.group}`) : list?.title ?? '',
+    group: search?.group,
+    places,
+    isLoading: query.isLoading,
+    isError: query.isError,
+    retry: query.refetch,
+    searchGroup: (group: PoiGroup) => setSource({group, position: getCenter()}),
+    showList: useCallback((nextList: PlaceList | null) => setSource(nextList), []),
+  };
+}
