@@ -2,7 +2,7 @@ import type {Fix, LatLon, Route} from '@types';
 import {getBearingDeg, getDistanceM, projectOntoSegment} from '@utils/geo';
 
 import {getLegRange} from './indexedRoute';
-import type {Announcement, NavSession} from './navigationTypes';
+import type {ArrivalAnnouncement, NavSession} from './navigationTypes';
 import {getMaxAdvanceM} from './routeMatching';
 
 const ARRIVAL_RADIUS_M = 25;
@@ -25,7 +25,7 @@ export function hasReachedLegEnd(session: NavSession, previousPosition: LatLon, 
   );
 }
 
-export function getArrivalAnnouncement({gaps, steps}: Route): Announcement {
+export function getArrivalAnnouncement({gaps, steps}: Route): ArrivalAnnouncement {
   const {pin, road, distanceM} = gaps[gaps.length - 1];
   return distanceM > MAX_ARRIVAL_GAP_M
     ? {type: 'road_ends', distanceM, bearingDeg: getBearingDeg(road, pin)}

@@ -6,7 +6,7 @@ import type {CenterTarget} from '../MapStyle/camera';
 import {locateOnRoute} from './indexedRoute';
 import type {IndexedRoute, NavSession} from './navigationTypes';
 
-export const FIX_INTERVAL_S = 1;
+const FIX_INTERVAL_S = 1;
 
 const PITCH_DEG = {car: 50, walk: 30};
 const REST_ZOOM = 17.3;
@@ -41,6 +41,11 @@ export function predictPose(session: NavSession, leadS: number): Pose {
   }
   const bearingDeg = motion.courseDeg ?? routePose.bearingDeg;
   return {position: offsetPosition(motion.fix, bearingDeg, leadM), bearingDeg};
+}
+
+/** Progress halfway to the next fix. A driven line that ends there stays under the moving puck. */
+export function getMidwayOffsetM({offsetM, isOnRoute, motion}: NavSession): number {
+  return isOnRoute ? offsetM + ((motion?.speedMps ?? 0) * FIX_INTERVAL_S) / 2 : offsetM;
 }
 
 /** Moves linearly to where the next fix is expected, so that the view neither stalls nor lags. */

@@ -1,4 +1,5 @@
-import type {Route} from '@types';
+import type {Bounds, Route} from '@types';
+import {getBounds} from '@utils/geo';
 import {clampNumber} from '@utils/number';
 import {
   findSegmentIndex,
@@ -37,6 +38,10 @@ export function locateOnRoute(indexedRoute: IndexedRoute, offsetM: number): Poly
 export function getLegRange({route, stepOffsetsM}: IndexedRoute, legIndex: number) {
   const {firstStepIndex, lastStepIndex} = route.legs[legIndex];
   return {startM: stepOffsetsM[firstStepIndex], endM: stepOffsetsM[lastStepIndex]};
+}
+
+export function getRemainingBounds({route}: IndexedRoute, stepIndex: number): Bounds {
+  return getBounds(route.polyline.slice(route.steps[stepIndex].polylineIndex).concat(route.to));
 }
 
 export function getRemainingDurationS(indexedRoute: IndexedRoute, offsetM: number): number {

@@ -1,17 +1,28 @@
 import type {Fix} from '@types';
 import {getBearingDeg, getDistanceM} from '@utils/geo';
 
-import {getFixSpeedMps} from './fixSpeed';
+import {getFixSpeedMps, isFixAccurate} from './fixSpeed';
 import type {Motion} from './navigationTypes';
+
+/** A fix older than this no longer says where the user is. */
+export const FIX_TIMEOUT_MS = 10_000;
 
 /** Over a shorter baseline, the bearing between two fixes is mostly noise. */
 const MIN_COURSE_BASELINE_M = 15;
-/** Below this speed, the course that a receiver reports is arbitrary. */
-const MIN_COURSE_SPEED_MPS = 0.5;
+const MIN_MOVING_SPEED_MPS = 0.5;
 
 const MIN_JUMP_M = 30;
 const JUMP_SPEED_FACTOR = 1.5;
 const MAX_ACCELERATION_MPS2 = 4;
+
+export function isMoving(speedMps: number): boolean {
+  return speedMps >= MIN_MOVING_SPEED_MPS;
+}
+
+/** Whether `fix` is recent and accurate enough to start a route from. */
+export function isFixCurrent(fix: Fix | null, nowMs: number): fix is Fix {
+  return fix !== null && isFixAccurate(fix) && nowMs - fix.timestampMs < FIX_TIMEOUT_MS;
+}
 
 /** Whether `fix` is out of order, or further from the last fix than the user can have moved. */
 export function isPositionJump(motion: Motion, fix: Fix): boolean {
@@ -29,7 +40,8 @@ export function updateMotion(previous: Motion | null, fix: Fix): Motion {
   const displacementSpeedMps = getFixSpeedMps({...fix, speedMps: null}, previousFix) ?? 0;
   const motion = {fix, speedMps, displacementSpeedMps, courseDeg: null, courseOrigin: fix};
 
-  if (fix.courseDeg !== null && (speedMps ?? 0) >= MIN_COURSE_SPEED_MPS) {
+  // At rest, the course that a receiver reports is arbitrary.
+  if (fix.courseDeg !== null && isMoving(speedMps ?? 0)) {
     return {...motion, courseDeg: fix.courseDeg};
   }
   if (previous === null) {

@@ -1,4 +1,4 @@
-import type {Fix, Route} from '@types';
+import type {Fix, Place, Route} from '@types';
 import {getDistanceM} from '@utils/geo';
 
 import {
@@ -9,17 +9,12 @@ import {
 import {getArrivalAnnouncement, hasReachedLegEnd} from './arrival';
 import {isFixAccurate} from './fixSpeed';
 import {createIndexedRoute} from './indexedRoute';
-import {isPositionJump, updateMotion} from './motion';
-import type {Announcement, NavSession, NavUpdate} from './navigationTypes';
-import {isInDepartureGap, matchRouteOffsetM} from './routeMatching';
+import {isPositionJump} from './motion';
+import type {Announcement, Itinerary, NavSession, NavUpdate} from './navigationTypes';
+import {updateProgress} from './progress';
 
 const OFF_ROUTE_DURATION_MS = 5000;
 const REROUTE_RETRY_DELAY_MS = 5000;
-/** A manoeuvre stays on screen until it is this far behind, so that noise cannot dismiss it. */
-const MANEUVER_CLEARANCE_M = 10;
-const MIN_MOVING_SPEED_MPS = 0.5;
-/** At rest, an advance shorter than this is position noise. */
-const MAX_DRIFT_M = 15;
 
 function createUpdate(session: NavSession, announcements: Announcement[] = []): NavUpdate {
   return {session, effects: announcements.length > 0 ? [{type: 'announce', announcements}] : []};
@@ -42,11 +37,16 @@ function createNavSession(route: Route): NavSession {
     motion: null,
     ignoredJump: null,
     travelledM: 0,
+    elapsedS: 0,
   };
 }
 
-export function isSessionActive(session: NavSession | null): boolean {
-  return session?.state === 'guiding' || session?.state === 'rerouting';
+export function isSessionActive({state}: NavSession): boolean {
+  return state === 'guiding' || state === 'rerouting';
+}
+
+export function getRemainingStops({remainingVia}: NavSession, {stops}: Itinerary): Place[] {
+  return stops.slice(stops.length - remainingVia.length);
 }
 
 export function startNavSession(route: Route): NavUpdate {
@@ -56,49 +56,6 @@ export function startNavSession(route: Route): NavUpdate {
 /** Whether the route still leads to a stop that the user skipped. */
 function hasSkippedStop({indexedRoute, legIndex, remainingVia}: NavSession): boolean {
   return remainingVia.length < indexedRoute.route.via.length - legIndex;
-}
-
-function advanceStep(session: NavSession): NavSession {
-  const {route, stepOffsetsM} = session.indexedRoute;
-  const {lastStepIndex} = route.legs[session.legIndex];
-  let {currentStep} = session;
-  while (
-    currentStep + 1 < lastStepIndex &&
-    session.offsetM >= stepOffsetsM[currentStep + 1] + MANEUVER_CLEARANCE_M
-  ) {
-    currentStep++;
-  }
-  return currentStep === session.currentStep
-    ? session
-    : {...session, currentStep, announcedTriggerM: Infinity};
-}
-
-function updateProgress(session: NavSession, fix: Fix): NavSession {
-  const motion = updateMotion(session.motion, fix);
-  const matchedOffsetM = matchRouteOffsetM(session, motion);
-  const isMoving = motion.speedMps === null || motion.speedMps >= MIN_MOVING_SPEED_MPS;
-  const displacementM = isMoving ? getDistanceM(session.motion?.fix ?? fix, fix) : 0;
-
-  if (matchedOffsetM === null) {
-    const offRouteSinceMs = isInDepartureGap(session, fix)
-      ? null
-      : Math.min(session.offRouteSinceMs ?? Infinity, fix.timestampMs);
-    const travelledM = session.travelledM + displacementM;
-    return {...session, motion, isOnRoute: false, offRouteSinceMs, travelledM};
-  }
-
-  const isDrift = !isMoving && matchedOffsetM - session.offsetM < MAX_DRIFT_M;
-  const offsetM = isDrift ? session.offsetM : matchedOffsetM;
-  return advanceStep({
-    ...session,
-    motion,
-    offsetM,
-    isOnRoute: true,
-    hasJoinedRoute: true,
-    offRouteSinceMs: null,
-    travelledM:
-      session.travelledM + (session.isOnRoute ? offsetM - session.offsetM : displacementM),
-  });
 }
 
 /** Applies the ignored jump after all when `fix` stays near it, and discards it otherwise. */
@@ -191,12 +148,12 @@ export function updateNavSession(previous: NavSession, fix: Fix): NavUpdate {
 }
 
 export function completeReroute(session: NavSession, route: Route): NavUpdate {
-  const {motion, travelledM, hasJoinedRoute} = session;
+  const {motion, travelledM, elapsedS, hasJoinedRoute} = session;
   // On an unmapped road one reroute follows another; only the first is spoken.
   const announcements: Announcement[] = hasJoinedRoute
     ? [{type: 'rerouted'}, ...getRerouteDeparture(route)]
     : [];
-  return createUpdate({...createNavSession(route), motion, travelledM}, announcements);
+  return createUpdate({...createNavSession(route), motion, travelledM, elapsedS}, announcements);
 }
 
 /** Keeps the current route and schedules a retry, which a later fix triggers. */

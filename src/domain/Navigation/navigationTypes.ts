@@ -54,6 +54,8 @@ export interface NavSession {
   ignoredJump: Fix | null;
   /** Distance covered since guidance started, across reroutes. */
   travelledM: number;
+  /** Time between the first and the last fix, across reroutes. */
+  elapsedS: number;
 }
 
 export interface ManeuverAnnouncement {
@@ -65,10 +67,13 @@ export interface ManeuverAnnouncement {
   chainedSteps: Step[];
 }
 
+export type ArrivalAnnouncement =
+  | {type: 'stop_reached' | 'arrived'; side: Side | undefined}
+  | {type: 'road_ends'; distanceM: number; bearingDeg: number};
+
 export type Announcement =
   | ManeuverAnnouncement
-  | {type: 'stop_reached' | 'arrived'; side: Side | undefined}
-  | {type: 'road_ends'; distanceM: number; bearingDeg: number}
+  | ArrivalAnnouncement
   | {type: 'rerouted' | 'off_route'};
 
 export type NavEffect =

@@ -1,2 +1,99 @@
-// PLACEHOLDER
-export const planner = {};
+export const planner = {
+  title: 'Route',
+  from: 'From',
+  to: 'To',
+  stop: 'Stop {{stopNumber}}',
+  myLocation: 'My location',
+  swap: 'Swap start and destination',
+  addStop: 'Add a stop',
+  removeStop: 'Remove stop {{stopNumber}}',
+  mode: {label: 'Travel mode', car: 'Car', walk: 'Walk'},
+  avoid: {label: 'Avoid', toll: 'Tolls', unpaved: 'Gravel', ferry: 'Ferries'},
+  arriveAt: 'arrive {{time}}',
+  fact: {
+    tollOn: 'Toll on {{road}}',
+    tolls_one: 'Toll',
+    tolls_other: '{{count}} tolls',
+    gravel: '{{distance}} of gravel',
+    noGravel: 'No gravel',
+    unmappedSurface: '{{distance}}, surface not mapped',
+    ferries_one: 'Ferry',
+    ferries_other: '{{count}} ferries',
+    borders_one: 'Border crossing',
+    borders_other: '{{count}} border crossings',
+    fuelGap: '{{distance}} with no mapped fuel',
+    roadEnds: 'Road ends {{distance}} short',
+    unavoidable: '{{fact}}, not avoidable',
+  },
+  tab: {steps: 'Steps', preview: 'Preview'},
+  stepOf: 'Step {{stepNumber}} of {{stepCount}}',
+  stepToll: 'toll',
+  showStepHint: 'Shows this step on the map',
+  preview: {
+    play: 'Play',
+    pause: 'Pause',
+    restart: 'Restart',
+    position: 'Position along the route',
+    ofTotal: 'of {{distance}}',
+    speed: 'Playback speed',
+  },
+  start: 'Start',
+  startElsewhere: {
+    title: 'Start from your location?',
+    message: 'This route starts at {{origin}}, {{distance}} from you.',
+    confirm: 'Route from here',
+  },
+  choosePlace: 'Choose a place instead',
+  changeDestination: 'Change destination',
+  goByCar: 'Go by car',
+  calculateAgain: 'Calculate again',
+  backToRoute: 'Back to the whole route',
+  status: {
+    calculating: {
+      title: 'Calculating…',
+      message: 'This happens on your phone and needs no connection.',
+    },
+    locating: {
+      title: 'Finding your location…',
+      message: 'GPS is quickest with a clear view of the sky.',
+    },
+    location_off: {
+      title: 'Location off',
+      message: 'Turn it on to plan a route from where you are.',
+    },
+    cancelled: {
+      title: 'Calculation cancelled',
+      message: 'Your start, stops and destination are kept.',
+    },
+    no_route: {
+      title: 'No route found',
+      message:
+        'No mapped road connects these places. Try a point nearer a road, or the other travel mode.',
+    },
+    same_point: {
+      title: 'Start and destination are the same',
+      message: 'Choose a different destination.',
+    },
+    outside_coverage: {
+      title: 'Outside the map',
+      message: 'One of these places is too far from any road on this map.',
+    },
+    walk_too_long: {
+      title: 'Too far to walk',
+      message: 'Walking routes go up to {{walkLimit}} in a straight line.',
+    },
+    too_many_stops: {
+      title: 'Too many stops',
+      message: 'A route can have up to {{stopLimit}} stops.',
+    },
+    unknown: {
+      title: 'The route could not be calculated',
+      message: 'Try again. If it keeps failing, check the map pack in Settings.',
+    },
+  },
+  pinPicker: {
+    title: 'Choose on map',
+    hint: 'Move the map to place the pin',
+    confirm: 'Use this point',
+  },
+};

@@ -1,4 +1,92 @@
 import type {planner as english} from '../en/planner';
 
-// PLACEHOLDER
-export const planner: typeof english = {};
+export const planner: typeof english = {
+  title: 'Ruta',
+  from: 'Desde',
+  to: 'Hasta',
+  stop: 'Parada {{stopNumber}}',
+  myLocation: 'Mi ubicación',
+  swap: 'Invertir origen y destino',
+  addStop: 'Agregar una parada',
+  removeStop: 'Quitar la parada {{stopNumber}}',
+  mode: {label: 'Medio de transporte', car: 'Auto', walk: 'A pie'},
+  avoid: {label: 'Evitar', toll: 'Peajes', unpaved: 'Ripio', ferry: 'Ferris'},
+  arriveAt: 'llegás {{time}}',
+  fact: {
+    tollOn: 'Peaje en {{road}}',
+    tolls_one: 'Peaje',
+    tolls_other: '{{count}} peajes',
+    gravel: '{{distance}} de ripio',
+    noGravel: 'Sin ripio',
+    unmappedSurface: '{{distance}} sin datos de calzada',
+    ferries_one: 'Ferry',
+    ferries_other: '{{count}} ferris',
+    borders_one: 'Paso fronterizo',
+    borders_other: '{{count}} pasos fronterizos',
+    fuelGap: '{{distance}} sin combustible en el mapa',
+    roadEnds: 'El camino termina {{distance}} antes',
+    unavoidable: '{{fact}}, sin alternativa',
+  },
+  tab: {steps: 'Pasos', preview: 'Vista previa'},
+  stepOf: 'Paso {{stepNumber}} de {{stepCount}}',
+  stepToll: 'peaje',
+  showStepHint: 'Muestra este paso en el mapa',
+  preview: {
+    play: 'Reproducir',
+    pause: 'Pausar',
+    restart: 'Volver al inicio',
+    position: 'Posición en la ruta',
+    ofTotal: 'de {{distance}}',
+    speed: 'Velocidad de reproducción',
+  },
+  start: 'Iniciar',
+  startElsewhere: {
+    title: '¿Salir desde tu ubicación?',
+    message: 'Esta ruta empieza en {{origin}}, a {{distance}} de donde estás.',
+    confirm: 'Salir desde acá',
+  },
+  choosePlace: 'Elegir un lugar',
+  changeDestination: 'Cambiar el destino',
+  goByCar: 'Ir en auto',
+  calculateAgain: 'Calcular de nuevo',
+  backToRoute: 'Volver a la ruta completa',
+  status: {
+    calculating: {title: 'Calculando…', message: 'Se hace en tu teléfono y no necesita conexión.'},
+    locating: {title: 'Buscando tu ubicación…', message: 'El GPS es más rápido a cielo abierto.'},
+    location_off: {
+      title: 'Ubicación desactivada',
+      message: 'Activala para armar una ruta desde donde estás.',
+    },
+    cancelled: {
+      title: 'Cálculo cancelado',
+      message: 'El origen, las paradas y el destino siguen acá.',
+    },
+    no_route: {
+      title: 'No encontramos una ruta',
+      message:
+        'Ningún camino del mapa une estos lugares. Probá con un punto más cerca de un camino o con el otro medio.',
+    },
+    same_point: {title: 'El origen y el destino son el mismo', message: 'Elegí otro destino.'},
+    outside_coverage: {
+      title: 'Fuera del mapa',
+      message: 'Uno de estos lugares está muy lejos de los caminos de este mapa.',
+    },
+    walk_too_long: {
+      title: 'Muy lejos para ir a pie',
+      message: 'Las rutas a pie llegan hasta {{walkLimit}} en línea recta.',
+    },
+    too_many_stops: {
+      title: 'Demasiadas paradas',
+      message: 'Una ruta puede tener hasta {{stopLimit}} paradas.',
+    },
+    unknown: {
+      title: 'No se pudo calcular la ruta',
+      message: 'Probá de nuevo. Si sigue fallando, revisá el paquete de mapas en Ajustes.',
+    },
+  },
+  pinPicker: {
+    title: 'Elegir en el mapa',
+    hint: 'Mové el mapa para ubicar el marcador',
+    confirm: 'Usar este punto',
+  },
+};

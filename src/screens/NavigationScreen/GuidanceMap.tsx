@@ -1,0 +1,113 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import {MapCanvas} from '@components';
+import type {CameraTarget} from '@domain/MapStyle/camera';
+import {createMarkerOverlay, type Marker} from '@domain/MapStyle/overlays/markerOverlay';
+import {createPuckOverlay} from '@domain/MapStyle/overlays/positionOverlays';
+import {getFollowCamera, getMidwayOffsetM, predictPose} from '@domain/Navigation/followCamera';
+import {getRemainingBounds, locateOnRoute} from '@domain/Navigation/indexedRoute';
+import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
+import {isSessionActive} from '@domain/Navigation/navSession';
+import {createRouteDrawing} from '@domain/Navigation/routeDrawing';
+import {getPlaceTitle} from '@i18n/placeText';
+import type {MapInsets} from '@services';
+import type {ColorScheme} from '@types';
+
+import type {CameraMode} from './useNavigationScreen';
+
+/** Distance from the puck to the bottom of the free map area. */
+const PUCK_CLEARANCE = 120;
+const CAMERA_DURATION_MS = 700;
+const SUMMARY_ZOOM = 16;
+const ROAD_LABEL_OFFSET_M = 35;
+
+interface GuidanceMapProps {
+  session: NavSession;
+  itinerary: Itinerary;
+  cameraMode: CameraMode;
+  colorScheme: ColorScheme;
+  insets: MapInsets;
+  onUserGesture(): void;
+}
+
+function useGuidanceCamera(session: NavSession, cameraMode: CameraMode, bottomInset: number) {
+  const {height} = useSafeAreaFrame();
+  const {indexedRoute, currentStep} = session;
+  const isOverview = cameraMode === 'overview';
+  const overviewCamera = useMemo(
+    () =>
+      isOverview
+        ? {bounds: getRemainingBounds(indexedRoute, currentStep), durationMs: CAMERA_DURATION_MS}
+        : undefined,
+    [isOverview, indexedRoute, currentStep],
+  );
+
+  return useMemo((): CameraTarget | undefined => {
+    if (!isSessionActive(session)) {
+      const center = predictPose(session, 0).position;
+      return {
+        center,
+        zoom: SUMMARY_ZOOM,
+        bearingDeg: 0,
+        pitchDeg: 0,
+        durationMs: CAMERA_DURATION_MS,
+      };
+    }
+    const padding = {top: Math.max(0, height - bottomInset - 2 * PUCK_CLEARANCE)};
+    return cameraMode === 'follow' ? {...getFollowCamera(session), padding} : overviewCamera;
+  }, [session, cameraMode, overviewCamera, height, bottomInset]);
+}
+
+export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: GuidanceMapProps) {
+  const {t} = useTranslation();
+  const {indexedRoute, remainingVia} = session;
+  const isActive = isSessionActive(session);
+  const isFollowing = isActive && cameraMode === 'follow';
+  const nextStep = indexedRoute.route.steps[session.currentStep + 1];
+  const nextTurn = session.state === 'guiding' && nextStep.maneuver !== 'arrive' ? nextStep : null;
+  const camera = useGuidanceCamera(session, cameraMode, mapProps.insets.bottom);
+  const {position, bearingDeg} = predictPose(session, 0);
+
+  const {line, gapOverlay} = useMemo(() => createRouteDrawing(indexedRoute.route), [indexedRoute]);
+  const turnOverlays = useMemo(() => {
+    if (nextTurn === null) {
+      return [];
+    }
+    const offsetM = indexedRoute.stepOffsetsM[nextTurn.index];
+    const label: Marker = {
+      kind: 'bubble',
+      position: locateOnRoute(indexedRoute, offsetM + ROAD_LABEL_OFFSET_M).position,
+      label: nextTurn.streetName ?? nextTurn.routeRef,
+    };
+    return [line.getManeuverOverlay(offsetM), createMarkerOverlay([label], 'nextRoad')];
+  }, [indexedRoute, line, nextTurn]);
+  const markerOverlay = useMemo(() => {
+    const {stops, destination} = itinerary;
+    const firstStopNumber = stops.length - remainingVia.length + 1;
+    return createMarkerOverlay([
+      ...remainingVia.map(
+        (stop, index): Marker => ({kind: 'stop', number: firstStopNumber + index, position: stop}),
+      ),
+      {kind: 'destination', position: destination, label: getPlaceTitle(destination, t)},
+    ]);
+  }, [itinerary, remainingVia, t]);
+
+  return (
+    <MapCanvas
+      {...mapProps}
+      camera={camera}
+      isGuidance={isActive}
+      hasCenterPuck={isFollowing}
+      overlays={[
+        gapOverlay,
+        line.overlay,
+        ...line.getDrivenOverlays(getMidwayOffsetM(session)),
+        ...(cameraMode === 'overview' ? [] : turnOverlays),
+        markerOverlay,
+        !isFollowing && createPuckOverlay(position, bearingDeg),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import {useTranslation} from 'react-i18next';
+
+import {Box, Card, Row} from '@components';
+import {LaneIcon} from '@components/ManeuverIcon/LaneIcon';
+import {ManeuverIcon} from '@components/ManeuverIcon/ManeuverIcon';
+import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
+import {getRemainingStops} from '@domain/Navigation/navSession';
+import {describeStep} from '@domain/Routing/stepText';
+import {useFormatter} from '@hooks/useFormatter';
+import {getPlaceTitle} from '@i18n/placeText';
+import type {Lane, Maneuver, Step} from '@types';
+
+import {BannerFooter} from './BannerFooter';
+import {GuidanceText} from './GuidanceText';
+
+const NOW_DISTANCE_M = 10;
+const LANE_DISTANCE_M = 600;
+/** A longer road name is set in smaller type, so that it fits in two lines. */
+const MAX_LARGE_NAME_LENGTH = 22;
+
+function LaneRow({lanes, maneuver}: {lanes: Lane[]; maneuver: Maneuver}) {
+  const {t} = useTranslation();
+  const laneNumbers = lanes.flatMap((lane, index) => (lane.isActive ? index + 1 : []));
+
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={t('navigation.banner.lanes', {
+        lanes: laneNumbers.join(', '),
+        laneCount: lanes.length,
+      })}
+      flexWrap="wrap"
+      justifyContent="center"
+      gap="xs"
+      paddingBottom="md">
+      {lanes.map((lane, index) => (
+        <LaneIcon key={index} lane={lane} maneuver={maneuver} />
+      ))}
+    </Row>
+  );
+}
+
+export function ManeuverBanner({session, itinerary}: {session: NavSession; itinerary: Itinerary}) {
+  const {t} = useTranslation();
+  const {language, formatDistance, getDistanceMeasure} = useFormatter();
+  const {route, stepOffsetsM} = session.indexedRoute;
+  const step = route.steps[session.currentStep + 1];
+  const followingStep = step.maneuver === 'arrive' ? null : route.steps[step.index + 1];
+  const remainingM = stepOffsetsM[step.index] - session.offsetM;
+  const {value, unit} =
+    remainingM < NOW_DISTANCE_M
+      ? {value: t('navigation.banner.now'), unit: ''}
+      : getDistanceMeasure(remainingM);
+
+  function getStepTitle(titledStep: Step): string {
+    if (titledStep.maneuver === 'arrive') {
+      return getPlaceTitle(getRemainingStops(session, itinerary)[0] ?? itinerary.destination, t);
+    }
+    const {action, road} = describeStep(titledStep, language);
+    return titledStep.ferry || titledStep.border ? action : road ?? action;
+  }
+
+  const title = getStepTitle(step);
+  return (
+    <Card isFloating backgroundColor="guidance">
+      <Row
+        accessible
+        role="heading"
+        aria-label={`${value} ${unit}: ${describeStep(step, language).sentence}`}
+        gap="lg"
+        paddingHorizontal="xl"
+        paddingVertical="lg">
+        <ManeuverIcon step={step} color="onGuidance" size={60} />
+        <Box flex={1}>
+          <GuidanceText variant="metric" color="onGuidance">
+            {value}
+            <GuidanceText variant="title" color="onGuidance">{` ${unit}`}</GuidanceText>
+          </GuidanceText>
+          <GuidanceText
+            variant={title.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'title'}
+            color="onGuidance"
+            numberOfLines={2}>
+            {title}
+          </GuidanceText>
+        </Box>
+      </Row>
+      {step.lanes && remainingM <= LANE_DISTANCE_M && (
+        <LaneRow lanes={step.lanes} maneuver={step.maneuver} />
+      )}
+      {followingStep && (
+        <BannerFooter backgroundColor="guidanceVariant">
+          <GuidanceText color="onGuidanceSecondary">{t('navigation.banner.then')}</GuidanceText>
+          <ManeuverIcon step={followingStep} color="onGuidance" size={20} />
+          <GuidanceText
+            aria-label={describeStep(followingStep, language).sentence}
+            variant="itemTitle"
+            color="onGuidance"
+            numberOfLines={1}
+            flex={1}>
+            {getStepTitle(followingStep)}
+          </GuidanceText>
+          <GuidanceText color="onGuidanceSecondary">{formatDistance(step.distanceM)}</GuidanceText>
+        </BannerFooter>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,124 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+
+import {Box, Button, Icon, Row, StatRow, Text} from '@components';
+import {useGuideEntry} from '@domain/Article/useCases/useGuideEntry';
+import {useBookmarkAt} from '@domain/Bookmark/useCases/useBookmarkAt';
+import {getArrivalAnnouncement} from '@domain/Navigation/arrival';
+import type {NavSession} from '@domain/Navigation/navigationTypes';
+import {useFormatter} from '@hooks/useFormatter';
+import type {Formatter} from '@i18n/formatter';
+import {getPlaceTitle} from '@i18n/placeText';
+import type {Place} from '@types';
+import {getCompassPoint} from '@utils/compassPoint';
+
+import type {StackScreenProps} from '../screenParams';
+import {getDurationMeasure} from './durationMeasure';
+
+const BADGE_SIZE = 68;
+const BADGES = {
+  arrived: {icon: 'check', fill: 'success', ring: 'successContainer', content: 'onSuccess'},
+  ended: {icon: 'flag', fill: 'primary', ring: 'primaryContainer', content: 'onPrimary'},
+} as const;
+
+function getHeadline(
+  {state, indexedRoute, offsetM}: NavSession,
+  destination: string,
+  t: TFunction,
+  {formatDistance}: Formatter,
+) {
+  if (state !== 'arrived') {
+    const distance = formatDistance(indexedRoute.lengthM - offsetM);
+    return {
+      title: t('navigation.summary.ended'),
+      detail: t('navigation.summary.remaining', {destination, distance}),
+    };
+  }
+  const arrival = getArrivalAnnouncement(indexedRoute.route);
+  if (arrival.type === 'road_ends') {
+    const distance = formatDistance(arrival.distanceM);
+    const direction = t(`routing.direction.${getCompassPoint(arrival.bearingDeg)}`);
+    return {
+      title: t('navigation.summary.roadEnds'),
+      detail: t('navigation.summary.beyondRoad', {destination, distance, direction}),
+    };
+  }
+  return {
+    title: t('navigation.summary.arrived'),
+    detail: t(`navigation.summary.side.${arrival.side ?? 'ahead'}`, {destination}),
+  };
+}
+
+interface TripSummaryProps extends Pick<StackScreenProps<'Navigation'>, 'navigation'> {
+  session: NavSession;
+  destination: Place;
+  onDone(): void;
+}
+
+export function TripSummary({session, destination, navigation, onDone}: TripSummaryProps) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const bookmark = useBookmarkAt(destination);
+  const articleId = useGuideEntry(destination);
+  const {title, detail} = getHeadline(session, getPlaceTitle(destination, t), t, formatter);
+  const badge = BADGES[session.state === 'arrived' ? 'arrived' : 'ended'];
+  const {travelledM, elapsedS} = session;
+
+  return (
+    <>
+      <Box alignItems="center" paddingBottom="sm">
+        <Box
+          width={BADGE_SIZE}
+          height={BADGE_SIZE}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="pill"
+          borderWidth={6}
+          borderColor={badge.ring}
+          backgroundColor={badge.fill}>
+          <Icon name={badge.icon} color={badge.content} size={30} />
+        </Box>
+        <Text role="heading" variant="display" textAlign="center" marginTop="xs">
+          {title}
+        </Text>
+        <Text color="textSecondary" textAlign="center">
+          {detail}
+        </Text>
+      </Box>
+      <StatRow
+        marginBottom="sm"
+        stats={[
+          {label: t('navigation.summary.distance'), ...formatter.getDistanceMeasure(travelledM)},
+          {label: t('navigation.summary.time'), ...getDurationMeasure(elapsedS)},
+          {
+            label: t('navigation.summary.average'),
+            ...formatter.getSpeedMeasure(elapsedS > 0 ? travelledM / elapsedS : 0),
+          },
+        ]}
+      />
+      <Row flexWrap="wrap" gap="sm">
+        <Button
+          variant="tonal"
+          flexGrow={1}
+          paddingHorizontal="sm"
+          icon={bookmark ? 'bookmark' : 'bookmark-border'}
+          label={t(bookmark ? 'map.place.bookmarked' : 'map.place.bookmark')}
+          onPress={() =>
+            navigation.navigate('BookmarkEditor', bookmark ? {bookmark} : {place: destination})
+          }
+        />
+        {articleId !== null && (
+          <Button
+            variant="tonal"
+            flexGrow={1}
+            paddingHorizontal="sm"
+            icon="menu-book"
+            label={t('map.place.guideEntry')}
+            onPress={() => navigation.navigate('Article', {articleId})}
+          />
+        )}
+      </Row>
+      <Button label={t('common.done')} onPress={onDone} />
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetFlatList,
+} from '@gorhom/bottom-sheet';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Box, SheetPanel} from '@components';
+import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
+import {spacing} from '@theme/metrics';
+import type {Step} from '@types';
+import {clampNumber} from '@utils/number';
+
+import {AvoidChips} from './AvoidChips';
+import {PlannerTabs} from './PlannerTabs';
+import {PlanStatusNotice} from './PlanStatusNotice';
+import {PreviewControls} from './PreviewControls';
+import {RouteFacts} from './RouteFacts';
+import {RouteSummary} from './RouteSummary';
+import {StepRow} from './StepRow';
+import type {RoutePlanner} from './useRoutePlannerScreen';
+
+const HANDLE_HEIGHT = 16;
+const DEFAULT_SNAP_INDEX = 1;
+
+interface PlannerSheetProps {
+  planner: RoutePlanner;
+  /** Height of the sheet with the list of steps, until the user drags it. */
+  defaultHeight: number;
+  maxHeight: number;
+  /** Reports the height that the map must keep clear. */
+  onHeightChange(height: number): void;
+}
+
+function SheetBackground({style}: BottomSheetBackgroundProps) {
+  return <SheetPanel style={style} />;
+}
+
+function SheetHandle() {
+  return (
+    <Box height={HANDLE_HEIGHT} alignItems="center" paddingTop="sm">
+      <Box width={36} height={4} borderRadius="pill" backgroundColor="outline" opacity={0.5} />
+    </Box>
+  );
+}
+
+function SheetControls({planner}: {planner: RoutePlanner}) {
+  const {status, indexedRoute, playback} = planner;
+
+  return (
+    <>
+      {indexedRoute && !playback && <RouteFacts route={indexedRoute.route} />}
+      {planner.mode === 'car' && !playback && <AvoidChips />}
+      {status === 'ready' ? (
+        <PlannerTabs activeTab={planner.tab} onSelect={planner.selectTab} />
+      ) : (
+        <PlanStatusNotice status={status} planner={planner} />
+      )}
+      {indexedRoute && playback && (
+        <PreviewControls indexedRoute={indexedRoute} playback={playback} />
+      )}
+    </>
+  );
+}
+
+export function PlannerSheet({
+  planner,
+  defaultHeight,
+  maxHeight,
+  onHeightChange,
+}: PlannerSheetProps) {
+  const {t} = useTranslation();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [summaryHeight, measureSummary] = useMeasuredHeight();
+  const [controlsHeight, measureControls] = useMeasuredHeight();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const {status, tab, indexedRoute, selectedStep, selectStep} = planner;
+
+  // The sheet keeps its height through a recalculation, which usually takes a few frames.
+  const hasListHeight = tab === 'steps' && (status === 'ready' || status === 'calculating');
+  const collapsedHeight = HANDLE_HEIGHT + summaryHeight + spacing.sm;
+  const contentHeight = hasListHeight
+    ? defaultHeight
+    : HANDLE_HEIGHT + summaryHeight + controlsHeight;
+  // Snap points must be distinct.
+  const middleHeight = clampNumber(contentHeight, collapsedHeight + 1, maxHeight - 1);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, middleHeight, hasListHeight ? maxHeight : middleHeight + 1],
+    [collapsedHeight, middleHeight, maxHeight, hasListHeight],
+  );
+
+  useEffect(
+    () => onHeightChange(isCollapsed ? collapsedHeight : middleHeight),
+    [isCollapsed, collapsedHeight, middleHeight, onHeightChange],
+  );
+
+  const showStep = useCallback(
+    (step: Step) => {
+      selectStep(step);
+      sheetRef.current?.snapToIndex(DEFAULT_SNAP_INDEX);
+    },
+    [selectStep],
+  );
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={DEFAULT_SNAP_INDEX}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      onChange={index => setIsCollapsed(index === 0)}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={t('planner.title')}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}>
+      <Box onLayout={measureSummary}>
+        <RouteSummary planner={planner} />
+      </Box>
+      <BottomSheetFlatList
+        data={tab === 'steps' ? indexedRoute?.route.steps : undefined}
+        extraData={selectedStep}
+        keyExtractor={(step: Step) => String(step.index)}
+        renderItem={({item}: {item: Step}) => (
+          <StepRow step={item} isSelected={item === selectedStep} onSelect={showStep} />
+        )}
+        ListHeaderComponent={
+          <Box onLayout={measureControls}>
+            <SheetControls planner={planner} />
+          </Box>
+        }
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import {isToday} from 'date-fns/isToday';
+import {useTranslation} from 'react-i18next';
+
+import {Box, Row, SegmentedControl, Text} from '@components';
+import {useFormatter} from '@hooks/useFormatter';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import type {Route} from '@types';
+import {joinDetails} from '@utils/text';
+
+import type {RoutePlanner} from './useRoutePlannerScreen';
+
+const SECONDS_PER_HOUR = 3600;
+const SUMMARY_HEIGHT = 56;
+
+function RouteTotals({route: {distanceM, durationS}}: {route: Route}) {
+  const {t} = useTranslation();
+  const {formatDate, formatDistance, formatDuration} = useFormatter();
+  const arrivalMs = Date.now() + durationS * 1000;
+  const time = formatDate(arrivalMs, isToday(arrivalMs) ? 'H:mm' : 'EEE H:mm');
+
+  return (
+    <>
+      <Text
+        role="heading"
+        variant={durationS < SECONDS_PER_HOUR ? 'display' : 'title'}
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        {formatDuration(durationS)}
+      </Text>
+      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        {joinDetails(formatDistance(distanceM), t('planner.arriveAt', {time}))}
+      </Text>
+    </>
+  );
+}
+
+export function RouteSummary({planner: {indexedRoute, mode, setMode}}: {planner: RoutePlanner}) {
+  const {t} = useTranslation();
+
+  return (
+    <Row gap="sm" paddingHorizontal="lg" paddingBottom="xs">
+      <Box flex={1} minHeight={SUMMARY_HEIGHT} justifyContent="center">
+        {indexedRoute ? (
+          <RouteTotals route={indexedRoute.route} />
+        ) : (
+          <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+            {t('planner.title')}
+          </Text>
+        )}
+      </Box>
+      <SegmentedControl
+        aria-label={t('planner.mode.label')}
+        options={[
+          {value: 'car', label: t('planner.mode.car'), icon: 'directions-car'},
+          {value: 'walk', label: t('planner.mode.walk'), icon: 'directions-walk'},
+        ]}
+        value={mode}
+        onChange={setMode}
+      />
+    </Row>
+  );
+}
