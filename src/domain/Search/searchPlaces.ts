@@ -42,7 +42,7 @@ function searchBookmarks(
         name: bookmark.name,
         kind: 'bookmark',
         category: 'bookmark',
-        position: bookmark,
+        position: {lat: bookmark.lat, lon: bookmark.lon},
       } as const;
       const entry = {
         ...record,

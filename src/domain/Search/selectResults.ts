@@ -1,5 +1,5 @@
 import {NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
-import type {Place, PlaceKind} from '@types';
+import type {LatLon, Place, PlaceKind} from '@types';
 import {getDistanceM} from '@utils/geo';
 
 import type {PlaceRecord} from './index/searchIndex';
@@ -47,13 +47,13 @@ function isSamePlace(first: Place, second: Place): boolean {
 }
 
 /** A road, or a street that passes near the user, is shown at its nearest point. */
-function loadNearestPlace({index, biasPosition}: SearchScope, record: PlaceRecord): Place {
+function getDisplayPosition({index, biasPosition}: SearchScope, record: PlaceRecord): LatLon {
   const [nearest] = record.streetId
     ? projectOntoStreets(index, [record.streetId], biasPosition)
     : [];
   const isNear =
     nearest && (record.category === 'road' || nearest.distanceM < NEARBY_STREET_DISTANCE_M);
-  return index.loadPlace(isNear ? {...record, position: nearest.position} : record);
+  return isNear ? nearest.position : record.position;
 }
 
 /** Returns the best results, each place once. */
@@ -68,9 +68,9 @@ export function selectResults(scope: SearchScope, results: ScoredResult[]): Plac
     if (countsByKind[record.kind] >= maxCount || (record.isApproximate && hasExactAddress)) {
       continue;
     }
-    const place = loadNearestPlace(scope, record);
+    const place = scope.index.loadPlace(record);
     if (!places.some(other => isSamePlace(other, place))) {
-      places.push(place);
+      places.push({...place, ...getDisplayPosition(scope, record)});
       countsByKind[record.kind]++;
       hasExactAddress ||= record.category === 'address' || record.category === 'milestone';
     }

@@ -42,9 +42,8 @@ function getCellTag({row, column}: Cell, level: number): string {
   return `${TAG_PREFIX}${level}r${row}c${column}`;
 }
 
-/** The tags of the cells that contain `position`, one per level. */
-export function getCellTags(position: LatLon): string[] {
-  return CELL_RADII_M.map((_, level) => getCellTag(getCell(position, level), level));
+export function getContainingCellTag(position: LatLon, level: number): string {
+  return getCellTag(getCell(position, level), level);
 }
 
 /** The tags of the cells that cover the circle of `CELL_RADII_M[level]` around `center`. */

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import {search as englishTexts} from '@i18n/en/search';
+import {search as spanishTexts} from '@i18n/es/search';
+
 import {TestMap, toPosition} from './testMap';
 
 const createCityTags = (name, tags = {}) => ({place: 'city', name, population: '120000', ...tags});
@@ -116,6 +119,26 @@ describe('brands and categories', () => {
   ])('lists "%s" nearest first', (query, expectedNames) => {
     expect(searchNames(query)).toEqual(expectedNames);
   });
+});
+
+describe.each([englishTexts, spanishTexts])('the category shortcuts', ({shortcuts}) => {
+  const town = new TestMap();
+  Object.keys(shortcuts).forEach((category, index) =>
+    town.addNode([index * 500, 0], {
+      name: 'Uno',
+      amenity: category,
+      tourism: category,
+      shop: category,
+    }),
+  );
+  const service = town.buildService();
+
+  it.each(Object.entries(shortcuts))(
+    'find the category %s by the label "%s"',
+    (category, label) => {
+      expect(service.searchFrom(label)[0].category).toBe(category);
+    },
+  );
 });
 
 describe('coordinates and links', () => {

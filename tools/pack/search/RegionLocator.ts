@@ -16,7 +16,9 @@ const BOUNDARY_TOLERANCE_M = 1_000;
 /** How much a settlement's radius shrinks beyond its own outline or department. */
 const OUTSIDE_RADIUS_RATIO = 1 / 3;
 
-function createNeighborFinder(areas: readonly Area[]): (position: LatLon) => Area[] {
+type NeighborFinder = (position: LatLon) => Area[];
+
+function createNeighborFinder(areas: readonly Area[]): NeighborFinder {
   if (areas.length === 0) {
     return () => [];
   }
@@ -34,19 +36,23 @@ function findSmallest(areas: readonly Area[], category: Area['category']): Area 
 /** Assigns positions to regions: by outline where one is mapped, otherwise by the nearest node. */
 export class RegionLocator {
   private readonly regionsByKey = new Map<string, Region>();
-  private readonly neighborsByCell = new Map<number, Area[]>();
+  private readonly estimatesByCell = new Map<number, {key: string; region: Region}[]>();
   private readonly parentsByArea = new Map<Area, Pick<Region, 'department' | 'province'>>();
   private readonly provincesByName: Map<string | undefined, Area>;
   private readonly outlineIndex: PolygonIndex<Area>;
-  private readonly neighborFinders;
+  private readonly findCities: NeighborFinder;
+  private readonly findTowns: NeighborFinder;
+  private readonly findNeighbourhoods: NeighborFinder;
 
   constructor(areas: readonly Area[]) {
     const selectAreas = (...categories: Area['category'][]) =>
       areas.filter(area => categories.includes(area.category) && isInhabited(area));
     this.provincesByName = new Map(selectAreas('province').map(area => [area.name, area]));
-    this.outlineIndex = new PolygonIndex(areas.filter(({category}) => category !== 'island'));
+    this.outlineIndex = new PolygonIndex(
+      areas.filter(area => area.category !== 'island' && isInhabited(area)),
+    );
     // Separate indexes keep a city among the candidates when many smaller places are nearer.
-    this.neighborFinders = [
+    [this.findCities, this.findTowns, this.findNeighbourhoods] = [
       selectAreas('city'),
       selectAreas('town', 'village', 'hamlet'),
       selectAreas('neighbourhood').filter(({polygons}) => !polygons),
@@ -57,22 +63,18 @@ export class RegionLocator {
     return [...this.regionsByKey.values()];
   }
 
-  locatePosition(position: LatLon, tags: Feature['tags'] = {}): Region {
+  locatePosition(position: LatLon, tags?: Feature['tags']): Region {
     const outlines = this.outlineIndex.findContainingItems(position);
-    const department = findSmallest(outlines, 'department');
-    const province =
-      findSmallest(outlines, 'province') ?? this.provincesByName.get(tags['is_in:state']);
-    const locality =
-      findMinimum(outlines.filter(isSettlement), ({radiusM}) => radiusM) ??
-      this.findNearestSettlement(position, {department, province});
-    const neighbourhood =
-      findSmallest(outlines, 'neighbourhood') ?? this.findNearestNeighbourhood(position);
-    return this.getRegion({
-      neighbourhood,
-      locality,
-      department,
-      province: province ?? (locality && this.getParents(locality).province),
-    });
+    const taggedProvince = this.provincesByName.get(tags?.['is_in:state']);
+    // The nearest node is only an estimate, so positions in one cell and the same outlines share it.
+    const estimates = getOrCreate(this.estimatesByCell, getCellKey(position), () => []);
+    const key = outlines.reduce((ids, {id}) => `${ids} ${id}`, taggedProvince?.name ?? '');
+    let estimate = estimates.find(candidate => candidate.key === key);
+    if (!estimate) {
+      estimate = {key, region: this.estimateRegion(position, outlines, taggedProvince)};
+      estimates.push(estimate);
+    }
+    return estimate.region;
   }
 
   /** Returns the region of a place itself, which is never inside a smaller or equal one. */
@@ -130,17 +132,32 @@ export class RegionLocator {
     return findSmallest(outlines, 'province');
   }
 
-  private findNeighbors(position: LatLon): Area[] {
-    return getOrCreate(this.neighborsByCell, getCellKey(position), () =>
-      this.neighborFinders.flatMap(findNeighbors => findNeighbors(position)),
-    );
+  private estimateRegion(position: LatLon, outlines: Area[], taggedProvince?: Area): Region {
+    const department = findSmallest(outlines, 'department');
+    const province = findSmallest(outlines, 'province') ?? taggedProvince;
+    const locality =
+      findMinimum(outlines.filter(isSettlement), ({radiusM}) => radiusM) ??
+      this.findNearestSettlement(position, {department, province});
+    const neighbourhood =
+      findSmallest(outlines, 'neighbourhood') ??
+      findMinimum(
+        this.findNeighbourhoods(position),
+        area => getDistanceM(position, area.position) / area.radiusM,
+        1,
+      );
+    return this.getRegion({
+      neighbourhood,
+      locality,
+      department,
+      province: province ?? (locality && this.getParents(locality).province),
+    });
   }
 
   private findNearestSettlement(
     position: LatLon,
     {department, province}: Pick<Region, 'department' | 'province'>,
   ): Area | undefined {
-    const settlements = this.findNeighbors(position).filter(isSettlement);
+    const settlements = [...this.findCities(position), ...this.findTowns(position)];
     const inProvince = settlements.filter(area => this.getParents(area).province === province);
     return findMinimum(province && inProvince.length > 0 ? inProvince : settlements, area => {
       const isOutside = area.polygons || this.getParents(area).department !== department;
@@ -149,13 +166,5 @@ export class RegionLocator {
       // Within its radius, a settlement costs under 1; beyond, the distance to its edge.
       return distanceM < radiusM ? distanceM / radiusM : 1 + distanceM - radiusM;
     });
-  }
-
-  private findNearestNeighbourhood(position: LatLon): Area | undefined {
-    return findMinimum(
-      this.findNeighbors(position).filter(({category}) => category === 'neighbourhood'),
-      area => getDistanceM(position, area.position) / area.radiusM,
-      1,
-    );
   }
 }

@@ -70,7 +70,7 @@ export class StreetResolver {
       position,
       radiusM: 0,
       region,
-      nodeIndexes: [],
+      nodeIndexes: new Uint32Array(),
       lines: [],
       regions: new Set<Region>(),
       addressRanges: [],

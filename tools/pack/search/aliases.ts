@@ -6,7 +6,7 @@ export const ALIASES_BY_PLACE_NAME = new Map([
   ['Comodoro Rivadavia', ['Comodoro']],
   ['Isla Gran Malvina', ['West Falkland']],
   ['Isla Soledad', ['East Falkland']],
-  ['Islas Malvinas', ['Falkland Islands', 'Falklands']],
+  ['Islas Malvinas', ['Malvinas', 'Falkland Islands', 'Falklands']],
   ['Mar del Plata', ['Mardel', 'MDP', 'MDQ']],
   ['Puerto Argentino', ['Stanley']],
   ['San Carlos de Bariloche', ['Bariloche']],

@@ -2,7 +2,7 @@ import {getTextKey} from '@infra/search/tokenizer';
 
 import type {OsmTags} from '../osm/types';
 
-const ALT_NAME_KEYS = [
+const ALT_NAME_KEYS = new Set([
   'name',
   'name:en',
   'alt_name',
@@ -13,10 +13,12 @@ const ALT_NAME_KEYS = [
   'old_name',
   'brand',
   'iata',
-];
+]);
 
 export function readAltNames(tags: OsmTags): string[] {
-  return ALT_NAME_KEYS.flatMap(key => tags[key]?.split(';') ?? []);
+  return Object.keys(tags)
+    .filter(key => ALT_NAME_KEYS.has(key))
+    .flatMap(key => tags[key]?.split(';') ?? []);
 }
 
 /** Drops the names that search cannot tell from an earlier one, and adds "O Higgins" for "O'Higgins". */

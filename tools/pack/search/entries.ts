@@ -2,7 +2,7 @@ import {
   CELL_RADII_M,
   getAreaTag,
   getCell,
-  getCellTags,
+  getContainingCellTag,
   getFacetTag,
   STREET_TAG,
 } from '@infra/search/indexTags';
@@ -89,6 +89,8 @@ export function getEntryTags(entry: Entry): Set<string> {
       ? [STREET_TAG]
       : [entry.category, ...(entry.facets ?? [])].map(getFacetTag)),
     ...areas.flatMap(area => (area ? getAreaTag(area.id) : [])),
-    ...positions.flatMap(getCellTags),
+    ...CELL_RADII_M.flatMap((_, level) =>
+      positions.map(position => getContainingCellTag(position, level)),
+    ),
   ]);
 }

@@ -47,12 +47,14 @@ function findDeadEnds({lines}: Street): {position: LatLon; bearingDeg: number}[]
 function extendStreet(street: Street): Extension[] {
   const deadEnds = findDeadEnds(street);
   return deadEnds.map(({position: start, bearingDeg}) => {
-    const isAhead = (position: LatLon) =>
-      Math.abs(getAngleDifferenceDeg(bearingDeg, getBearingDeg(start, position))) <
-      MAX_GAP_DEVIATION_DEG;
     const resumption = findMinimum(deadEnds, ({position}) => {
       const gapM = getDistanceM(start, position);
-      return gapM > 0 && gapM < MAX_GAP_M && isAhead(position) ? gapM : Infinity;
+      const isAhead =
+        gapM > 0 &&
+        gapM < MAX_GAP_M &&
+        Math.abs(getAngleDifferenceDeg(bearingDeg, getBearingDeg(start, position))) <
+          MAX_GAP_DEVIATION_DEG;
+      return isAhead ? gapM : Infinity;
     });
     return {
       street,
@@ -62,9 +64,12 @@ function extendStreet(street: Street): Extension[] {
   });
 }
 
+/** Positive to the left of the extension, and in proportion to the distance from it. */
+function getSide({start, end}: Extension, {lat, lon}: LatLon): number {
+  return (end.lon - start.lon) * (lat - start.lat) - (end.lat - start.lat) * (lon - start.lon);
+}
+
 function intersectExtensions(first: Extension, second: Extension): LatLon | undefined {
-  const getSide = ({start, end}: Extension, {lat, lon}: LatLon) =>
-    (end.lon - start.lon) * (lat - start.lat) - (end.lat - start.lat) * (lon - start.lon);
   const [startSide, endSide] = [getSide(second, first.start), getSide(second, first.end)];
   return startSide * endSide < 0 && getSide(first, second.start) * getSide(first, second.end) < 0
     ? interpolatePosition(first.start, first.end, startSide / (startSide - endSide))

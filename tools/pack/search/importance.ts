@@ -61,7 +61,7 @@ export function getAreaImportance(area: Area): number {
     case 'department':
       return 25;
     case 'island':
-      return 15 + notabilityBonus + getSizeBonus(area);
+      return (area.tags.place === 'archipelago' ? 60 : 15) + notabilityBonus + getSizeBonus(area);
     case 'neighbourhood':
       return (area.tags.place === 'suburb' ? 28 : 16) + notabilityBonus;
     default: {

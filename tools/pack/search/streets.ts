@@ -32,6 +32,13 @@ interface WayGroup {
   lengthsByClassM: Map<RoadClass, number>;
 }
 
+const keysByName = new Map<string, string>();
+
+/** Millions of ways and addresses share far fewer names. */
+function getNameKey(name: string): string {
+  return getOrCreate(keysByName, name, () => getTextKey(name));
+}
+
 /** A way belongs to the street of its name, and to each national or provincial route that uses it. */
 function readStreetNames(tags: OsmTags): {name: string; altNames: string[]}[] {
   const routes = getRouteRefs(tags).flatMap(ref => {
@@ -43,16 +50,16 @@ function readStreetNames(tags: OsmTags): {name: string; altNames: string[]}[] {
   if (!name) {
     return routes;
   }
-  const key = getTextKey(name);
+  const key = getNameKey(name);
   const sameRoute = routes.find(route =>
-    [route.name, ...route.altNames].map(getTextKey).includes(key),
+    [route.name, ...route.altNames].map(getNameKey).includes(key),
   );
   sameRoute?.altNames.push(...readAltNames(tags));
   return sameRoute || !key ? routes : [...routes, {name, altNames: readAltNames(tags)}];
 }
 
 export function getStreetKey(name: string, {locality}: Region): string {
-  return `${locality?.id}/${getTextKey(name)}`;
+  return `${locality?.id}/${getNameKey(name)}`;
 }
 
 function appendWay(chains: number[][], nodeIndexes: Uint32Array): void {
@@ -64,7 +71,7 @@ function appendWay(chains: number[][], nodeIndexes: Uint32Array): void {
   }
 }
 
-function groupWays(reader: OsmReader, locator: RegionLocator): Iterable<WayGroup> {
+function groupWays(reader: OsmReader, locator: RegionLocator): Map<string, WayGroup> {
   const groups = new Map<string, WayGroup>();
   for (const {tags, nodeIndexes} of reader.iterateWays(['highway'])) {
     const road = classifyRoad(tags);
@@ -91,7 +98,7 @@ function groupWays(reader: OsmReader, locator: RegionLocator): Iterable<WayGroup
       );
     }
   }
-  return groups.values();
+  return groups;
 }
 
 export function classifyStreetName(name: string): AddressCategory {
@@ -124,7 +131,7 @@ function createStreet(group: WayGroup, reader: OsmReader, locator: RegionLocator
     position: projectOntoLines(center, lines).position,
     radiusM,
     region: locator.getCommonRegion([...regions]),
-    nodeIndexes: chains.flat(),
+    nodeIndexes: new Uint32Array(chains.flat()),
     lines,
     regions,
     addressRanges: [],
@@ -132,5 +139,10 @@ function createStreet(group: WayGroup, reader: OsmReader, locator: RegionLocator
 }
 
 export function collectStreets(reader: OsmReader, locator: RegionLocator): Street[] {
-  return Array.from(groupWays(reader, locator), group => createStreet(group, reader, locator));
+  const groups = groupWays(reader, locator);
+  return Array.from(groups, ([key, group]) => {
+    // Releasing each group at once lowers the peak memory.
+    groups.delete(key);
+    return createStreet(group, reader, locator);
+  });
 }

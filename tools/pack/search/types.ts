@@ -59,7 +59,7 @@ export type AddressRange = [
 
 /** The ways of one name in one locality. */
 export interface Street extends Entry {
-  nodeIndexes: number[];
+  nodeIndexes: Uint32Array;
   lines: LatLon[][];
   regions: Set<Region>;
   addressRanges: AddressRange[];

@@ -1,4 +1,4 @@
-import {getCellTags, getCoveringCellTags, STREET_TAG} from '@infra/search/indexTags';
+import {getContainingCellTag, getCoveringCellTags, STREET_TAG} from '@infra/search/indexTags';
 import {createNameMatcher, type QueryToken} from '@infra/search/matchName';
 import {decodePosition} from '@infra/search/searchFormat';
 import {getDistanceM, interpolatePosition} from '@utils/geo';
@@ -84,7 +84,7 @@ function selectCrossingRows(
   }
   const cellTags = index
     .loadEntries(rarerIds)
-    .map(({position}) => getCellTags(position)[GRID_LEVELS.city]);
+    .map(({position}) => getContainingCellTag(position, GRID_LEVELS.city));
   return selectInCells([...new Set(cellTags)]);
 }
 
