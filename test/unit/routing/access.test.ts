@@ -58,6 +58,8 @@ describe('access tags', () => {
     [{motor_vehicle: 'no'}, DETOUR, DIRECT],
     [{motorcar: 'no'}, DETOUR, DIRECT],
     [{foot: 'no'}, DIRECT, DETOUR],
+    [{foot: 'no', sidewalk: 'both'}, DIRECT, DIRECT],
+    [{foot: 'use_sidepath'}, DIRECT, DIRECT],
     [{access: 'no', motorcar: 'yes'}, DIRECT, DETOUR],
     [{access: 'no', foot: 'designated'}, DETOUR, DIRECT],
     [{oneway: 'reversible'}, DETOUR, DIRECT],

@@ -15,7 +15,7 @@ const ACCESS_KEYS: Record<TravelMode, string[]> = {
 const ACCESS_PATTERNS: [Access, RegExp][] = [
   ['allowed', /\b(yes|designated|permissive|official|public)\b/],
   ['restricted', /\b(private|destination|customers|delivery|permit|residents)\b/],
-  ['forbidden', /\b(no|military|emergency|agricultural|forestry|psv|bus|taxi|use_sidepath)\b/],
+  ['forbidden', /\b(no|military|emergency|agricultural|forestry|psv|bus|taxi)\b/],
 ];
 
 /** A barrier that is not listed stops cars only. */

@@ -75,11 +75,17 @@ function getDirectedTag({way: {tags}, direction}: Traversal, key: string): strin
   return tags[`${key}:${direction}`] ?? (isOnlyDirection ? tags[key] : undefined);
 }
 
+/** A national, provincial or Chilean route. Other roads are known by name, not by their code. */
+function isRouteNumber(ref: string): boolean {
+  return /^R[NP]|\bCH\b/.test(ref);
+}
+
 function getDestination(traversal: Traversal): string {
   const names =
     getDirectedTag(traversal, 'destination:street') ?? getDirectedTag(traversal, 'destination');
   const destinations =
-    names?.split(/\s*;\s*/) ?? getRouteRefs({ref: getDirectedTag(traversal, 'destination:ref')});
+    names?.split(/\s*;\s*/) ??
+    getRouteRefs({ref: getDirectedTag(traversal, 'destination:ref')}).filter(isRouteNumber);
   return destinations.slice(0, MAX_DESTINATION_COUNT).join(LIST_SEPARATOR);
 }
 
@@ -92,10 +98,9 @@ function getStreetName({tags}: RoadWay): string | undefined {
     : name;
 }
 
-/** A named road keeps only the numbers of national, provincial and Chilean routes. */
 function getSignedRefs(way: RoadWay): string[] {
   const refs = getRouteRefs(way.tags);
-  return getStreetName(way) ? refs.filter(ref => /^R[NP]|\bCH\b/.test(ref)) : refs;
+  return getStreetName(way) ? refs.filter(isRouteNumber) : refs;
 }
 
 /** `texts` must hold the empty text at index 0. */

@@ -13,6 +13,8 @@ const CAR_FREE_CLASSES = new Set<RoadClass>([
   'ferry',
 ]);
 
+const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
+
 /** A way that a car or a walker can use. */
 export interface RoadWay extends Road {
   id: number;
@@ -35,11 +37,17 @@ function getCarAccess(tags: OsmTags, roadClass: RoadClass): Access {
   return getAccess(tags, 'car') ?? 'allowed';
 }
 
+function hasSidewalk(tags: OsmTags): boolean {
+  return SIDEWALK_KEYS.some(key => /^(yes|both|left|right)$/.test(tags[key] ?? ''));
+}
+
 function getWalkAccess(tags: OsmTags, roadClass: RoadClass): Access {
   if (roadClass === 'motorway' || (tags.motorroad === 'yes' && !tags.foot)) {
     return 'forbidden';
   }
-  return getAccess(tags, 'walk') ?? 'allowed';
+  // Beside a sidewalk, `foot=no` describes only the carriageway.
+  const walkTags = tags.foot === 'no' && hasSidewalk(tags) ? {...tags, foot: undefined} : tags;
+  return getAccess(walkTags, 'walk') ?? 'allowed';
 }
 
 function isNewNode(nodeIndex: number, index: number, nodeIndexes: Uint32Array): boolean {

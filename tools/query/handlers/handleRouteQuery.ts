@@ -4,7 +4,7 @@ import {AVOID_OPTIONS} from '@types';
 
 import {positionSchema, type QueryHandler} from '../queryHandler';
 
-const requestSchema = z.object({
+export const routeRequestSchema = z.object({
   mode: z.enum(['car', 'walk']),
   from: positionSchema,
   to: positionSchema,
@@ -14,5 +14,5 @@ const requestSchema = z.object({
 });
 
 export const handleRouteQuery: QueryHandler = async (request, {pack, language}) => ({
-  route: await pack.routingService.findRoute({...requestSchema.parse(request), language}),
+  route: await pack.routingService.findRoute({...routeRequestSchema.parse(request), language}),
 });

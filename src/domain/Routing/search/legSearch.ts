@@ -14,7 +14,7 @@ const MAX_GAP_M = 100_000;
 /** Admits the roads of the pack that lie abroad, and errors of the coverage outline. */
 const MAX_UNCOVERED_GAP_M = 5_000;
 /** The main network replaces an isolated road up to this distance plus twice the pin's gap. */
-const MAX_RECONNECTION_M = 1_000;
+const MAX_RECONNECTION_M = 2_000;
 
 export interface Leg {
   source: Snap;

@@ -73,9 +73,10 @@ function isRival(from: Road, taken: Branch, other: Branch): boolean {
   if (isSideRoad) {
     return extraAngleDeg < -MAX_SLIGHT_ANGLE_DEG;
   }
-  // A traveller follows the road's own curve, unless it splits into two one-way carriageways.
-  const isSplit = otherStaysOnRoad && !hasFlag(other.road, RoadFlag.TwoWayAvenue);
-  return extraAngleDeg < (staysOnRoad && !isSplit ? -DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_DEG);
+  // Two undivided branches of one road soon rejoin, so only a clear turn between them is told.
+  const isSameTwoWayRoad = otherStaysOnRoad && hasFlag(other.road, RoadFlag.TwoWayAvenue);
+  const isParallel = isSameTwoWayRoad && Math.abs(taken.angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
+  return extraAngleDeg < (isParallel ? -DISTINCT_ANGLE_DEG : DISTINCT_ANGLE_DEG);
 }
 
 /** The side of the straightest of `others` that `taken` lies on. */

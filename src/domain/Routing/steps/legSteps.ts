@@ -13,6 +13,7 @@ import {
   sumDurationsS,
   type TracedLeg,
 } from '../segments';
+import {formatRoadLabel} from '../stepText';
 import {getLanes} from './lanes';
 import {addRenamings, labelStretch} from './roadLabels';
 import {findTurns, type Turn} from './turns';
@@ -76,6 +77,16 @@ function createTurnStep(
   };
 }
 
+/** Points each unnamed ramp or fork to the road of the step after it. */
+function addTowardLabels(steps: StepDraft[]): void {
+  for (let index = steps.length - 2; index > 0; index--) {
+    const step = steps[index];
+    if ((step.ramp || step.fork) && formatRoadLabel(step) === null) {
+      step.toward ??= steps[index + 1].toward ?? formatRoadLabel(steps[index + 1]) ?? undefined;
+    }
+  }
+}
+
 /** Returns the steps of a leg, from its departure to its arrival. */
 export function* createLegSteps(
   graph: GraphReader,
@@ -91,6 +102,7 @@ export function* createLegSteps(
     const endIndex = turns.at(index + 1)?.segmentIndex;
     steps.push(createTurnStep(trace, leg, turn, endIndex, profile.mode === 'car'));
   }
+  addTowardLabels(steps);
   const {edge} = segments[0];
   steps[0].departBearingDeg =
     edge.id === path.start.edge.id ? path.start.bearingDeg : edge.startBearingDeg;
