@@ -28,6 +28,17 @@ describe('location', () => {
     ]);
   });
 
+  it('reopens where the user left it until the first fix arrives', async () => {
+    const app = await renderApp({conditions: {hasGpsSignal: false}});
+    await dragMap({center: MENDOZA, zoom: 9});
+    await app.setConditions({isForeground: false});
+    await app.setConditions({isForeground: true});
+
+    await app.restartApp();
+
+    expect(getCamera()).toMatchObject({center: MENDOZA, zoom: 9});
+  });
+
   it('stops following once the user moves the map', async () => {
     const app = await renderApp();
     await dragMap({center: MENDOZA});

@@ -12,7 +12,7 @@ const FOLLOW_ZOOM = 15;
 const MIN_KEPT_ZOOM = 12;
 
 export type CameraMode =
-  | {type: 'follow'; zoom: number}
+  | {type: 'follow'; zoom: number; isLaunch?: boolean}
   | {type: 'target'; target: CameraTarget}
   | {type: 'free'};
 
@@ -64,7 +64,7 @@ function createCameraActions(
 }
 
 export function useCameraControl() {
-  const [mode, setMode] = useState<CameraMode>({type: 'follow', zoom: FOLLOW_ZOOM});
+  const [mode, setMode] = useState<CameraMode>({type: 'follow', zoom: FOLLOW_ZOOM, isLaunch: true});
   const [viewportStore] = useState(() => createStore(() => CAPITAL_VIEWPORT));
   const actions = useMemo(() => createCameraActions(viewportStore, setMode), [viewportStore]);
   return {mode, viewportStore, actions};

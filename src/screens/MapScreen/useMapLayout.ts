@@ -1,17 +1,9 @@
 import {useState} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useSideSheetWidth} from '@hooks/useSideSheetWidth';
 import type {MapInsets} from '@services';
 import {sizes, spacing} from '@theme/metrics';
-
-const SIDE_SHEET_WIDTH = 360;
-
-/** In landscape a sheet is a panel at the left, because one across the bottom would hide the map. */
-export function useSideSheetWidth(): number | null {
-  const {width, height} = useSafeAreaFrame();
-  const {left} = useSafeAreaInsets();
-  return width > height ? left + SIDE_SHEET_WIDTH : null;
-}
 
 /** The map keeps the window's height, so that hiding the tab bar under a sheet does not resize it. */
 export function useMapLayout(hasSheet: boolean) {

@@ -26,23 +26,21 @@ export function createBookmarkOverlay(bookmarks: readonly Bookmark[]): Overlay {
     isPressable: true,
     createLayers: flavor => [
       {
-        id: 'name',
+        id: 'marker',
         type: 'symbol',
-        minzoom: 11,
-        layout: {...NAME_LAYOUT, 'text-field': ['get', 'name'], 'text-radial-offset': 1.3},
+        layout: {
+          ...NAME_LAYOUT,
+          'icon-image': 'poi-bookmark',
+          'icon-size': interpolateByZoom({4: 0.65, 14: 1.1}),
+          'icon-allow-overlap': true,
+          'text-field': ['get', 'name'],
+          'text-optional': true,
+          'text-radial-offset': 1.2,
+        },
         paint: createTextPaint(
           (flavor.colorScheme === 'dark' ? darkColors : lightColors).accentText,
           flavor.city_label_halo,
         ),
-      },
-      {
-        id: 'icon',
-        type: 'symbol',
-        layout: {
-          'icon-image': 'poi-bookmark',
-          'icon-size': interpolateByZoom({4: 0.65, 14: 1.1}),
-          'icon-allow-overlap': true,
-        },
       },
     ],
   };
@@ -64,7 +62,7 @@ export function createPinOverlay(places: readonly Place[]): Overlay {
       {
         id: 'name',
         type: 'symbol',
-        layout: {...NAME_LAYOUT, 'text-field': ['get', 'name'], 'text-radial-offset': 0.8},
+        layout: {...NAME_LAYOUT, 'text-field': ['get', 'name'], 'text-radial-offset': 0.5},
         paint: createTextPaint(flavor.city_label, flavor.city_label_halo),
       },
       {

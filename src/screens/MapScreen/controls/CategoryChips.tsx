@@ -10,7 +10,7 @@ export function CategoryChips({onSelect}: {onSelect(group: PoiGroup): void}) {
   return (
     <Box>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row gap="sm" paddingHorizontal="lg" paddingTop="xs" paddingBottom="md">
+        <Row gap="xs" paddingHorizontal="lg" paddingTop="xs" paddingBottom="md">
           {POI_GROUPS.map(group => (
             <Chip
               key={group}

@@ -23,7 +23,11 @@ export function ScaleBar({viewportStore}: {viewportStore: ViewportStore}) {
   );
   return (
     <Box accessible role="img" aria-label={t('map.scale', {distance: label})} marginBottom="xxs">
-      <Text variant="micro" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text
+        variant="micro"
+        textShadowColor="surface"
+        textShadowRadius={3}
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
         {label}
       </Text>
       <Box width={widthPx} height={6} borderWidth={1.5} borderTopWidth={0} borderColor="text" />

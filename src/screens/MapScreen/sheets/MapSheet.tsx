@@ -6,9 +6,8 @@ import {type PropsWithChildren, useLayoutEffect, useMemo, useState} from 'react'
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Box, SheetHeader, SheetPanel} from '@components';
+import {useSideSheetWidth} from '@hooks/useSideSheetWidth';
 import {spacing} from '@theme/metrics';
-
-import {useSideSheetWidth} from '../useMapLayout';
 
 const HANDLE_HEIGHT = 18;
 const RESTING_HEIGHT_RATIO = 0.5;
