@@ -1,11 +1,8 @@
-import BottomSheet, {
-  type BottomSheetBackgroundProps,
-  BottomSheetFlatList,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {Box, SheetPanel} from '@components';
+import {Box} from '@components';
+import {DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '@components/Sheet/draggableSheet';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {spacing} from '@theme/metrics';
 import type {Step} from '@types';
@@ -20,7 +17,6 @@ import {RouteSummary} from './RouteSummary';
 import {StepRow} from './StepRow';
 import type {RoutePlanner} from './useRoutePlannerScreen';
 
-const HANDLE_HEIGHT = 16;
 const DEFAULT_SNAP_INDEX = 1;
 
 interface PlannerSheetProps {
@@ -30,18 +26,6 @@ interface PlannerSheetProps {
   maxHeight: number;
   /** Reports the height that the map must keep clear. */
   onHeightChange(height: number): void;
-}
-
-function SheetBackground({style}: BottomSheetBackgroundProps) {
-  return <SheetPanel style={style} />;
-}
-
-function SheetHandle() {
-  return (
-    <Box height={HANDLE_HEIGHT} alignItems="center" paddingTop="sm">
-      <Box width={36} height={4} borderRadius="pill" backgroundColor="outline" opacity={0.5} />
-    </Box>
-  );
 }
 
 function SheetControls({planner}: {planner: RoutePlanner}) {
@@ -69,7 +53,6 @@ export function PlannerSheet({
   maxHeight,
   onHeightChange,
 }: PlannerSheetProps) {
-  const {t} = useTranslation();
   const sheetRef = useRef<BottomSheet>(null);
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [controlsHeight, measureControls] = useMeasuredHeight();
@@ -78,10 +61,10 @@ export function PlannerSheet({
 
   // The sheet keeps its height through a recalculation, which usually takes a few frames.
   const hasListHeight = tab === 'steps' && (status === 'ready' || status === 'calculating');
-  const collapsedHeight = HANDLE_HEIGHT + summaryHeight + spacing.sm;
+  const collapsedHeight = SHEET_HANDLE_HEIGHT + summaryHeight + spacing.sm;
   const contentHeight = hasListHeight
     ? defaultHeight
-    : HANDLE_HEIGHT + summaryHeight + controlsHeight;
+    : SHEET_HANDLE_HEIGHT + summaryHeight + controlsHeight;
   // Snap points must be distinct.
   const middleHeight = clampNumber(contentHeight, collapsedHeight + 1, maxHeight - 1);
   const snapPoints = useMemo(
@@ -107,14 +90,9 @@ export function PlannerSheet({
       ref={sheetRef}
       index={DEFAULT_SNAP_INDEX}
       snapPoints={snapPoints}
-      enableDynamicSizing={false}
       animateOnMount={false}
       onChange={index => setIsCollapsed(index === 0)}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={t('planner.title')}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}>
+      {...DRAGGABLE_SHEET_PROPS}>
       <Box onLayout={measureSummary}>
         <RouteSummary planner={planner} />
       </Box>
