@@ -1,9 +1,16 @@
-/**
- * @format
- */
+import '@native/polyfills';
 
 import {AppRegistry} from 'react-native';
-import App from './App';
+
+import {createNativeServices} from '@native/createNativeServices';
+
+import {App} from './App';
 import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

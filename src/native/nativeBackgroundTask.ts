@@ -35,7 +35,7 @@ function startForegroundService({title, description}: BackgroundNotification): P
   }).finally(() => clearTimeout(timer));
 }
 
-async function showNotification(notification: BackgroundNotification): Promise<void> {
+async function startTask(notification: BackgroundNotification): Promise<void> {
   if (!BackgroundService.isRunning()) {
     await startForegroundService(notification);
     // The service does not depend on the answer: a refusal only hides its notification.
@@ -47,19 +47,11 @@ async function showNotification(notification: BackgroundNotification): Promise<v
   });
 }
 
-function createAndroidBackgroundTask(): BackgroundTaskService {
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
-
-  return {
-    startTask: notification => enqueueOperation(() => showNotification(notification)),
-    stopTask: () => enqueueOperation(() => BackgroundService.stop()),
-  };
-}
+/** The calls must not overlap; the location store awaits each before it makes the next. */
+const androidBackgroundTask: BackgroundTaskService = {
+  startTask,
+  stopTask: () => BackgroundService.stop(),
+};
 
 /** The "location" background mode keeps an iOS app running for as long as it watches the GPS. */
 const iosBackgroundTask: BackgroundTaskService = {
@@ -68,5 +60,5 @@ const iosBackgroundTask: BackgroundTaskService = {
 };
 
 export function createNativeBackgroundTask(): BackgroundTaskService {
-  return Platform.OS === 'android' ? createAndroidBackgroundTask() : iosBackgroundTask;
+  return Platform.OS === 'android' ? androidBackgroundTask : iosBackgroundTask;
 }

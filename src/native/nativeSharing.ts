@@ -9,6 +9,9 @@ import {createDirectory, removePath} from './fileSystem';
 
 const {fs} = BlobUtil;
 
+/** On iOS, `fs.slice` rounds a length up to a multiple of 10,240 bytes. */
+const SLICE_BYTES = 300 * 10_240;
+
 /** A picked `uri` may belong to a cloud provider, so it is read through a temporary local copy. */
 async function readLocalCopy<Result>(
   uri: string,
@@ -29,6 +32,22 @@ async function readLocalCopy<Result>(
   }
 }
 
+/** Reads in slices, because a large file as one base64 string exceeds Android's Java heap. */
+async function readFileBytes(path: string): Promise<Uint8Array> {
+  const {size} = await fs.stat(path);
+  const bytes = new Uint8Array(size);
+  const slicePath = `${path}.slice`;
+  try {
+    for (let offset = 0; offset < size; offset += SLICE_BYTES) {
+      await fs.slice(path, slicePath, offset, Math.min(offset + SLICE_BYTES, size));
+      bytes.set(fromBase64(await fs.readFile(slicePath, 'base64')), offset);
+    }
+  } finally {
+    await removePath(slicePath);
+  }
+  return bytes;
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   try {
     // No type filter: providers label GPX and KML files inconsistently.
@@ -36,8 +55,7 @@ async function pickFile(): Promise<PickedFile | null> {
     return {
       name: name ?? '',
       sizeBytes: size ?? (await readLocalCopy(uri, fs.stat)).size,
-      readBytes: async () =>
-        fromBase64(await readLocalCopy(uri, path => fs.readFile(path, 'base64'))),
+      readBytes: () => readLocalCopy(uri, readFileBytes),
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

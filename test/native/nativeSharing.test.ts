@@ -6,7 +6,7 @@ import {installNativeModule} from './support/nativeModule';
 
 const {rootDirectory} = installBlobUtilModule();
 const localCopyPath = `${rootDirectory}/local copy`;
-const FILE_BYTES = Uint8Array.of(0x50, 0x4b, 0x00, 0xff);
+const FILE_BYTES = Buffer.alloc(4_000_000, '504b00ff010203', 'hex');
 
 const picker = installNativeModule('RNDocumentPicker', {
   pick: jest.fn(),
@@ -26,7 +26,7 @@ function pickFile(overrides = {}) {
     {
       uri: 'content://downloads/7',
       name: 'ruta 40.kmz',
-      size: 4,
+      size: FILE_BYTES.length,
       type: null,
       error: null,
       ...overrides,
@@ -40,10 +40,10 @@ async function shareAndReadFile(name, textChunks) {
   return fs.readFileSync(new URL(shareSheet.open.mock.lastCall[0].urls[0]), 'utf8');
 }
 
-it('reads the bytes of a picked file', async () => {
+it('reads a binary file that spans several slices', async () => {
   const file = await pickFile();
 
-  expect([...(await file.readBytes())]).toEqual([...FILE_BYTES]);
+  expect(FILE_BYTES.equals(await file.readBytes())).toBe(true);
 });
 
 it('leaves no copy of a picked file behind', async () => {
@@ -54,7 +54,7 @@ it('leaves no copy of a picked file behind', async () => {
 });
 
 it('measures a file whose provider reports no size', async () => {
-  expect(await pickFile({size: null})).toMatchObject({sizeBytes: 4});
+  expect(await pickFile({size: null})).toMatchObject({sizeBytes: FILE_BYTES.length});
 });
 
 it('rejects when a picked file cannot be copied', async () => {

@@ -2,6 +2,7 @@
 import {rmSync} from 'node:fs';
 import path from 'node:path';
 
+import {runCommand} from '../common/runCommand';
 import {buildBundle} from './buildBundle';
 import {checkAutolinking, checkCodegen, findNativePackages} from './nativeModules';
 import {type Platform, PLATFORMS} from './reactNativeCli';
@@ -30,13 +31,15 @@ function checkReleaseBundle(platform: Platform): void {
   );
 }
 
-rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+runCommand(async () => {
+  rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
 
-const packageNames = findNativePackages();
-checkAutolinking(packageNames);
-console.log(`Autolinking: ${packageNames.length} packages on both platforms`);
+  const packageNames = findNativePackages();
+  checkAutolinking(packageNames);
+  console.log(`Autolinking: ${packageNames.length} packages on both platforms`);
 
-const libraryCount = checkCodegen(packageNames, path.join(OUTPUT_DIRECTORY, 'codegen'));
-console.log(`Codegen: ${libraryCount} libraries on both platforms`);
+  const libraryCount = checkCodegen(packageNames, path.join(OUTPUT_DIRECTORY, 'codegen'));
+  console.log(`Codegen: ${libraryCount} libraries on both platforms`);
 
-PLATFORMS.forEach(checkReleaseBundle);
+  PLATFORMS.forEach(checkReleaseBundle);
+});

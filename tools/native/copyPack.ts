@@ -4,9 +4,11 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 
+import {runCommand} from '../common/runCommand';
 import {copyBundledPack} from './bundledPack';
 import {REPOSITORY_ROOT} from './repositoryRoot';
 
+/** Uses a child process, so that a release build does not depend on dev/. */
 function buildSamplePack(): string {
   execFileSync(process.execPath, ['--import', 'tsx', 'dev/sample/main.ts'], {
     cwd: REPOSITORY_ROOT,
@@ -15,18 +17,20 @@ function buildSamplePack(): string {
   return path.join(REPOSITORY_ROOT, '.cache/sample-pack');
 }
 
-const {values} = parseArgs({
-  options: {assets: {type: 'string'}, release: {type: 'boolean', default: false}},
-});
-if (!values.assets) {
-  throw new Error('Usage: copyPack.ts --assets DIR [--release]');
-}
+runCommand(async () => {
+  const {values} = parseArgs({
+    options: {assets: {type: 'string'}, release: {type: 'boolean', default: false}},
+  });
+  if (!values.assets) {
+    throw new Error('Usage: copyPack.ts --assets DIR [--release]');
+  }
 
-const countryPackDirectory = path.join(REPOSITORY_ROOT, 'pack');
-const {dataVersion, channel} = copyBundledPack({
-  packDirectory:
-    values.release || existsSync(countryPackDirectory) ? countryPackDirectory : buildSamplePack(),
-  outputDirectory: path.join(values.assets, 'pack'),
-  isRelease: values.release,
+  const countryPackDirectory = path.join(REPOSITORY_ROOT, 'pack');
+  const {dataVersion, channel} = copyBundledPack({
+    packDirectory:
+      values.release || existsSync(countryPackDirectory) ? countryPackDirectory : buildSamplePack(),
+    outputDirectory: path.join(values.assets, 'pack'),
+    isRelease: values.release,
+  });
+  console.log(`Bundling map pack ${dataVersion} (channel "${channel}")`);
 });
-console.log(`Bundling map pack ${dataVersion} (channel "${channel}")`);

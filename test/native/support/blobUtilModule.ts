@@ -48,6 +48,8 @@ export function installBlobUtilModule() {
     },
     hash: async (filePath, algorithm) =>
       createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
+    slice: async (source, destination, start, end) =>
+      fs.writeFileSync(destination, fs.readFileSync(source).subarray(start, end)),
     readFile: async (filePath, encoding) => fs.readFileSync(filePath, encoding),
     writeFile: async (filePath, encoding, data, _isTransformed, isAppended) =>
       fs.writeFileSync(filePath, data, {encoding, flag: isAppended ? 'a' : 'w'}),
