@@ -1,5 +1,7 @@
 import type {LatLon, TrackPoint} from '@types';
 
+export const MAX_MAP_POINT_COUNT = 20_000;
+
 /** Collects a line for display: about `maxPointCount` points at most, and each segment's ends. */
 export function createLineDecimator(maxPointCount: number) {
   let segments: LatLon[][] = [];

@@ -1,11 +1,10 @@
 import type {LatLon, TrackPoint} from '@types';
 
 import {getRoundStep} from './axisTicks';
-import {createLineDecimator} from './lineDecimator';
+import {createLineDecimator, MAX_MAP_POINT_COUNT} from './lineDecimator';
 import {createSplitter, type Split} from './splits';
 import {addPointToTotals, EMPTY_TOTALS, getAverageSpeedMps} from './trackTotals';
 
-const MAX_MAP_POINT_COUNT = 20_000;
 const MAX_SPLIT_COUNT = 100;
 const MAX_CHART_SAMPLE_COUNT = 60;
 const MAX_TOP_SPEED_SAMPLE_COUNT = 2000;

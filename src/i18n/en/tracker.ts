@@ -1,2 +1,156 @@
-// PLACEHOLDER
-export const tracker = {};
+export const tracker = {
+  activities: {walk: 'Walk', run: 'Run', cycle: 'Cycle', other: 'Other'},
+  defaultNames: {
+    walk: {morning: 'Morning walk', afternoon: 'Afternoon walk', night: 'Night walk'},
+    run: {morning: 'Morning run', afternoon: 'Afternoon run', night: 'Night run'},
+    cycle: {morning: 'Morning ride', afternoon: 'Afternoon ride', night: 'Night ride'},
+    other: {morning: 'Morning track', afternoon: 'Afternoon track', night: 'Night track'},
+  },
+  title: 'Record a track',
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  saveTrack: 'Save track',
+  statuses: {
+    off: 'GPS off',
+    searching: 'Finding GPS…',
+    weak: 'Weak GPS',
+    ready: 'GPS ready',
+    recording: 'Recording',
+    paused: 'Paused',
+  },
+  freeTracks: '{{used}} of {{limit}} free tracks used',
+  freeLimitReached: 'Your {{limit}} free tracks are used. Upgrade to record more.',
+  nothingRecorded: 'No movement was recorded, so there is no track to save',
+  stats: {
+    elapsed: 'Elapsed time',
+    distance: 'Distance',
+    speed: 'Speed',
+    average: 'Average',
+    pace: 'Pace',
+    movingTime: 'Moving time',
+  },
+  notification: {
+    titles: {
+      walk: 'Recording your walk',
+      run: 'Recording your run',
+      cycle: 'Recording your ride',
+      other: 'Recording your track',
+    },
+    description: 'GPS is on. Open Baqueano to pause or stop.',
+  },
+  writeError: {
+    title: 'New points are not being saved',
+    message:
+      'Free up some space, and do not close Baqueano. They will be saved as soon as there is room.',
+  },
+  stopDialog: {
+    title: 'Finish this track?',
+    message: 'A finished track cannot be continued. For a break, use Pause.',
+    cancel: 'Keep going',
+  },
+  interrupted: {
+    title: 'Your track was interrupted',
+    message: 'Baqueano closed before you finished. Everything recorded until then is safe.',
+  },
+  battery: {
+    title: 'Battery use',
+    warningTitle: 'Recording can drain your battery',
+    warningMessage:
+      'Continuous GPS uses a lot of power. For a long outing, charge your phone first and take a power bank.',
+    background: {
+      title: 'GPS stays on in the background',
+      message:
+        'Baqueano keeps recording while the screen is locked or you use other apps. Your phone shows a notice the whole time.',
+    },
+    pause: {
+      title: 'Pause turns it off',
+      message:
+        'After Pause or Stop, the tracker uses no GPS. Navigation, if it is running, carries on.',
+    },
+    settings: {
+      title: 'Check your battery settings',
+      android:
+        'Battery saving can cut a track short. In Baqueano’s settings on your phone, set Battery to Unrestricted, and keep Battery Saver off while you record.',
+      ios: 'Keep Precise Location on and Low Power Mode off while you record. Closing Baqueano from the app switcher interrupts the track.',
+      open: 'Open phone settings',
+      openFailed: 'Could not open the phone’s settings',
+    },
+    accept: 'Got it, start',
+  },
+  list: {
+    title: 'Tracks',
+    thisWeek: 'This week',
+    lastWeek: 'Last week',
+    today: 'Today',
+    trackCount_one: '{{count}} track',
+    trackCount_other: '{{count}} tracks',
+    emptyTitle: 'No tracks yet',
+    emptyMessage: 'Record a walk, a run or a ride, or import one from a GPX or KML file.',
+    deleted: 'Track deleted',
+  },
+  detail: {
+    rename: 'Rename track',
+    name: 'Name',
+    nameRequired: 'Enter a name',
+    nameTooLong: 'Use {{limit}} characters or fewer',
+    delete: 'Delete track',
+    share: 'Share as GPX',
+    expandMap: 'Enlarge the map',
+    showStats: 'Show the statistics',
+    topSpeed: 'Top {{speed}}',
+    chartLabel: 'Speed along the track, from {{minimum}} to {{maximum}}',
+    splits: 'Splits',
+    paceUnit: 'min per {{unit}}',
+    fastest: 'Fastest',
+    averagePace: 'Average pace',
+    noTimesTitle: 'No times in this track',
+    noTimesMessage: 'It has a line and a distance, but no speed or splits.',
+  },
+  importExport: {
+    importTitle: 'Import',
+    importMessage:
+      'Bring places and tracks from Wikiloc, Strava, Garmin, Google Earth and other apps.',
+    limit: 'GPX, KML or KMZ, up to {{size}}',
+    chooseFile: 'Choose a file',
+    importing: 'Importing {{name}}',
+    exportTitle: 'Export',
+    exportMessage:
+      'Save all your bookmarks and tracks in one GPX file. Tracks are not in your phone’s cloud backup, so export them before you change phones.',
+    bookmarkCount_one: '{{count}} bookmark',
+    bookmarkCount_other: '{{count}} bookmarks',
+    nothingToExport: 'Nothing to export yet',
+    exportAll: 'Export all as GPX',
+    exportFailed: 'Could not export. Free up some space and try again.',
+    summary: {
+      added: 'Import complete',
+      nothingAdded: 'Nothing new to add',
+      bookmarks: 'Bookmarks added',
+      tracks: 'Tracks added',
+      duplicates: 'Already saved',
+      duplicatesDetail: 'Not added again',
+      skipped: 'Skipped',
+      skippedDetail: 'No valid coordinates, or not a point or a line',
+      shortened: 'Shortened',
+      shortenedDetail: 'Names over {{nameLimit}} characters or notes over {{noteLimit}}',
+    },
+    failed: 'Nothing was imported',
+    errors: {
+      empty_file: 'The file is empty. Download or export it again.',
+      file_too_large: 'The file is larger than the limit of {{size}}. Export it in smaller parts.',
+      invalid_encoding: 'The file’s text encoding is wrong or not supported. Save it as UTF-8.',
+      malformed_archive: 'The KMZ is damaged or incomplete. Download it again.',
+      malformed_xml: 'The file’s XML is damaged or incomplete. Download or export it again.',
+      missing_document: 'There is no KML or GPX inside this compressed file.',
+      too_many_entries:
+        'The file has more than {{entryLimit}} places and tracks. Export it in smaller parts.',
+      unreadable_file:
+        'The file could not be opened. If it is in the cloud, download it to your phone first.',
+      unsupported_format: 'This is not a GPX, KML or KMZ file.',
+      unzipped_too_large:
+        'Once unzipped, the file is larger than the limit of {{size}}. Export it in smaller parts.',
+      storage_write_failed: 'There is no room on your phone. Free up some space and try again.',
+    },
+  },
+};

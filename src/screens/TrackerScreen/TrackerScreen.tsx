@@ -1,4 +1,105 @@
-// PLACEHOLDER
-export function TrackerScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+
+import {Banner, Box, Button, Dialog, LocationRequiredBanner, Row} from '@components';
+import {TrackMapLayout} from '@components/TrackMapLayout/TrackMapLayout';
+
+import type {TabScreenProps} from '../screenParams';
+import {ActivityPicker} from './ActivityPicker';
+import {BatteryNoticeSheet} from './BatteryNoticeSheet';
+import {LiveStats} from './LiveStats';
+import {TrackerMap} from './TrackerMap';
+import {TrackerTopControls} from './TrackerTopControls';
+import {useTrackerScreen} from './useTrackerScreen';
+
+export function TrackerScreen(props: TabScreenProps<'Tracker'>) {
+  const {t} = useTranslation();
+  const screen = useTrackerScreen(props);
+  const {recording, signal} = screen;
+  const state = recording?.header.state;
+
+  return (
+    <TrackMapLayout
+      maxPanelHeight="72%"
+      renderMap={insets => <TrackerMap recording={recording} fix={screen.fix} insets={insets} />}
+      topControls={
+        <TrackerTopControls state={state} signal={signal} onOpenTracks={screen.openTracks} />
+      }>
+      <ScrollView bounces={false}>
+        <Box gap="md" paddingHorizontal="lg">
+          <LocationRequiredBanner />
+          {recording && screen.hasWriteError && (
+            <Banner
+              role="alert"
+              icon="sd-card-alert"
+              tone="danger"
+              title={t('tracker.writeError.title')}
+              message={t('tracker.writeError.message')}
+            />
+          )}
+          {recording ? (
+            <LiveStats recording={recording} signal={signal} />
+          ) : (
+            <ActivityPicker
+              activity={screen.activity}
+              usedFreeTrackCount={screen.usedFreeTrackCount}
+              onChange={screen.selectActivity}
+            />
+          )}
+        </Box>
+      </ScrollView>
+      <Row gap="sm" flexWrap="wrap" paddingHorizontal="lg" paddingTop="md" paddingBottom="lg">
+        {!recording && (
+          <Button
+            flexGrow={1}
+            icon="play-arrow"
+            label={t('tracker.start')}
+            disabled={signal === 'off'}
+            onPress={screen.requestStart}
+          />
+        )}
+        {state === 'recording' && (
+          <Button
+            flexGrow={1}
+            icon="pause"
+            label={t('tracker.pause')}
+            onPress={screen.pauseRecording}
+          />
+        )}
+        {state === 'paused' && (
+          <Button
+            flexGrow={1}
+            icon="play-arrow"
+            label={t('tracker.resume')}
+            disabled={signal === 'off'}
+            onPress={screen.resumeRecording}
+          />
+        )}
+        {recording && (
+          <Button
+            variant="danger"
+            icon="stop"
+            paddingRight="xl"
+            label={t('tracker.stop')}
+            onPress={screen.requestStop}
+          />
+        )}
+      </Row>
+      {screen.openModal === 'batteryNotice' && (
+        <BatteryNoticeSheet onAccept={screen.acceptBatteryNotice} onDecline={screen.closeModal} />
+      )}
+      {screen.openModal === 'stop' && (
+        <Dialog
+          icon="sports-score"
+          title={t('tracker.stopDialog.title')}
+          message={t('tracker.stopDialog.message')}
+          onDismiss={screen.closeModal}
+          actions={[
+            {label: t('tracker.saveTrack'), onPress: screen.stopRecording},
+            {label: t('tracker.stopDialog.cancel'), variant: 'text', onPress: screen.closeModal},
+          ]}
+        />
+      )}
+    </TrackMapLayout>
+  );
 }

@@ -1,4 +1,79 @@
-// PLACEHOLDER
-export function TracksScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+import {SectionList} from 'react-native';
+
+import {EmptyState, ErrorState, IconButton, ListSkeleton, Screen, SectionLabel} from '@components';
+import type {TrackPeriod} from '@domain/Track/trackCalendar';
+import {useFormatter} from '@hooks/useFormatter';
+import {useScrollProps} from '@hooks/useScrollProps';
+
+import type {StackScreenProps} from '../screenParams';
+import {TrackCard} from './TrackCard';
+import {TracksIllustration} from './TracksIllustration';
+import {useTracksScreen} from './useTracksScreen';
+import {WeekCard} from './WeekCard';
+
+export function TracksScreen(props: StackScreenProps<'Tracks'>) {
+  const {t} = useTranslation();
+  const screen = useTracksScreen(props);
+  const scrollProps = useScrollProps();
+  const {formatDate} = useFormatter();
+
+  function formatPeriod(period: TrackPeriod): string {
+    if (typeof period === 'string') {
+      return t(`tracker.list.${period}`);
+    }
+    const month = formatDate(period, 'MMMM yyyy');
+    return month[0].toUpperCase() + month.slice(1);
+  }
+
+  function renderEmptyList() {
+    switch (screen.status) {
+      case 'pending':
+        return <ListSkeleton />;
+      case 'error':
+        return <ErrorState onRetry={screen.reloadTracks} />;
+      case 'success':
+        return (
+          <EmptyState
+            illustration={<TracksIllustration />}
+            title={t('tracker.list.emptyTitle')}
+            message={t('tracker.list.emptyMessage')}
+            action={{label: t('tracker.title'), icon: 'play-arrow', onPress: screen.openTracker}}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen
+      title={t('tracker.list.title')}
+      onBack={screen.goBack}
+      headerAccessory={
+        <IconButton
+          icon="import-export"
+          color="primary"
+          label={t('settings.importExport')}
+          onPress={screen.openImportExport}
+        />
+      }>
+      <SectionList
+        {...scrollProps}
+        sections={screen.sections}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={screen.week && <WeekCard week={screen.week} />}
+        ListEmptyComponent={renderEmptyList()}
+        keyExtractor={track => track.id}
+        renderSectionHeader={({section}) => (
+          <SectionLabel>{formatPeriod(section.period)}</SectionLabel>
+        )}
+        renderItem={({item: track}) => (
+          <TrackCard
+            track={track}
+            onPress={() => screen.openTrack(track)}
+            onDelete={() => screen.deleteTrack(track)}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,60 @@
+import {type PropsWithChildren, type ReactNode, useState} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useBottomInset} from '@hooks/useBottomInset';
+import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
+import type {MapInsets} from '@services';
+import {spacing} from '@theme/metrics';
+
+import {Box} from '../Box/Box';
+import {Row} from '../Row/Row';
+import {SheetPanel} from '../Sheet/SheetPanel';
+
+interface TrackMapLayoutProps extends PropsWithChildren {
+  /** `insets` are the safe area and the panel. */
+  renderMap(insets: MapInsets): ReactNode;
+  topControls: ReactNode;
+  maxPanelHeight: `${number}%`;
+}
+
+/** A map with controls along its top, and a panel below it or, in landscape, at its left. */
+export function TrackMapLayout({
+  renderMap,
+  topControls,
+  maxPanelHeight,
+  children,
+}: TrackMapLayoutProps) {
+  const safeArea = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const sideWidth = useSidePanelWidth();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const insets = sideWidth
+    ? {...safeArea, left: sideWidth, bottom: bottomInset}
+    : {...safeArea, bottom: panelHeight};
+
+  return (
+    <Box flex={1} justifyContent="flex-end" backgroundColor="background">
+      {renderMap(insets)}
+      <Row
+        position="absolute"
+        top={insets.top + spacing.sm}
+        left={insets.left + spacing.lg}
+        right={insets.right + spacing.lg}
+        gap="sm"
+        justifyContent="space-between"
+        pointerEvents="box-none">
+        {topControls}
+      </Row>
+      <SheetPanel
+        flexShrink={1}
+        width={sideWidth ?? '100%'}
+        maxHeight={sideWidth ? '100%' : maxPanelHeight}
+        paddingTop="lg"
+        style={{marginTop: safeArea.top + spacing.sm, paddingLeft: safeArea.left}}
+        // A hidden screen reports a height of zero, which must not move the camera.
+        onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setPanelHeight(layout.height)}>
+        {children}
+      </SheetPanel>
+    </Box>
+  );
+}

@@ -1,0 +1,84 @@
+import {useMemo, useState} from 'react';
+
+import {useShareGpx} from '@domain/ImportExport/useCases/useShareGpx';
+import type {CameraTarget} from '@domain/MapStyle/camera';
+import {createTrackMarkerOverlay, createTrackOverlay} from '@domain/MapStyle/overlays/pathOverlays';
+import {getSplitPositions} from '@domain/Track/splits';
+import type {TrackAnalysis} from '@domain/Track/trackAnalysis';
+import {useDeleteTrack} from '@domain/Track/useCases/useDeleteTrack';
+import {useSaveTrack} from '@domain/Track/useCases/useSaveTrack';
+import {useTrackAnalysis} from '@domain/Track/useCases/useTrackAnalysis';
+import {useFormatter} from '@hooks/useFormatter';
+import {getBounds} from '@utils/geo';
+
+import type {StackScreenProps} from '../screenParams';
+
+function createOverlays({segments, splits, splitLengthM}: TrackAnalysis, unitLengthM: number) {
+  return [
+    createTrackOverlay(segments),
+    createTrackMarkerOverlay({
+      start: segments[0]?.[0],
+      finish: segments.at(-1)?.at(-1),
+      // Markers are numbered consecutively, which is right only for splits of one unit.
+      splits: splitLengthM === unitLengthM ? getSplitPositions(splits) : [],
+    }),
+  ];
+}
+
+export function useTrackDetailScreen({navigation, route}: StackScreenProps<'TrackDetail'>) {
+  const {track} = route.params;
+  const {longUnitM} = useFormatter().unitSystem;
+  const {data: analysis, status, refetch} = useTrackAnalysis(track);
+  const saving = useSaveTrack();
+  const deletion = useDeleteTrack();
+  const sharing = useShareGpx();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const [isMapExpanded, setIsMapExpanded] = useState(false);
+
+  const overlays = useMemo(
+    () => analysis && createOverlays(analysis, longUnitM),
+    [analysis, longUnitM],
+  );
+  const camera = useMemo<CameraTarget>(
+    () => ({bounds: getBounds([track.startPosition, ...(analysis?.segments.flat() ?? [])])}),
+    [analysis, track.startPosition],
+  );
+
+  function renameTrack(name: string): void {
+    saving.mutate(
+      {...track, name},
+      {
+        onSuccess(renamedTrack) {
+          navigation.setParams({track: renamedTrack});
+          setIsRenaming(false);
+        },
+      },
+    );
+  }
+
+  function startRenaming(): void {
+    saving.reset();
+    setIsRenaming(true);
+  }
+
+  return {
+    track,
+    analysis,
+    status,
+    camera,
+    overlays,
+    isMapExpanded,
+    isRenaming,
+    hasRenameFailed: saving.isError,
+    isSharing: sharing.isPending,
+    isDeleted: deletion.isSuccess,
+    reloadAnalysis: refetch,
+    toggleMap: () => setIsMapExpanded(!isMapExpanded),
+    startRenaming,
+    cancelRenaming: () => setIsRenaming(false),
+    renameTrack,
+    shareTrack: () => sharing.mutate(track),
+    deleteTrack: () => deletion.mutate(track, {onSuccess: () => navigation.goBack()}),
+    goBack: () => navigation.goBack(),
+  };
+}

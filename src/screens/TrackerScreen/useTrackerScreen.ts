@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useStore} from 'zustand';
+
+import {useIsAdvanced} from '@domain/Entitlement/useCases/useIsAdvanced';
+import {useTracks} from '@domain/Track/useCases/useTracks';
+import {useContainer} from '@hooks/useContainer';
+import {useSettings} from '@hooks/useSettings';
+import type {Activity} from '@types';
+
+import type {TabScreenProps} from '../screenParams';
+import {useGpsSignal} from './useGpsSignal';
+
+export function useTrackerScreen({navigation}: TabScreenProps<'Tracker'>) {
+  const {recording, hasWriteError, ...actions} = useStore(useContainer().recordingStore);
+  const {settings, updateSettings} = useSettings();
+  const {data: tracks = []} = useTracks();
+  const isAdvanced = useIsAdvanced();
+  const {fix, signal} = useGpsSignal(recording?.header.state !== 'paused');
+  const [selectedActivity, selectActivity] = useState<Activity | null>(null);
+  const [openModal, setOpenModal] = useState<'batteryNotice' | 'stop' | null>(null);
+  const activity = selectedActivity ?? tracks[0]?.activity ?? 'walk';
+
+  function requestStart(): void {
+    if (actions.isStartLocked()) {
+      navigation.navigate('Upgrade');
+    } else if (settings.batteryNoticeSeen) {
+      actions.startRecording(activity);
+    } else {
+      setOpenModal('batteryNotice');
+    }
+  }
+
+  function acceptBatteryNotice(): void {
+    setOpenModal(null);
+    updateSettings({batteryNoticeSeen: true});
+    actions.startRecording(activity);
+  }
+
+  function stopRecording(): void {
+    setOpenModal(null);
+    const track = actions.stopRecording();
+    if (track) {
+      navigation.navigate('TrackDetail', {track});
+    }
+  }
+
+  return {
+    recording,
+    hasWriteError,
+    fix,
+    signal,
+    activity,
+    openModal,
+    usedFreeTrackCount: isAdvanced ? 0 : tracks.length,
+    selectActivity,
+    requestStart,
+    acceptBatteryNotice,
+    pauseRecording: actions.pauseRecording,
+    resumeRecording: actions.resumeRecording,
+    requestStop: () => (recording?.totals.pointCount ? setOpenModal('stop') : stopRecording()),
+    stopRecording,
+    closeModal: () => setOpenModal(null),
+    openTracks: () => navigation.navigate('Tracks'),
+  };
+}

@@ -1,0 +1,94 @@
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {useTranslation} from 'react-i18next';
+
+import {Box, Row, Text} from '@components';
+import type {WeekSummary} from '@domain/Track/trackCalendar';
+import {useFormatter} from '@hooks/useFormatter';
+import {formatTrackDistance, getTrackDistanceMeasure} from '@i18n/trackText';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import {joinDetails} from '@utils/text';
+
+const BAR_WIDTH = 12;
+const EMPTY_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 58;
+
+function DayBar({day, maxDistanceM}: {day: WeekSummary['days'][number]; maxDistanceM: number}) {
+  const formatter = useFormatter();
+  const {date, distanceM, isToday} = day;
+  const isEmpty = distanceM === 0;
+
+  return (
+    <Box
+      accessible
+      role="img"
+      aria-label={`${formatter.formatDate(date, 'EEEE')}, ${formatTrackDistance(
+        distanceM,
+        formatter,
+      )}`}
+      flex={1}
+      gap="sm"
+      alignItems="center">
+      <Box
+        width={BAR_WIDTH}
+        height={
+          isEmpty
+            ? EMPTY_BAR_HEIGHT
+            : Math.max(BAR_WIDTH, (MAX_BAR_HEIGHT * distanceM) / maxDistanceM)
+        }
+        borderRadius="pill"
+        backgroundColor={isToday ? 'accent' : 'onGuidance'}
+        opacity={isEmpty && !isToday ? 0.3 : 1}
+      />
+      <Text
+        variant="micro"
+        color="onGuidanceSecondary"
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        {formatter.formatDate(date, 'EEEEE').toUpperCase()}
+      </Text>
+    </Box>
+  );
+}
+
+export function WeekCard({week}: {week: WeekSummary}) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const distance = getTrackDistanceMeasure(week.distanceM, formatter);
+  const maxDistanceM = Math.max(...week.days.map(day => day.distanceM));
+  const firstDate = week.days[0].date;
+  const lastDate = week.days[week.days.length - 1].date;
+  const firstDateText = formatter.formatDate(
+    firstDate,
+    isSameMonth(firstDate, lastDate) ? 'd' : 'd MMM',
+  );
+
+  return (
+    <Row
+      gap="md"
+      flexWrap="wrap"
+      alignItems="flex-end"
+      padding="xl"
+      borderRadius="card"
+      backgroundColor="guidance">
+      <Box accessible flexGrow={1} flexShrink={1}>
+        <Text variant="label" color="onGuidanceSecondary">
+          {`${firstDateText} – ${formatter.formatDate(lastDate, 'd MMM')}`}
+        </Text>
+        <Text variant="metric" color="onGuidance" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+          {distance.value}
+          <Text variant="section" color="onGuidance">{` ${distance.unit}`}</Text>
+        </Text>
+        <Text variant="detail" color="onGuidanceSecondary">
+          {joinDetails(
+            t('tracker.list.trackCount', {count: week.trackCount}),
+            week.movingTimeS > 0 && formatter.formatDuration(week.movingTimeS),
+          )}
+        </Text>
+      </Box>
+      <Row flexGrow={1} flexBasis={112} alignItems="flex-end">
+        {week.days.map(day => (
+          <DayBar key={day.date.getTime()} day={day} maxDistanceM={maxDistanceM} />
+        ))}
+      </Row>
+    </Row>
+  );
+}
