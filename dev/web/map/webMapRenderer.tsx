@@ -24,6 +24,15 @@ function moveCamera(map: MapLibreMap, camera: MapCamera): void {
   }
 }
 
+/** The first and last "lon,lat" of an overlay's first feature, for browser tests to read. */
+function describeOverlay(overlays: MapOverlay[], overlayId: string): string | undefined {
+  const geometry = overlays.find(({id}) => id === overlayId)?.data.features.at(0)?.geometry;
+  if (geometry?.type === 'LineString') {
+    return `${geometry.coordinates.at(0)} ${geometry.coordinates.at(-1)}`;
+  }
+  return geometry?.type === 'Point' ? String(geometry.coordinates) : undefined;
+}
+
 function WebMapView(props: MapViewProps) {
   const {camera, mapStyle, overlays} = props;
   const containerRef = useRef<HTMLDivElement>(null);
@@ -81,6 +90,8 @@ function WebMapView(props: MapViewProps) {
       data-testid="map-view"
       data-map-state="busy"
       data-map-overlays={overlays.map(({id}) => id).join(' ')}
+      data-map-puck={describeOverlay(overlays, 'puck')}
+      data-map-route={describeOverlay(overlays, 'route')}
       style={CONTAINER_STYLE}
     />
   );

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useSideSheetWidth} from '@hooks/useSideSheetWidth';
+import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
 import type {MapInsets} from '@services';
 import {sizes, spacing} from '@theme/metrics';
 
@@ -9,10 +9,10 @@ import {sizes, spacing} from '@theme/metrics';
 export function useMapLayout(hasSheet: boolean) {
   const {height} = useSafeAreaFrame();
   const safeArea = useSafeAreaInsets();
-  const sideSheetWidth = useSideSheetWidth();
+  const sidePanelWidth = useSidePanelWidth();
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const sheetInsets = sideSheetWidth ? {left: sideSheetWidth} : {bottom: sheetHeight};
+  const sheetInsets = sidePanelWidth ? {left: sidePanelWidth} : {bottom: sheetHeight};
   const controlInsets: MapInsets = {
     ...safeArea,
     ...(hasSheet ? sheetInsets : {bottom: safeArea.bottom + sizes.tabBar}),

@@ -1,6 +1,6 @@
 import type {ExpressionSpecification} from '@maplibre/maplibre-gl-style-spec';
 
-import {hasKind, hasValue, interpolateByZoom, type ZoomStops} from '../expressions';
+import {hasKind, interpolateByZoom, type ZoomStops} from '../expressions';
 import type {MapFlavor} from '../flavor';
 
 export const AVENUE_PREFIX = 'Avenida ';

@@ -23,6 +23,8 @@ type MarkerShape =
 export type Marker = MarkerShape & {position: LatLon; label?: string};
 
 const MAX_LABEL_LENGTH = 28;
+const LABEL_OFFSET_EM = 1.6;
+const PIN_HEAD_OFFSET_EM = 3.6;
 
 function createShapeFeatures(marker: Marker): Feature[] {
   const {position} = marker;
@@ -42,15 +44,18 @@ function createShapeFeatures(marker: Marker): Feature[] {
 
 /**
  * A label extends horizontally towards `middle`, which keeps it on screen, and vertically away
- * from it, which keeps it off the line between the markers. A pin's label is always below its tip.
+ * from it, which keeps it off the line between the markers.
  */
-function getLabelAnchor({kind, position}: Marker, middle: LatLon): string {
+function getLabelPlacement({kind, position}: Marker, middle: LatLon) {
   const isPin = kind === 'destination' || kind === 'place';
-  const edge = isPin || position.lat < middle.lat ? 'top' : 'bottom';
   if (position.lon === middle.lon) {
-    return edge;
+    return {anchor: isPin ? 'top' : 'bottom', offsetEm: LABEL_OFFSET_EM};
   }
-  return `${edge}-${position.lon < middle.lon ? 'left' : 'right'}`;
+  const isAbove = position.lat >= middle.lat;
+  return {
+    anchor: `${isAbove ? 'bottom' : 'top'}-${position.lon < middle.lon ? 'left' : 'right'}`,
+    offsetEm: isPin && isAbove ? PIN_HEAD_OFFSET_EM : LABEL_OFFSET_EM,
+  };
 }
 
 function createLabelFeatures(marker: Marker, middle: LatLon): Feature[] {
@@ -68,7 +73,7 @@ function createLabelFeatures(marker: Marker, middle: LatLon): Feature[] {
             .join('')
             .trim()}…`
         : marker.label,
-      anchor: getLabelAnchor(marker, middle),
+      ...getLabelPlacement(marker, middle),
     }),
   ];
 }
@@ -87,7 +92,7 @@ function createBubbleLayer(kind: string, spriteName: string, textColor: string):
       'text-size': 13,
       'text-max-width': MAX_LABEL_LENGTH,
       'text-anchor': ['get', 'anchor'],
-      'text-radial-offset': 1.5,
+      'text-radial-offset': ['get', 'offsetEm'],
     },
     paint: {'text-color': textColor},
   };

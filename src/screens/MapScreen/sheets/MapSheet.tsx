@@ -1,15 +1,12 @@
-import BottomSheet, {
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {type PropsWithChildren, useLayoutEffect, useMemo, useState} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Box, SheetHeader, SheetPanel} from '@components';
-import {useSideSheetWidth} from '@hooks/useSideSheetWidth';
+import {Box, SheetHeader} from '@components';
+import {DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '@components/Sheet/draggableSheet';
+import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
 import {spacing} from '@theme/metrics';
 
-const HANDLE_HEIGHT = 18;
 const RESTING_HEIGHT_RATIO = 0.5;
 /** Shows the Place sheet's buttons on the smallest phones. */
 const MIN_RESTING_HEIGHT = 310;
@@ -25,26 +22,14 @@ interface MapSheetProps extends SheetCallbacks, PropsWithChildren {
   subtitle?: string;
 }
 
-function SheetBackground({style}: BottomSheetBackgroundProps) {
-  return <SheetPanel pointerEvents="none" style={style} />;
-}
-
-function SheetHandle() {
-  return (
-    <Box height={HANDLE_HEIGHT} alignItems="center" justifyContent="center">
-      <Box width={36} height={4} borderRadius="pill" backgroundColor="outline" opacity={0.45} />
-    </Box>
-  );
-}
-
 /** Rests at half the screen, expands to fit its content and closes when dragged down. */
 export function MapSheet({title, subtitle, onClose, onHeightChange, children}: MapSheetProps) {
   const frame = useSafeAreaFrame();
   const {top, bottom, left} = useSafeAreaInsets();
-  const sideWidth = useSideSheetWidth();
+  const sideWidth = useSidePanelWidth();
   const [contentHeight, setContentHeight] = useState(Infinity);
 
-  const fullHeight = Math.min(HANDLE_HEIGHT + contentHeight, frame.height - top - spacing.sm);
+  const fullHeight = Math.min(SHEET_HANDLE_HEIGHT + contentHeight, frame.height - top - spacing.sm);
   const halfHeight = Math.max(frame.height * RESTING_HEIGHT_RATIO, MIN_RESTING_HEIGHT);
   const restingHeight = sideWidth ? fullHeight : Math.min(fullHeight, halfHeight);
   const snapPoints = useMemo(
@@ -56,16 +41,10 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
 
   return (
     <BottomSheet
-      // An accessible container would hide its controls from VoiceOver.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      enableDynamicSizing={false}
+      {...DRAGGABLE_SHEET_PROPS}
       enablePanDownToClose
       snapPoints={snapPoints}
-      style={{width: sideWidth ?? frame.width}}
+      style={{width: sideWidth || frame.width}}
       onClose={onClose}>
       <BottomSheetScrollView>
         <Box
