@@ -1,0 +1,59 @@
+import type {LatLon} from '@types';
+import {getDistanceM} from '@utils/geo';
+
+import {getDisplayName, getPopulation} from '../classification/places';
+import type {OsmReader} from '../osm/OsmReader';
+import type {OsmNode} from '../osm/types';
+import {getOrCreate} from '../search/collections';
+import {groupLinkedItems} from './collections';
+import {createSlug} from './ids';
+import type {OsmRoute} from './osmRoutes';
+
+export interface CityRoutes {
+  id: string;
+  name: string;
+  routes: OsmRoute[];
+}
+
+/** A route serves the places, and joins the routes, within this distance of one of its stops. */
+const SERVICE_RADIUS_M = 5_000;
+const SETTLEMENT_VALUES = new Set<string | undefined>(['city', 'town', 'village']);
+const CAPITAL_RANKS = new Map<string | undefined, number>([
+  ['yes', 2],
+  ['2', 2],
+  ['4', 1],
+]);
+
+function isServed(position: LatLon, route: OsmRoute): boolean {
+  return route.stops.some(stop => getDistanceM(stop, position) < SERVICE_RADIUS_M);
+}
+
+/** A capital outranks a larger suburb, as Mendoza does Godoy Cruz. */
+function readSettlementsByImportance(reader: OsmReader): OsmNode[] {
+  const getCapitalRank = ({tags}: OsmNode) => CAPITAL_RANKS.get(tags.capital) ?? 0;
+  return [...reader.iterateNodes(['place'])]
+    .filter(({tags}) => SETTLEMENT_VALUES.has(tags.place) && getDisplayName(tags))
+    .sort(
+      (first, second) =>
+        getCapitalRank(second) - getCapitalRank(first) ||
+        getPopulation(second.tags) - getPopulation(first.tags),
+    );
+}
+
+/** Names each cluster of routes after the main settlement that it serves. Largest first. */
+export function groupRoutesByCity(reader: OsmReader, osmRoutes: OsmRoute[]): CityRoutes[] {
+  const settlements = readSettlementsByImportance(reader);
+  const clusters = groupLinkedItems(osmRoutes, (first, second) =>
+    first.stops.some(stop => isServed(stop, second)),
+  );
+  const citiesById = new Map<string, CityRoutes>();
+  for (const routes of clusters) {
+    const settlement = settlements.find(node => routes.some(route => isServed(node, route)));
+    const name = getDisplayName(settlement?.tags ?? {}) ?? routes[0].stops[0].name;
+    const id = createSlug(name);
+    getOrCreate(citiesById, id, () => ({id, name, routes: []})).routes.push(...routes);
+  }
+  return [...citiesById.values()].sort(
+    (first, second) => second.routes.length - first.routes.length,
+  );
+}

@@ -1,0 +1,31 @@
+/** Partitions `items` into the connected components of the symmetric relation `isLinked`. */
+export function groupLinkedItems<Item>(
+  items: readonly Item[],
+  isLinked: (first: Item, second: Item) => boolean,
+): Item[][] {
+  const ungroupedItems = new Set(items);
+  const groups = [];
+  for (const firstItem of ungroupedItems) {
+    ungroupedItems.delete(firstItem);
+    const group = [firstItem];
+    // The loop also visits the members that it appends.
+    for (const member of group) {
+      for (const item of ungroupedItems) {
+        if (isLinked(member, item)) {
+          ungroupedItems.delete(item);
+          group.push(item);
+        }
+      }
+    }
+    groups.push(group);
+  }
+  return groups;
+}
+
+export function getConsecutivePairs<Item>(items: readonly Item[]): [Item, Item][] {
+  return items.slice(1).map((item, index) => [items[index], item]);
+}
+
+export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
+  return [...new Set(items)];
+}

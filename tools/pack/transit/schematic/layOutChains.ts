@@ -1,0 +1,192 @@
+import {randomLcg} from 'd3-random';
+
+import {getPointDistance} from '@infra/transit/schematicMetrics';
+import type {SchematicPoint as Point} from '@types';
+
+import {getOrCreate} from '../../search/collections';
+import {removeDuplicates} from '../collections';
+import type {Chain, GraphNode} from './chains';
+import {createShape, SHAPE_COUNT, SLOT_LENGTHS} from './chainShapes';
+import type {DrawingMatch} from './drawing';
+import {addPoints, getAngle, scalePoint} from './geometry';
+import {getPairCost, getRequiredCapacity, placeChain, type PlacedChain} from './layoutCost';
+
+/** An end of one or more chains. */
+interface Vertex {
+  point: Point;
+  isFixed: boolean;
+  /** Holds a central vertex near its place on the ground, so that unconnected lines stay together. */
+  anchor?: Point;
+  edges: Edge[];
+}
+
+interface Edge {
+  index: number;
+  chain: Chain;
+  start: Vertex;
+  end: Vertex;
+  shapeIndex: number;
+  drawnPolyline?: Point[];
+}
+
+const GRID_SIZE = 20;
+const INITIAL_POINTS_PER_METER = 0.025;
+const ANCHOR_POINTS_PER_METER = 0.08;
+const ANCHOR_RADIUS_M = 8_000;
+const ANCHOR_COST_PER_POINT = 0.02;
+const RELAXATION_PASS_COUNT = 300;
+const MOVES_PER_EDGE = 800;
+const MAX_MOVE_CELLS = 6;
+const INITIAL_TEMPERATURE = 10;
+const FINAL_TEMPERATURE = 0.1;
+const RANDOM_SEED = 0.5;
+
+function createVertex(node: GraphNode, drawing: DrawingMatch): Vertex {
+  const {groundPoint} = node;
+  const isAnchored =
+    drawing.nodes.size === 0 && Math.hypot(groundPoint.x, groundPoint.y) < ANCHOR_RADIUS_M;
+  return {
+    point: drawing.nodes.get(node)?.point ?? scalePoint(groundPoint, INITIAL_POINTS_PER_METER),
+    isFixed: drawing.nodes.has(node),
+    anchor: isAnchored ? scalePoint(groundPoint, ANCHOR_POINTS_PER_METER) : undefined,
+    edges: [],
+  };
+}
+
+function getAnchorCost({anchor}: Vertex, point: Point): number {
+  return anchor ? getPointDistance(anchor, point) * ANCHOR_COST_PER_POINT : 0;
+}
+
+function createEdges(chains: Chain[], drawing: DrawingMatch): Edge[] {
+  const verticesByNode = new Map<GraphNode, Vertex>();
+  const getVertex = (node: GraphNode) =>
+    getOrCreate(verticesByNode, node, () => createVertex(node, drawing));
+  return chains.map((chain, index) => {
+    const [start, end] = [chain.start, chain.end].map(getVertex);
+    const drawnPolyline = drawing.findPolyline(chain);
+    const edge = {index, chain, start, end, shapeIndex: 0, drawnPolyline};
+    start.edges.push(edge);
+    end.edges.push(edge);
+    return edge;
+  });
+}
+
+/** Returns where `vertex` would give `edge` its required length and its direction on the ground. */
+function getIdealPoint(vertex: Vertex, {chain, start, end}: Edge): Point {
+  const angle = getAngle(chain.start.groundPoint, chain.end.groundPoint);
+  const direction = {x: Math.cos(angle), y: Math.sin(angle)};
+  const length = getRequiredCapacity(chain) * SLOT_LENGTHS.diagonal;
+  return vertex === end
+    ? addPoints(start.point, scalePoint(direction, length))
+    : addPoints(end.point, scalePoint(direction, -length));
+}
+
+/** Evens out the spacing of the stops, then snaps to the grid. */
+function relaxVertices(vertices: Vertex[]): void {
+  for (let pass = 0; pass < RELAXATION_PASS_COUNT; pass++) {
+    for (const vertex of vertices) {
+      const points = [
+        vertex.anchor ?? vertex.point,
+        ...vertex.edges.map(edge => getIdealPoint(vertex, edge)),
+      ];
+      vertex.point = scalePoint(points.reduce(addPoints), 1 / points.length);
+    }
+  }
+  for (const vertex of vertices) {
+    const {x, y} = scalePoint(vertex.point, 1 / GRID_SIZE);
+    vertex.point = scalePoint({x: Math.round(x), y: Math.round(y)}, GRID_SIZE);
+  }
+}
+
+/** Simulated annealing over the positions of the free vertices and the shapes of their edges. */
+class LayoutAnnealer {
+  placedChains: PlacedChain[];
+  private readonly getRandom = randomLcg(RANDOM_SEED);
+
+  constructor(edges: Edge[]) {
+    this.placedChains = edges.map(({chain, start, end, shapeIndex, drawnPolyline}) =>
+      placeChain(chain, drawnPolyline ?? createShape(start.point, end.point, shapeIndex)),
+    );
+  }
+
+  /** Reshapes `edge` and shifts the vertices on one side of it, unless that costs too much. */
+  tryMove(edge: Edge, temperature: number): void {
+    const movedVertices = this.pickVertices(edge);
+    const offset = this.pickOffset();
+    const shapeIndex = this.getRandom() < 0.5 ? edge.shapeIndex : this.pickIndex(SHAPE_COUNT);
+    const getPoint = (vertex: Vertex) =>
+      movedVertices.includes(vertex) ? addPoints(vertex.point, offset) : vertex.point;
+
+    const changedEdges = removeDuplicates([edge, ...movedVertices.flatMap(vertex => vertex.edges)]);
+    const candidate = [...this.placedChains];
+    for (const changed of changedEdges) {
+      const shape = changed === edge ? shapeIndex : changed.shapeIndex;
+      const polyline = createShape(getPoint(changed.start), getPoint(changed.end), shape);
+      candidate[changed.index] = placeChain(changed.chain, polyline);
+    }
+    const indexes = changedEdges.map(({index}) => index);
+    let increase = getPartialCost(candidate, indexes) - getPartialCost(this.placedChains, indexes);
+    for (const vertex of movedVertices) {
+      increase += getAnchorCost(vertex, getPoint(vertex)) - getAnchorCost(vertex, vertex.point);
+    }
+    if (this.getRandom() < Math.exp(-increase / temperature)) {
+      this.placedChains = candidate;
+      edge.shapeIndex = shapeIndex;
+      for (const vertex of movedVertices) {
+        vertex.point = getPoint(vertex);
+      }
+    }
+  }
+
+  private pickIndex(count: number): number {
+    return Math.floor(this.getRandom() * count);
+  }
+
+  /** Short moves are the most frequent. */
+  private pickOffset(): Point {
+    const cellCount = 1 + this.pickIndex(1 + this.pickIndex(MAX_MOVE_CELLS));
+    return scalePoint({x: this.pickIndex(3) - 1, y: this.pickIndex(3) - 1}, cellCount * GRID_SIZE);
+  }
+
+  /** Picks one end of `edge`, and the vertices up to a random depth behind it. */
+  private pickVertices(edge: Edge): Vertex[] {
+    let vertices = [this.getRandom() < 0.5 ? edge.start : edge.end];
+    while (this.getRandom() < 0.4) {
+      const edges = vertices.flatMap(vertex => vertex.edges).filter(other => other !== edge);
+      vertices = removeDuplicates([...vertices, ...edges.flatMap(({start, end}) => [start, end])]);
+    }
+    return vertices.filter(vertex => !vertex.isFixed);
+  }
+}
+
+/** Sums the terms of the layout's cost that involve a chain at one of `indexes`. */
+function getPartialCost(placedChains: PlacedChain[], indexes: number[]): number {
+  const isCounted = new Uint8Array(placedChains.length);
+  let cost = 0;
+  for (const index of indexes) {
+    isCounted[index] = 1;
+    cost += placedChains[index].shapeCost;
+    for (let otherIndex = 0; otherIndex < placedChains.length; otherIndex++) {
+      cost += isCounted[otherIndex]
+        ? 0
+        : getPairCost(placedChains[index], placedChains[otherIndex]);
+    }
+  }
+  return cost;
+}
+
+/** Gives every chain a polyline in 45° steps, around the drawn ones. The result is deterministic. */
+export function layOutChains(chains: Chain[], drawing: DrawingMatch): PlacedChain[] {
+  const edges = createEdges(chains, drawing);
+  const vertices = removeDuplicates(edges.flatMap(({start, end}) => [start, end]));
+  relaxVertices(vertices.filter(vertex => !vertex.isFixed));
+
+  const annealer = new LayoutAnnealer(edges);
+  const freeEdges = edges.filter(edge => !edge.drawnPolyline);
+  const coolingFactor = (FINAL_TEMPERATURE / INITIAL_TEMPERATURE) ** (1 / MOVES_PER_EDGE);
+  for (let step = 0; step < MOVES_PER_EDGE; step++) {
+    const temperature = INITIAL_TEMPERATURE * coolingFactor ** step;
+    freeEdges.forEach(edge => annealer.tryMove(edge, temperature));
+  }
+  return annealer.placedChains;
+}
