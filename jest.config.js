@@ -28,6 +28,8 @@ const transformedPackages = [
 
 const sharedOptions = {
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+  // Global lookups are slow in Jest's sandbox, and geometry code calls Math constantly.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/pack'],
 };
 
@@ -56,6 +58,12 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       globalSetup: '<rootDir>/test/support/setUpSamplePack.ts',
+      // Metro loads these sources. In the CommonJS build, gesture callbacks do not become worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
       testMatch: ['<rootDir>/test/{acceptance,native,screens}/**/*.test.{ts,tsx}'],

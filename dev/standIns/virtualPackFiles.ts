@@ -48,9 +48,9 @@ export function createVirtualPackFiles({
   }
 
   function readBytes(path: string): Uint8Array<ArrayBuffer> {
-    const {sha256, sizeBytes} = getFile(path);
+    const {sha256, sizeBytes, bytes} = getFile(path);
     // Bytes that are not in the bundle are lost on a reload, and then read as a damaged file.
-    return bytesByDigest.get(sha256) ?? new Uint8Array(sizeBytes);
+    return bytes ?? bytesByDigest.get(sha256) ?? new Uint8Array(sizeBytes);
   }
 
   function writeFile(path: string, {sizeBytes, sha256, bytes}: FileContent): void {

@@ -13,12 +13,24 @@ export const PACK_FILE_NAMES = {
   routing: 'routing.sqlite',
 } as const;
 
+const REQUIRED_FILE_NAMES = [
+  PACK_FILE_NAMES.tiles,
+  PACK_FILE_NAMES.search,
+  PACK_FILE_NAMES.routing,
+];
+
 export function getTransitFilePath(cityId: string): string {
   return `transit/${cityId}.json`;
 }
 
 // Each segment starts with a letter or digit, which excludes absolute paths and "..".
 const relativePathSchema = z.string().regex(/^[a-z0-9][\w.-]*(\/[a-z0-9][\w.-]*)*$/i);
+
+const packFileSchema = z.object({
+  path: relativePathSchema,
+  sizeBytes: z.int().nonnegative(),
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+});
 
 export const packManifestSchema = z.object({
   formatVersion: z.literal(PACK_FORMAT_VERSION),
@@ -33,13 +45,12 @@ export const packManifestSchema = z.object({
   bounds: z.object({south: z.number(), west: z.number(), north: z.number(), east: z.number()}),
   transitCities: z.array(z.object({id: z.string().regex(/^[a-z0-9-]+$/), name: z.string()})),
   sources: z.array(z.object({name: z.string(), license: z.string()})),
-  files: z.array(
-    z.object({
-      path: relativePathSchema,
-      sizeBytes: z.int().nonnegative(),
-      sha256: z.string().regex(/^[0-9a-f]{64}$/),
-    }),
-  ),
+  files: z
+    .array(packFileSchema)
+    .refine(
+      files => REQUIRED_FILE_NAMES.every(name => files.some(({path}) => path === name)),
+      `files must include ${REQUIRED_FILE_NAMES.join(', ')}`,
+    ),
 });
 
 export type PackManifest = z.infer<typeof packManifestSchema>;

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {startPackServer} from '../support/packServer';
 import {pressButton, renderApp} from '../support/renderApp';
 
 it('installs the bundled pack on the first launch', async () => {
@@ -44,4 +45,23 @@ it('installs the pack on Retry once there is space', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Your map is ready')).toBeOnTheScreen();
+});
+
+it('blocks the app when the pack is corrupt and the phone is offline', async () => {
+  await renderApp({
+    packBaseUrl: await startPackServer(),
+    conditions: {isBundledPackCorrupt: true, isOnline: false},
+  });
+
+  expect(screen.getByText('Connect to the internet to download it again')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+it('opens the map after a corrupt pack is downloaded again', async () => {
+  await renderApp({packBaseUrl: await startPackServer(), conditions: {isBundledPackCorrupt: true}});
+
+  await pressButton('Download the map again');
+  await pressButton(/^Download [\d.]+ MB$/);
+
+  expect(await screen.findByRole('tab', {name: 'Map'})).toBeOnTheScreen();
 });
