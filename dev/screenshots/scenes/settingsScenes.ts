@@ -1,4 +1,62 @@
+import type {AppPage} from '../../browser/appPage';
 import type {Scene} from '../scene';
 
-// PLACEHOLDER
-export const settingsScenes: Scene[] = [];
+const openSettings = (app: AppPage) => app.pressButton(app.t('settings.title'));
+
+async function openSettingsLink(app: AppPage, title: string): Promise<void> {
+  await openSettings(app);
+  await app.pressButton(new RegExp(`^${title}`));
+}
+
+const openUpgrade = (app: AppPage) => openSettingsLink(app, app.t('settings.upgrade'));
+const openMapPack = (app: AppPage) => openSettingsLink(app, app.t('mapPack.title'));
+
+async function checkForUpdate(app: AppPage): Promise<void> {
+  await openMapPack(app);
+  await app.pressButton(app.t('mapPack.checkForUpdate'));
+  await app.waitForText(app.t('mapPack.updateAvailable'));
+}
+
+async function purchaseUpgrade(app: AppPage): Promise<void> {
+  await openUpgrade(app);
+  await app.pressButton(app.t('upgrade.purchase'));
+}
+
+export const settingsScenes: Scene[] = [
+  {name: 'settings-free', reachState: openSettings},
+  {
+    name: 'settings-no-offline-voice',
+    setup: {isAdvanced: true, conditions: {hasOfflineVoice: false}},
+    async reachState(app) {
+      await openSettings(app);
+      await app.page.getByText(app.t('settings.about.title')).scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'settings-about', reachState: app => openSettingsLink(app, app.t('settings.about.title'))},
+  {name: 'upgrade-offer', reachState: openUpgrade},
+  {name: 'upgrade-purchased', reachState: purchaseUpgrade},
+  {
+    name: 'upgrade-unavailable',
+    setup: {conditions: {billingOutcome: 'unavailable'}},
+    reachState: purchaseUpgrade,
+  },
+  {name: 'pack-ready', reachState: openMapPack},
+  {name: 'pack-ready-offline', setup: {conditions: {isOnline: false}}, reachState: openMapPack},
+  {name: 'pack-update-available', reachState: checkForUpdate},
+  {
+    name: 'pack-downloading',
+    async reachState(app) {
+      await checkForUpdate(app);
+      await app.setConditions({isPackTransferPaused: true});
+      await app.pressButton(/MB$/);
+    },
+  },
+  {
+    name: 'pack-download-failed',
+    async reachState(app) {
+      await checkForUpdate(app);
+      await app.setConditions({isDiskFull: true});
+      await app.pressButton(/MB$/);
+    },
+  },
+];
