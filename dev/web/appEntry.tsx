@@ -1,5 +1,7 @@
 import {createRoot} from 'react-dom/client';
 
+import {type AppContainer, getAppContainer} from '@store/createAppContainer';
+
 import {App} from '../../App';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {loadPackContents} from '../standIns/packContents';
@@ -12,6 +14,7 @@ declare global {
   interface Window {
     /** For the control panel and the browser tests. */
     standIns: StandIns;
+    appContainer: AppContainer;
   }
 }
 
@@ -41,6 +44,7 @@ async function startApp(): Promise<void> {
     openDatabase,
     pickFile: pickBrowserFile,
   });
+  window.appContainer = getAppContainer(window.standIns.services);
 
   createRoot(document.getElementById('root')!).render(<App services={window.standIns.services} />);
   window.parent.dispatchEvent(new Event('appstarted'));

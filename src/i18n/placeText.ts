@@ -11,6 +11,9 @@ export function getPlaceTitle(place: Place, t: TFunction): string {
 /** The category and the two smallest areas around the place: "Street · Rosario, Santa Fe". */
 export function getPlaceSubtitle(place: Place, t: TFunction): string {
   const areaNames = new Set([place.neighbourhood, place.locality, place.province].filter(Boolean));
+  if (place.kind === 'place' && place.province !== place.name) {
+    areaNames.delete(place.name);
+  }
   return joinDetails(
     t(`category.names.${place.category}`),
     place.isApproximate && t('common.approximate'),

@@ -2,7 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {Bookmark, LatLon, Place} from '@types';
+import type {Bookmark, LatLon, Place, Track} from '@types';
 
 export type TabParams = {
   /** `place` opens the Place sheet. `pins` shows a titled set of places, such as an article's. */
@@ -20,14 +20,14 @@ export type StackParams = {
   /** Returns the position under a crosshair to the Route planner. */
   PinPicker: {waypointIndex: number};
   RoutePlanner: {
-    destination?: Place;
+    destination: Place;
     pickedWaypoint?: {waypointIndex: number; place: Place | 'current_location'};
   };
   Navigation: undefined;
   TransitTrip: {cityId: string; fromStationId: string; toStationId: string};
   TransitLine: {cityId: string; lineId: string};
   Tracks: undefined;
-  TrackDetail: {trackId: string};
+  TrackDetail: {track: Track};
   /** The notice as reread from Settings. */
   BatteryNotice: undefined;
   ImportExport: undefined;

@@ -6,7 +6,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({asyncUtilTimeout: 15_000});
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+configure({asyncUtilTimeout: 10_000});
 
 // The default scheduler is a timer, which would update components after `act` has ended.
 notifyManager.setScheduler(queueMicrotask);
