@@ -11,9 +11,10 @@ export async function downloadFile(download: FileDownload): Promise<number> {
     throw new Error(`The download of url "${url}" was aborted`);
   }
 
-  // With a compressed response the library reports no progress on Android.
   const request = BlobUtil.config({path: destinationPath}).fetch('GET', url, {
+    // With a compressed response the library reports no progress on Android.
     'Accept-Encoding': 'identity',
+    'Cache-Control': 'no-cache',
   });
   const cancelRequest = () => request.cancel();
   let stallTimer = setTimeout(cancelRequest, STALL_TIMEOUT_MS);
