@@ -33,6 +33,9 @@ export function padBox([west, south, east, north]: BoundingBox, paddingDeg: numb
 
 /** Returns the part of `polygon` inside `box`, as a list of zero or one polygon. */
 export function clipPolygon(polygon: Polygon, box: BoundingBox): Polygon[] {
+  if (!intersectsBox(box, getBoundingBox(polygon[0]))) {
+    return [];
+  }
   const rings = bboxClip({type: 'Polygon', coordinates: polygon}, box).geometry.coordinates;
   return rings.length > 0 ? [rings as Polygon] : [];
 }

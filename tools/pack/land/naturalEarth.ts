@@ -49,6 +49,12 @@ export function readNaturalEarthLand(scale: Scale): Polygon[] {
   return land.geometry.coordinates.map(polygon => polygon.map(flattenRing));
 }
 
+export function readArgentinaOutline(): Polygon[] {
+  const {topology, geometries} = readAtlas('countries', '50m');
+  const argentina = geometries.filter(({id}) => id === ARGENTINA_ID);
+  return merge(topology, argentina).coordinates;
+}
+
 export interface NaturalEarthBorders {
   argentinaLandBorder: Line[];
   argentinaCoast: Line[];

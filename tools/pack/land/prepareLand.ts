@@ -31,14 +31,12 @@ export function surroundWithWorldLand(land: readonly Polygon[]): Polygon[] {
   return [...worldLand, ...detailedLand];
 }
 
-function readFallbackLand(): Polygon[] {
-  return readNaturalEarthLand('10m')
-    .filter(([outerRing]) => intersectsBox(getBoundingBox(outerRing), ATLANTIC_COAST_BOX))
-    .flatMap(polygon => clipPolygon(polygon, ATLANTIC_COAST_BOX));
+export function clipToAtlanticCoast(land: readonly Polygon[]): Polygon[] {
+  return land.flatMap(polygon => clipPolygon(polygon, ATLANTIC_COAST_BOX));
 }
 
 async function prepareLand(input: {land?: string | Polygon[]; filePath: string}): Promise<void> {
-  const {land = readFallbackLand(), filePath} = input;
+  const {land = clipToAtlanticCoast(readNaturalEarthLand('10m')), filePath} = input;
   const polygons = typeof land === 'string' ? await readLandFile(land, DETAILED_REGION) : land;
   await writeFile(filePath, JSON.stringify(surroundWithWorldLand(polygons)));
 }

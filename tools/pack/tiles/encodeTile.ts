@@ -7,7 +7,7 @@ import {TILE_BUFFER, TILE_EXTENT} from './tileMath';
 type TileRing = [number, number][];
 
 const POINT_TYPE = 1;
-const POLYGON_TYPE = 3;
+export const POLYGON_TYPE = 3;
 
 const [BUFFER_START, BUFFER_END] = [-TILE_BUFFER, TILE_EXTENT + TILE_BUFFER];
 const COVERING_RING: TileRing = [

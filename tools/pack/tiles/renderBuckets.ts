@@ -1,14 +1,11 @@
-import GeoJSONVT, {type LegacyFeature} from 'geojson-vt';
+import type {LegacyFeature} from 'geojson-vt';
 
-import {type BoundingBox, intersectsBox} from '../boundingBox';
 import {defineTask} from '../tasks/task';
+import {type BucketIndex, indexBucket, isUniform} from './bucketIndex';
 import {coversTile, encodeTile, getDescriptor, POLYGON_TYPE} from './encodeTile';
-import {type Bucket, type FeatureGroup, readBucket} from './featureBuckets';
+import type {Bucket} from './featureBuckets';
 import {compressImage, ImageTable} from './imageTable';
-import {mergeLines} from './mergeLines';
-import {getGeometryBox, isInZoomRange, type TileGeometry} from './tileFeature';
-import {getChildTiles, getTileBox, TILE_BUFFER, TILE_EXTENT, type TileId} from './tileMath';
-import {ZOOM_BANDS, type ZoomBand} from './zoomBands';
+import {getChildTiles, type TileId} from './tileMath';
 
 export interface RenderedTile {
   tile: TileId;
@@ -23,68 +20,6 @@ export interface RenderedBatch {
   images: Uint8Array[];
   /** Tiles of the same zoom and `x` are in ascending order of `y`. */
   tiles: RenderedTile[];
-}
-
-interface BucketIndex {
-  band: ZoomBand;
-  slicer: GeoJSONVT;
-  /** The slicer leaves a tiny feature out of a tile even though its descendants have it. */
-  smallFeatureBoxes: BoundingBox[];
-}
-
-function mergeGeometries({descriptor, geometries}: FeatureGroup): TileGeometry[] {
-  const lines = geometries.flatMap(({type, coordinates}) =>
-    type === 'LineString' ? [coordinates] : [],
-  );
-  return [
-    ...geometries.filter(({type}) => type !== 'LineString'),
-    ...mergeLines(lines, 'oneway' in descriptor.properties).map(
-      (coordinates): TileGeometry => ({type: 'LineString', coordinates}),
-    ),
-  ];
-}
-
-function indexBucket(bucket: Bucket): BucketIndex {
-  const band = ZOOM_BANDS[bucket.bandIndex];
-  const features = readBucket(bucket)
-    .sort((first, second) => (first.descriptor.drawOrder ?? 0) - (second.descriptor.drawOrder ?? 0))
-    .flatMap(group =>
-      mergeGeometries(group).map(geometry => ({
-        type: 'Feature' as const,
-        properties: group.descriptor,
-        geometry,
-      })),
-    );
-  const slicer = new GeoJSONVT(
-    {type: 'FeatureCollection', features},
-    {
-      // The slicer does not simplify its own last zoom, and rounds coordinates to that zoom's grid.
-      maxZoom: band.maxZoom + 3,
-      indexMaxZoom: 0,
-      tolerance: band.tolerance,
-      extent: TILE_EXTENT,
-      buffer: TILE_BUFFER,
-    },
-  );
-  const smallestTileDeg = 360 / (1 << band.maxZoom);
-  const smallFeatureBoxes = features
-    .map(({geometry}) => getGeometryBox(geometry))
-    .filter(([west, south, east, north]) => Math.max(east - west, north - south) < smallestTileDeg);
-  return {band, slicer, smallFeatureBoxes};
-}
-
-/** Tells whether the tile's descendants in the band are all equal, like open land or sea. */
-function isUniform(index: BucketIndex, tile: TileId, features: readonly LegacyFeature[]): boolean {
-  const zooms = [Math.max(tile.zoom, index.band.minZoom), index.band.maxZoom];
-  const isCovered = features.every(
-    feature =>
-      coversTile(feature) && zooms.every(zoom => isInZoomRange(getDescriptor(feature), zoom, zoom)),
-  );
-  if (!isCovered) {
-    return false;
-  }
-  const tileBox = getTileBox(tile);
-  return !index.smallFeatureBoxes.some(box => intersectsBox(box, tileBox));
 }
 
 function isOpenLand(features: readonly LegacyFeature[]): boolean {

@@ -37,6 +37,10 @@ export function getTileKey({zoom, x, y}: TileId): number {
   return (((1 << zoom) | x) << zoom) | y;
 }
 
+export function getParentTile({zoom, x, y}: TileId): TileId {
+  return {zoom: zoom - 1, x: x >> 1, y: y >> 1};
+}
+
 export function getChildTiles({zoom, x, y}: TileId): TileId[] {
   return listTiles({zoom: zoom + 1, minX: 2 * x, minY: 2 * y, maxX: 2 * x + 1, maxY: 2 * y + 1});
 }
