@@ -7,7 +7,7 @@ import {createFakeKeychain, type DeviceStorages} from './deviceStorages';
 import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeHotelSource} from './fakeHotelSource';
 import {createFakeTransitSource} from './fakeTransitSource';
-import {FakeWebView} from './FakeWebView';
+import {createFakeWebView} from './fakeWebView';
 import type {PackContents} from './packContents';
 import {
   createSimulatedDevice,
@@ -64,7 +64,7 @@ export function createStandIns(host: StandInHost) {
   const services: Services = {
     ...deviceServices.services,
     billing: createFakeBilling(() => conditions.getState().billingOutcome),
-    hotelSource: createFakeHotelSource(isOnline),
+    hotelSource: createFakeHotelSource(() => conditions.getState().hotelOutcome),
     location: gps.service,
     mapRenderer: host.mapRenderer,
     packDatabase: {openDatabase: path => host.openDatabase(packFiles.readBytes(path))},
@@ -85,7 +85,7 @@ export function createStandIns(host: StandInHost) {
     },
     transitSource: createFakeTransitSource(packFiles.service, isOnline),
     DatePicker: FakeDatePicker,
-    WebView: FakeWebView,
+    WebView: createFakeWebView(() => isOnline() && !conditions.getState().isWebPageFailing),
   };
 
   const simulator = createTravelSimulator(() =>

@@ -9,6 +9,7 @@ import type {
 import type {LatLon} from '@types';
 
 import type {BillingOutcome} from '../../test/support/fakeBilling';
+import type {HotelOutcome} from './fakeHotelSource';
 
 const STORAGE_KEY = 'conditions';
 
@@ -28,6 +29,8 @@ export interface DeviceConditions {
   hasOfflineVoice: boolean;
   isSpeechFailing: boolean;
   billingOutcome: BillingOutcome;
+  hotelOutcome: HotelOutcome;
+  isWebPageFailing: boolean;
   /** Makes every storage and pack file write fail. */
   isDiskFull: boolean;
   isBundledPackCorrupt: boolean;
@@ -67,6 +70,8 @@ const DEFAULT_CONDITIONS: DeviceConditions = {
   hasOfflineVoice: true,
   isSpeechFailing: false,
   billingOutcome: 'purchased',
+  hotelOutcome: 'offers',
+  isWebPageFailing: false,
   isDiskFull: false,
   isBundledPackCorrupt: false,
   isPackTransferPaused: false,

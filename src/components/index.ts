@@ -1,3 +1,4 @@
+export * from './ArticleCover/ArticleCover';
 export * from './Banner/Banner';
 export * from './BatteryNotice/BatteryNotice';
 export * from './Box/Box';
@@ -7,6 +8,7 @@ export * from './CardListItem/CardListItem';
 export * from './CategoryIcon/CategoryIcon';
 export * from './CategoryIcon/PoiGroupIcon';
 export * from './Chip/Chip';
+export * from './Chip/ChipRow';
 export * from './Dialog/Dialog';
 export * from './Divider/Divider';
 export * from './EmptyState/EmptyState';

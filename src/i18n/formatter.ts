@@ -96,6 +96,11 @@ export function createFormatter(language: Language, units: Units) {
       : `${formatNumber(megabytes / 1000, 1)} GB`;
   }
 
+  /** Names the currency by its code, because "$" alone could be pesos or dollars. */
+  function formatPrice(amount: number, currencyCode: string): string {
+    return `${currencyCode} ${formatNumber(amount, Number.isInteger(amount) ? 0 : 2)}`;
+  }
+
   /** `pattern` is a date-fns format string. */
   function formatDate(date: Date | number | string, pattern = 'd MMM yyyy'): string {
     return format(date, pattern, {locale: locale.dateLocale});
@@ -111,6 +116,7 @@ export function createFormatter(language: Language, units: Units) {
     formatDistance: (distanceM: number) => joinMeasure(getDistanceMeasure(distanceM)),
     formatDuration,
     formatNumber,
+    formatPrice,
     formatSpeed: (speedMps: number, fractionDigits = 0) =>
       joinMeasure(getSpeedMeasure(speedMps, fractionDigits)),
     formatStopwatch,

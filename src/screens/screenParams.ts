@@ -20,7 +20,7 @@ export type StackParams = {
   /** Returns the position under a crosshair to the Route planner. */
   PinPicker: {waypointIndex: number};
   RoutePlanner: {
-    destination: Place;
+    destination?: Place;
     pickedWaypoint?: {waypointIndex: number; place: Place | 'current_location'};
   };
   Navigation: undefined;

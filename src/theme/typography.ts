@@ -1,4 +1,5 @@
 export const BOLD_FONT_FAMILY = 'Poppins-Bold';
+export const ITALIC_FONT_FAMILY = 'Poppins-Italic';
 
 export const typography = {
   metricLarge: {fontFamily: 'Poppins-SemiBold', fontSize: 52, lineHeight: 60, letterSpacing: -1},

@@ -1,6 +1,7 @@
 import {useStore} from 'zustand';
 
 import type {StandIns} from '../../standIns/createStandIns';
+import {HOTEL_OUTCOMES} from '../../standIns/fakeHotelSource';
 import {ConditionCheckbox, Select} from './inputs';
 
 interface DeviceControlsProps {
@@ -10,7 +11,7 @@ interface DeviceControlsProps {
 
 export function DeviceControls({standIns, onRestart}: DeviceControlsProps) {
   const {conditions} = standIns;
-  const {languageCode, billingOutcome} = useStore(conditions);
+  const {languageCode, billingOutcome, hotelOutcome} = useStore(conditions);
 
   function corruptPack(): void {
     standIns.corruptInstalledPack();
@@ -46,6 +47,13 @@ export function DeviceControls({standIns, onRestart}: DeviceControlsProps) {
         onChange={outcome => conditions.setState({billingOutcome: outcome})}
       />
       <p>With “cancelled”, Restore finds no purchase.</p>
+      <Select
+        label="Hotel search result"
+        values={HOTEL_OUTCOMES}
+        value={hotelOutcome}
+        onChange={outcome => conditions.setState({hotelOutcome: outcome})}
+      />
+      <ConditionCheckbox standIns={standIns} name="isWebPageFailing" label="Booking page fails" />
 
       <h2>Storage</h2>
       <ConditionCheckbox standIns={standIns} name="isDiskFull" label="Disk full" />

@@ -1,6 +1,59 @@
 import type {OpenPack} from '@infra/openPack';
+import type {Article, ArticleSummary, ArticleType, Language, LatLon, Place} from '@types';
+import {findMinimum} from '@utils/findMinimum';
+import {getDistanceM} from '@utils/geo';
+import {foldText} from '@utils/text';
 
-// PLACEHOLDER
-export function createArticleService(_pack: OpenPack) {
-  return {};
+/** Two places of the same name are the same place within this distance. */
+const SAME_PLACE_RADIUS_M = 2000;
+
+export interface ArticleFilter {
+  type: ArticleType;
+  language: Language;
+  text: string;
+}
+
+/** Returns the guide with the nearest centre among those that cover `position`. */
+export function findGuideAt(
+  guides: ArticleSummary[],
+  position: LatLon,
+): ArticleSummary | undefined {
+  return findMinimum(guides, ({destination}) => {
+    const distanceM = destination ? getDistanceM(destination.place, position) : Infinity;
+    return distanceM <= (destination?.radiusM ?? 0) ? distanceM : Infinity;
+  });
+}
+
+export function createArticleService({searchDatabase}: Pick<OpenPack, 'searchDatabase'>) {
+  return {
+    /** Lists the articles that contain `text`: title matches first, then by title. */
+    listArticles({type, language, text}: ArticleFilter): ArticleSummary[] {
+      const foldedText = foldText(text.trim());
+      const rows = searchDatabase.selectRows<{summaryJson: string}>(
+        `SELECT summary_json AS summaryJson FROM articles
+         WHERE type = ? AND language = ? AND instr(folded_text, ?) > 0
+         ORDER BY instr(folded_title, ?) = 0, folded_title`,
+        [type, language, foldedText, foldedText],
+      );
+      return rows.map(row => JSON.parse(row.summaryJson));
+    },
+
+    getArticle(articleId: string, language: Language): Article | null {
+      const [row] = searchDatabase.selectRows<{summaryJson: string; contentJson: string}>(
+        `SELECT summary_json AS summaryJson, content_json AS contentJson FROM articles
+         WHERE id = ? AND language = ?`,
+        [articleId, language],
+      );
+      return row ? {...JSON.parse(row.summaryJson), ...JSON.parse(row.contentJson)} : null;
+    },
+
+    /** Returns the ID of the article that is about `place` or links to it. */
+    findArticleId(place: Pick<Place, 'name' | 'lat' | 'lon'>): string | null {
+      const rows = searchDatabase.selectRows<LatLon & {articleId: string}>(
+        'SELECT article_id AS articleId, lat, lon FROM article_places WHERE name = ? ORDER BY rowid',
+        [place.name],
+      );
+      return rows.find(row => getDistanceM(row, place) <= SAME_PLACE_RADIUS_M)?.articleId ?? null;
+    },
+  };
 }

@@ -1,2 +1,37 @@
-// PLACEHOLDER
-export const explore = {};
+export const explore = {
+  title: 'Explore',
+  worksOffline: 'Works offline',
+  tabs: {
+    guide: 'Guide',
+    wiki: 'Wiki',
+    pois: 'POIs',
+  },
+  filter: {
+    guide: 'Filter destinations',
+    wiki: 'Filter topics',
+  },
+  youAreHere: 'You are here',
+  acrossArgentina: 'Across Argentina',
+  noMatchTitle: 'No articles match',
+  noMatchMessage: 'Try a place, an activity or a shorter word.',
+  article: {
+    guide: 'Travel guide',
+    wiki: 'Travel wiki',
+    readingTime: '{{minutes}} min read',
+    places: 'Places in this article',
+    placeCount_one: '{{count}} place',
+    placeCount_other: '{{count}} places',
+    missing: 'This article is not in your map',
+  },
+  showOnMap: 'Show on map',
+  pois: {
+    capital: 'Buenos Aires',
+    nearMe: 'Near me',
+    chooseCity: 'Choose a city',
+    changeCity: '{{name}}, choose a city',
+    searchCity: 'Search cities and towns',
+    noCity: 'No town has that name',
+    emptyTitle: 'Nothing mapped in this category',
+    emptyMessage: 'Choose another category.',
+  },
+};

@@ -1,4 +1,39 @@
 import type {explore as english} from '../en/explore';
 
-// PLACEHOLDER
-export const explore: typeof english = {};
+export const explore: typeof english = {
+  title: 'Explorar',
+  worksOffline: 'Anda sin señal',
+  tabs: {
+    guide: 'Guía',
+    wiki: 'Wiki',
+    pois: 'Lugares',
+  },
+  filter: {
+    guide: 'Filtrar destinos',
+    wiki: 'Filtrar temas',
+  },
+  youAreHere: 'Estás acá',
+  acrossArgentina: 'Por toda la Argentina',
+  noMatchTitle: 'Ningún artículo coincide',
+  noMatchMessage: 'Probá con un lugar, una actividad o una palabra más corta.',
+  article: {
+    guide: 'Guía de viaje',
+    wiki: 'Wiki de viaje',
+    readingTime: '{{minutes}} min de lectura',
+    places: 'Lugares de este artículo',
+    placeCount_one: '{{count}} lugar',
+    placeCount_other: '{{count}} lugares',
+    missing: 'Este artículo no está en tu mapa',
+  },
+  showOnMap: 'Ver en el mapa',
+  pois: {
+    capital: 'Buenos Aires',
+    nearMe: 'Cerca de mí',
+    chooseCity: 'Elegí una ciudad',
+    changeCity: '{{name}}, elegir una ciudad',
+    searchCity: 'Buscar ciudades y pueblos',
+    noCity: 'Ninguna localidad se llama así',
+    emptyTitle: 'No hay nada mapeado en esta categoría',
+    emptyMessage: 'Elegí otra categoría.',
+  },
+};

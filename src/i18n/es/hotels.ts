@@ -1,4 +1,40 @@
 import type {hotels as english} from '../en/hotels';
 
-// PLACEHOLDER
-export const hotels: typeof english = {};
+export const hotels: typeof english = {
+  title: 'Hoteles',
+  near: 'Cerca de {{name}}',
+  checkIn: 'Entrada',
+  checkOut: 'Salida',
+  guests: 'Huéspedes',
+  addGuest: 'Sumar un huésped',
+  removeGuest: 'Quitar un huésped',
+  nightCount_one: '{{count}} noche',
+  nightCount_other: '{{count}} noches',
+  offerCount_one: '{{count}} hotel',
+  offerCount_other: '{{count}} hoteles',
+  sort: {
+    nearest: 'Más cerca',
+    price: 'Menor precio',
+    stars: 'Más estrellas',
+  },
+  starCount_one: '{{count}} estrella',
+  starCount_other: '{{count}} estrellas',
+  priceFrom: 'Por noche, desde',
+  book: 'Reservar',
+  bookNamed: 'Reservar {{name}}',
+  needsConnection: 'La búsqueda de hoteles necesita conexión',
+  unavailable: 'No hay ofertas de hoteles disponibles',
+  contactDirectly: 'Igual podés contactar a los hoteles de tu mapa.',
+  emptyTitle: 'No hay ofertas para esas fechas',
+  emptyMessage: 'Probá con otras fechas o menos huéspedes.',
+  onYourMap: 'Hoteles en tu mapa',
+  route: 'Ruta',
+  call: 'Llamar',
+  website: 'Sitio web',
+  booking: {
+    failedTitle: 'No cargó la página de reserva',
+    failedMessage: 'Revisá tu conexión y probá de nuevo.',
+    insecureTitle: 'Este enlace de reserva no es seguro',
+    insecureMessage: 'Baqueano solo abre páginas https. Elegí otra oferta.',
+  },
+};

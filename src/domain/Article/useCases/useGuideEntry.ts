@@ -1,6 +1,15 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {usePack} from '@hooks/usePack';
 import type {Place} from '@types';
 
-// PLACEHOLDER: returns the ID of the guide article for `place`, or null.
-export function useGuideEntry(_place: Place): string | null {
-  return null;
+/** Returns the ID of the article for a place, or null when it has none. */
+export function useGuideEntry({name, lat, lon}: Place): string | null {
+  const {manifest, articleService} = usePack();
+
+  const {data: articleId} = useQuery({
+    queryKey: ['articles', manifest.dataVersion, 'entry', name, lat, lon],
+    queryFn: () => articleService.findArticleId({name, lat, lon}),
+  });
+  return articleId ?? null;
 }

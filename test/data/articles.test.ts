@@ -1,0 +1,4 @@
+import {describeArticles} from '../support/describeArticles';
+import {openDataPack} from '../support/testData';
+
+describeArticles(openDataPack());
