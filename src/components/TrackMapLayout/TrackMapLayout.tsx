@@ -47,7 +47,7 @@ export function TrackMapLayout({
       </Row>
       <SheetPanel
         flexShrink={1}
-        width={sideWidth ?? '100%'}
+        width={sideWidth || '100%'}
         maxHeight={sideWidth ? '100%' : maxPanelHeight}
         paddingTop="lg"
         style={{marginTop: safeArea.top + spacing.sm, paddingLeft: safeArea.left}}

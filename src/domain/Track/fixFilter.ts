@@ -12,7 +12,9 @@ import {
 
 const JUMP_MARGIN_M = 15;
 const JUMP_MARGIN_MPS = 5;
-const CLOCK_JUMP_S = 600;
+const TIME_JUMP_S = 10;
+/** A fix this much older than the last one is not late: the clock was set back. */
+const CLOCK_RESET_S = 600;
 /** Nothing on land is faster, so such a displacement is never counted as distance. */
 const MAX_TRAVEL_SPEED_MPS = 100;
 
@@ -32,15 +34,13 @@ export const EMPTY_FILTER: FixFilter = {sampler: null, unconfirmedFix: null};
 
 function isOutOfOrder(lastFix: Fix, fix: Fix): boolean {
   const intervalS = getIntervalS(lastFix, fix);
-  return intervalS <= 0 && intervalS >= -CLOCK_JUMP_S;
+  return intervalS <= 0 && intervalS >= -CLOCK_RESET_S;
 }
 
-function isJump({lastFix, smoothedFix}: SegmentSampler, fix: Fix): boolean {
-  const intervalS = getIntervalS(lastFix, fix);
+function isPositionJump({lastFix, smoothedFix}: SegmentSampler, fix: Fix): boolean {
   const plausibleSpeedMps = 2 * (smoothedFix.speedMps ?? 0) + JUMP_MARGIN_MPS;
   return (
-    Math.abs(intervalS) > CLOCK_JUMP_S ||
-    getDistanceM(lastFix, fix) > plausibleSpeedMps * intervalS + JUMP_MARGIN_M
+    getDistanceM(lastFix, fix) > plausibleSpeedMps * getIntervalS(lastFix, fix) + JUMP_MARGIN_M
   );
 }
 
@@ -48,7 +48,11 @@ function isReachable(from: Fix, to: Fix): boolean {
   return getDistanceM(from, to) < MAX_TRAVEL_SPEED_MPS * getIntervalS(from, to);
 }
 
-function isJumpConfirmed(lastFix: Fix, jump: Fix, nextFix: Fix): boolean {
+function isJumpConfirmed(sampler: SegmentSampler, jump: Fix, nextFix: Fix): boolean {
+  if (!isPositionJump(sampler, jump)) {
+    return nextFix.timestampMs > jump.timestampMs;
+  }
+  const {lastFix} = sampler;
   const isNearerToJump = getDistanceM(jump, nextFix) <= getDistanceM(lastFix, nextFix);
   return isReachable(jump, nextFix) && (isNearerToJump || !isReachable(lastFix, nextFix));
 }
@@ -70,12 +74,12 @@ export function filterFix(filter: FixFilter, fix: Fix): FilterResult {
   if (isOutOfOrder(sampler.lastFix, fix)) {
     return {filter, points: []};
   }
-  if (unconfirmedFix && isJumpConfirmed(sampler.lastFix, unconfirmedFix, fix)) {
+  if (unconfirmedFix && isJumpConfirmed(sampler, unconfirmedFix, fix)) {
     const accepted = acceptJump(sampler, unconfirmedFix);
     const next = filterFix({sampler: accepted.sampler, unconfirmedFix: null}, fix);
     return {filter: next.filter, points: [...accepted.points, ...next.points]};
   }
-  if (isJump(sampler, fix)) {
+  if (isPositionJump(sampler, fix) || getIntervalS(sampler.lastFix, fix) > TIME_JUMP_S) {
     return {filter: {sampler, unconfirmedFix: fix}, points: []};
   }
   const sampled = sampleFix(sampler, fix);
