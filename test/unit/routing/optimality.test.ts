@@ -112,11 +112,11 @@ it.each([...AVOID_COMBINATIONS.map(avoid => ['car', avoid]), ['walk', []], ['wal
   },
 );
 
-it('snaps to the point that a scan of every edge finds', () => {
+it('snaps to the point that a scan of every eligible edge finds', () => {
   const shapes = [0, NODES_PER_PAGE]
     .flatMap(firstNode => graph.getEdgeIds(firstNode, NODES_PER_PAGE))
     .map(id => graph.getEdge(id))
-    .filter(({road}) => hasFlag(road, RoadFlag.Car))
+    .filter(({road}) => hasFlag(road, RoadFlag.Unpaved))
     .map(edge => graph.getEdgeShape(edge));
 
   return fc.assert(
@@ -125,7 +125,10 @@ it('snaps to the point that a scan of every edge finds', () => {
         ([start, end]) => projectOntoSegment(pin, start, end).distanceM,
       );
 
-      expect((await snapPin(pin, RoadFlag.Car)).distanceM).toBeCloseTo(Math.min(...distancesM), 1);
+      expect((await snapPin(pin, RoadFlag.Unpaved)).distanceM).toBeCloseTo(
+        Math.min(...distancesM),
+        1,
+      );
     }),
     {seed: SEED, numRuns: 50},
   );

@@ -19,7 +19,7 @@ import type {Anchor, Snap} from './snapping';
 
 const LABELS_PER_YIELD = 16;
 /** Bounds the memory of a search. Only a walk with a detour across a province comes near it. */
-const MAX_SETTLED_COUNT = 1_500_000;
+const MAX_SETTLED_COUNT = 1_000_000;
 /** A departure further than this from the heading is a U-turn. */
 const MAX_DEPARTURE_ANGLE_DEG = 110;
 /** The `node` of a label that ends at the target. */

@@ -1,4 +1,4 @@
-import {hasFlag, type RoadFlag, RoadRank} from '@infra/routing/road';
+import {hasFlag, RoadFlag, RoadRank} from '@infra/routing/road';
 import {DECIMETERS_PER_METER, NODES_PER_BLOCK} from '@infra/routing/routingFormat';
 import type {LatLon} from '@types';
 import {
@@ -24,8 +24,8 @@ const SAME_POINT_TOLERANCE_M = 1;
 /** Keeps a moving car on its own carriageway when GPS error puts it nearer to another road. */
 const WRONG_HEADING_PENALTY_M = 20;
 const MAX_HEADING_ERROR_DEG = 50;
-/** A house beside a motorway is reached from a street. */
-const MOTORWAY_PENALTY_M = 150;
+/** A house beside a motorway or a ferry route is reached from a street. */
+const NONSTOP_PENALTY_M = 150;
 const MAX_ON_ROAD_DISTANCE_M = 8;
 
 /** A point of a directed edge, where a path can start or end. */
@@ -96,9 +96,8 @@ function findAnchors(graph: GraphReader, edge: Edge, pin: LatLon, maxDistanceM: 
 function getScoreM({edge, position, bearingDeg}: Anchor, {pin, headingDeg}: SnapQuery): number {
   const distanceM = getDistanceM(pin, position);
   if (headingDeg === null) {
-    const isBesideMotorway =
-      edge.road.rank === RoadRank.Motorway && distanceM > MAX_ON_ROAD_DISTANCE_M;
-    return distanceM + (isBesideMotorway ? MOTORWAY_PENALTY_M : 0);
+    const isNonstop = edge.road.rank === RoadRank.Motorway || hasFlag(edge.road, RoadFlag.Ferry);
+    return distanceM + (isNonstop && distanceM > MAX_ON_ROAD_DISTANCE_M ? NONSTOP_PENALTY_M : 0);
   }
   const errorDeg = Math.abs(getAngleDifferenceDeg(headingDeg, bearingDeg));
   return distanceM + (errorDeg > MAX_HEADING_ERROR_DEG ? WRONG_HEADING_PENALTY_M : 0);
