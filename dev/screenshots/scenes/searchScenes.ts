@@ -46,6 +46,11 @@ const openSearch = (app: AppPage) => app.pressButton(app.t('map.search'));
 async function searchFor(app: AppPage, query: string): Promise<void> {
   await openSearch(app);
   await app.fillField(app.t('search.placeholder'), query);
+  const headings = [
+    app.t('search.noResults'),
+    ...Object.values(app.t('search.groups', {returnObjects: true})),
+  ];
+  await app.getControl('heading', new RegExp(headings.join('|'))).waitFor();
 }
 
 function createResultScene(name: string, query: string): Scene {

@@ -1,4 +1,4 @@
-import {Fragment, memo, useEffect, useRef} from 'react';
+import {Fragment, memo, useDeferredValue, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView} from 'react-native';
 
@@ -56,7 +56,8 @@ const ResultGroups = memo(({query, places, origin, onOpenPlace}: ResultGroupsPro
 });
 
 export function SearchResults({query, biasPosition, ...listProps}: SearchResultsProps) {
-  const {data, isPending, isError, refetch} = usePlaceSearch(query, biasPosition);
+  // Deferring lets the field show a keystroke before the search for it runs.
+  const {data, isPending, isError, refetch} = usePlaceSearch(useDeferredValue(query), biasPosition);
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {

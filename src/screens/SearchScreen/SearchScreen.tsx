@@ -29,7 +29,7 @@ export function SearchScreen(props: StackScreenProps<'Search'>) {
         />
       </Box>
       {screen.hasQuery ? (
-        <SearchResults query={screen.query} biasPosition={screen.biasPosition} {...listProps} />
+        <SearchResults query={screen.text} biasPosition={screen.biasPosition} {...listProps} />
       ) : (
         <ScreenScrollView>
           {waypointActions ? (

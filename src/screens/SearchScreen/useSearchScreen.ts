@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
@@ -26,7 +26,6 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
     setAppliedParams(params);
     setText(params?.query ?? '');
   }
-  const query = useDeferredValue(text);
 
   // The bias stays at the first fix, so that results do not reorder under a moving user's finger.
   const [firstPosition, setFirstPosition] = useState(userPosition);
@@ -78,8 +77,7 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
     setText,
     submitText,
     searchFor,
-    query,
-    hasQuery: query.trim().length >= MIN_QUERY_LENGTH,
+    hasQuery: text.trim().length >= MIN_QUERY_LENGTH,
     biasPosition: params?.biasPosition ?? firstPosition ?? CAPITAL_POSITION,
     userPosition,
     recentSearches,
