@@ -64,6 +64,7 @@ module.exports = {
         '^react-native-gesture-handler/(ReanimatedSwipeable)$':
           'react-native-gesture-handler/src/components/$1',
       },
+      transform: {'\\.mjs$': 'babel-jest'},
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
       testMatch: ['<rootDir>/test/{acceptance,native,screens}/**/*.test.{ts,tsx}'],

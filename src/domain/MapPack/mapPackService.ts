@@ -27,7 +27,7 @@ export function isNewerPack(candidate: PackManifest, current: PackManifest): boo
  * switch is a single atomic write and an interrupted install leaves the previous pack in use.
  */
 export function createMapPackService(files: PackFileService, storage: KeyValueStorage) {
-  const records = createRecordCollection(storage, {name: 'map-pack', schema: installedPackSchema});
+  const records = createRecordCollection(storage, {name: 'mapPack', schema: installedPackSchema});
 
   function getPackDirectory(directoryName: string | null): string {
     return directoryName === null
