@@ -1,7 +1,12 @@
 import type {TFunction} from 'i18next';
 
-import type {Place} from '@types';
+import type {Place, StationLine} from '@types';
 import {joinDetails} from '@utils/text';
+
+/** "Subte H" or "Mitre", in both languages. */
+function getLineLabel({ref, name, mode}: StationLine): string {
+  return mode === 'subway' && ref === name ? `Subte ${name}` : name;
+}
 
 /** An unnamed POI is titled by its category. */
 export function getPlaceTitle(place: Place, t: TFunction): string {
@@ -16,6 +21,7 @@ export function getPlaceSubtitle(place: Place, t: TFunction): string {
   }
   return joinDetails(
     t(`category.names.${place.category}`),
+    place.lines?.map(getLineLabel).join(', '),
     place.isApproximate && t('common.approximate'),
     [...areaNames].slice(0, 2).join(', '),
   );
