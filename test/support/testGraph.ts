@@ -13,7 +13,7 @@ import {fillRoutingDatabase} from '../../tools/pack/routing/buildRouting';
 const MAP_ORIGIN = {lat: -35, lon: -66};
 const ON_ROUTE_TOLERANCE_M = 2;
 
-export interface TestMap {
+interface TestMap {
   /** A letter is a node, and a digit is a pin. North is up; a row is as tall as two columns. */
   nodeMap: string;
   /** Keyed by the way's nodes. A way is a paved residential street unless its tags differ. */
@@ -30,7 +30,7 @@ type TestRequest = Partial<Omit<RouteRequest, 'from' | 'to' | 'via'>> & {
   via?: string[];
 };
 
-export type TestGraph = ReturnType<typeof buildTestGraph>;
+type TestGraph = ReturnType<typeof buildTestGraph>;
 
 export function buildRoutingDatabase(elements: Iterable<OsmElement>) {
   const database = new Database(':memory:');

@@ -1,4 +1,5 @@
 import {isSameRoad, NodeKind, type Road, RoadFlag} from '@infra/routing/road';
+import {CAR_PROFILE_COUNT} from '@infra/routing/routingFormat';
 import {AVOID_OPTIONS, type AvoidOption, type TravelMode} from '@types';
 
 // A delay is time that the trip takes. A penalty only steers the search. A cost is their sum.
@@ -27,9 +28,14 @@ export const U_TURN_DELAY = 90 * SECOND;
 /** Of the many equally long walks across a street grid, this selects one with few turns. */
 const WALK_TURN_PENALTY = 6 * SECOND;
 
+/** Every set of avoid options. Bit `n` of the index stands for `AVOID_OPTIONS[n]`. */
+export const AVOID_COMBINATIONS = Array.from({length: CAR_PROFILE_COUNT}, (_, index) =>
+  AVOID_OPTIONS.filter((_option, bit) => index & (1 << bit)),
+);
+
 export interface Profile {
   mode: TravelMode;
-  /** Bit `n` is set when `AVOID_OPTIONS[n]` is avoided. */
+  /** Index in `AVOID_COMBINATIONS`. */
   index: number;
   accessFlag: RoadFlag;
   restrictedFlag: RoadFlag;

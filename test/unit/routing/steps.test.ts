@@ -220,6 +220,30 @@ it('tells a slip lane as the turn that it makes', async () => {
   expect(await findManeuvers(map, 'a', 'e')).toEqual(['Turn right onto Roca']);
 });
 
+it('tells both turns of a loop that leaves on the right to turn left', async () => {
+  const map = {
+    nodeMap: `
+            n
+      a b   c e
+            d
+            s`,
+    ways: {
+      abc: MITRE,
+      ce: MITRE,
+      sdc: ROCA,
+      cn: ROCA,
+      bd: {highway: 'primary_link', oneway: 'yes'},
+    },
+    restrictions: [{from: 'abc', via: 'c', to: 'cn', restriction: 'no_left_turn'}],
+    rowHeightM: 30,
+  };
+
+  expect(await findManeuvers(map, 'a', 'n')).toEqual([
+    'Keep right towards Roca',
+    'Turn left onto Roca',
+  ]);
+});
+
 it('has steps for a border, a ferry and the landing', async () => {
   const route = {highway: 'trunk', ref: 'CH-257'};
   const map = {

@@ -1,7 +1,3 @@
-import type {MultiPolygon} from 'geojson';
-import {feature} from 'topojson-client';
-import type {GeometryCollection, Topology} from 'topojson-specification';
-
 import {
   CELL_SIZE_DEG,
   CELLS_PER_ROW,
@@ -13,17 +9,10 @@ import type {Bounds} from '@types';
 import {clampNumber} from '@utils/number';
 
 import {classifyPoi} from '../classification/pois';
+import {readArgentinaOutline} from '../land/naturalEarth';
 import type {OsmReader} from '../osm/OsmReader';
 import {getLabelPosition} from '../osm/polygons';
 import type {OsmTags, Ring} from '../osm/types';
-
-function readCountryRings(): Ring[] {
-  const atlas: Topology<{
-    countries: GeometryCollection;
-  }> = require('world-atlas/countries-50m.json');
-  const country = feature(atlas, atlas.objects.countries).features.find(({id}) => id === '032')!;
-  return (country.geometry as MultiPolygon).coordinates.flat();
-}
 
 /** Returns the cell at which each side of `ring` crosses the centre line of each row. */
 function* iterateRowCrossings(ring: Ring, {south, west, north, east}: Bounds): Generator<number> {
@@ -44,7 +33,9 @@ function* iterateRowCrossings(ring: Ring, {south, west, north, east}: Bounds): G
 /** The part of Argentina within `roadBounds`. */
 export function createCoverageCells(roadBounds: Bounds): CellSet {
   return createCellSet(
-    readCountryRings().flatMap(ring => [...iterateRowCrossings(ring, roadBounds)]),
+    readArgentinaOutline()
+      .flat()
+      .flatMap(ring => [...iterateRowCrossings(ring, roadBounds)]),
   );
 }
 

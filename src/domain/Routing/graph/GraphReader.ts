@@ -35,7 +35,7 @@ export interface Edge {
   endBearingDeg: number;
 }
 
-export interface Block extends Bounds {
+interface Block extends Bounds {
   id: number;
 }
 

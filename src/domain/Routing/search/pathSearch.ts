@@ -25,7 +25,7 @@ const MAX_DEPARTURE_ANGLE_DEG = 110;
 /** The `node` of a label that ends at the target. */
 const TARGET_NODE = -1;
 
-export interface PathQuery {
+interface PathQuery {
   source: Snap;
   target: Snap;
   headingDeg: number | null;

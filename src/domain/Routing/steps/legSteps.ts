@@ -22,7 +22,7 @@ import {findTurns, type Turn} from './turns';
 const MIN_ROADSIDE_GAP_M = 4;
 const MIN_ROADSIDE_ANGLE_DEG = 30;
 
-export type StepDraft = Omit<Step, 'index' | 'instruction'>;
+type StepDraft = Omit<Step, 'index' | 'instruction'>;
 
 function getArrivalSide({target, path}: TracedLeg): Side | undefined {
   const pinBearingDeg = getBearingDeg(target.position, target.pin);

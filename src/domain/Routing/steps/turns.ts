@@ -58,7 +58,7 @@ function crossRoundabout(
 }
 
 /** A short link that cuts a corner is told as the turn that it makes. */
-function crossSlipLane(segments: Segment[], segmentIndex: number): Turn | null {
+function crossSlipLane(segments: Segment[], segmentIndex: number, entry: Action): Turn | null {
   const exitIndex = findIndexFrom(
     segments,
     segmentIndex,
@@ -69,7 +69,11 @@ function crossSlipLane(segments: Segment[], segmentIndex: number): Turn | null {
     return null;
   }
   const maneuver = classifyAngle(getTurnAngleDeg(segments[segmentIndex - 1].edge, exit.edge));
-  return maneuver === 'straight' ? null : {action: {maneuver}, segmentIndex, exitIndex};
+  // A loop that leaves on the right to turn left cuts no corner.
+  const keepsSide = maneuver.endsWith('right') === entry.maneuver.endsWith('right');
+  return maneuver !== 'straight' && keepsSide
+    ? {action: {maneuver}, segmentIndex, exitIndex}
+    : null;
 }
 
 function findTurn(
@@ -93,9 +97,12 @@ function findTurn(
   } else {
     action = describeJunction(from, to, getOtherBranches(graph, profile, from, to));
   }
-  const isSlipLane = action && gainedFlags & RoadFlag.Link && to.road.rank > RoadRank.Motorway;
-  const slipLaneTurn = isSlipLane ? crossSlipLane(segments, segmentIndex) : null;
-  return slipLaneTurn ?? (action && {action, segmentIndex, exitIndex: segmentIndex});
+  if (!action) {
+    return null;
+  }
+  const entersLink = gainedFlags & RoadFlag.Link && to.road.rank > RoadRank.Motorway;
+  const slipLaneTurn = entersLink ? crossSlipLane(segments, segmentIndex, action) : null;
+  return slipLaneTurn ?? {action, segmentIndex, exitIndex: segmentIndex};
 }
 
 function isPlainTurn({action}: Turn): boolean {

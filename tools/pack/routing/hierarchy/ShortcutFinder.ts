@@ -4,7 +4,7 @@ import {ARC_SIZE, type ArcLists, COST_OFFSET, MASK_OFFSET} from './ArcLists';
 
 const UNVISITED = 2 ** 30;
 
-export interface Shortcut {
+interface Shortcut {
   tail: number;
   head: number;
   cost: number;

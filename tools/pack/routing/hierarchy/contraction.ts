@@ -1,7 +1,5 @@
-import {createProfile} from '@domain/Routing/profile';
+import {AVOID_COMBINATIONS, createProfile} from '@domain/Routing/profile';
 import {type NodeKind, RoadFlag} from '@infra/routing/road';
-import {CAR_PROFILE_COUNT} from '@infra/routing/routingFormat';
-import {AVOID_OPTIONS} from '@types';
 
 import {formatPercentage, type ReportProgress} from '../../tasks/task';
 import {getEdgeRoad, type RoadGraph} from '../roadGraph';
@@ -23,12 +21,7 @@ export interface Hierarchy {
 
 /** An arc costs its tail node and its edge. Profiles that agree on the cost share the arc. */
 function createArcs(graph: RoadGraph): Pick<Hierarchy, 'outgoing' | 'incoming'> {
-  const profiles = Array.from({length: CAR_PROFILE_COUNT}, (_, profileIndex) =>
-    createProfile(
-      'car',
-      AVOID_OPTIONS.filter((_option, bit) => profileIndex & (1 << bit)),
-    ),
-  );
+  const profiles = AVOID_COMBINATIONS.map(avoid => createProfile('car', avoid));
   const outgoing = new ArcLists(graph.nodeCount);
   const incoming = new ArcLists(graph.nodeCount);
   graph.heads.forEach((head, edge) => {
