@@ -10,7 +10,7 @@ const OVERLONG_WORD_PATTERN = /([a-z]{30})[a-z]+/gi;
 const REPLACEMENTS: [RegExp, string][] = [
   [/\be\//gi, ' entre '],
   [/\bs\/n\b/gi, ' '],
-  [/\b[a-z]\d{4}(?:[a-z]{3})?\b/gi, ' '], // A postcode, such as C1043AAZ.
+  [/\b(?:[a-z]\d{4}[a-z]{3}|[a-mo-z]\d{4})\b/gi, ' '], // "C1043AAZ" is a postcode, "N1043" a number.
   [/ [&/] /g, ' y '],
   [/,\s*argentina\s*$/i, ' '],
   [OVERLONG_WORD_PATTERN, '$1'],

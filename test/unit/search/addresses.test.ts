@@ -102,6 +102,7 @@ describe('house numbers', () => {
   it.each([
     'Av. Gral. Las Heras 2900',
     'las heras 2900',
+    'las heras n2900',
     'LAS HERAS, GRAL. AV. 2900',
     'Juan Gregorio de Las Heras 2.900',
   ])('treats street types, titles, first names and word order as optional in "%s"', query => {

@@ -25,6 +25,10 @@ const map = new TestMap()
     ['Mendoza', 'Avenida Córdoba', 'Tucumán'],
     ['Hipólito Yrigoyen', 'Bariloche', "O'Higgins"],
   )
+  .addStreet('Gaona', [
+    [0, 900],
+    [100, 900],
+  ])
   .addNode([30, 40], {amenity: 'fuel', name: 'YPF Full'})
   .addNode([1_000, 0], {amenity: 'fuel', name: 'Shell', 'fuel:cng': 'yes'})
   .addNode([4_000, 0], {amenity: 'fuel', name: 'YPF', brand: 'YPF', 'fuel:cng': 'yes'})
@@ -88,6 +92,7 @@ describe('matching', () => {
     ['mc donalds', "McDonald's"],
     ['Iguazu Falls', 'Cataratas del Iguazú'],
     ['dorado', 'Viejo Molino Dorado'],
+    ['ga', 'Gaona'],
     ['CO\u0301RDOBA', 'Córdoba'],
   ])('finds "%s"', (query, expectedName) => {
     expect(searchNames(query)[0]).toBe(expectedName);

@@ -7,6 +7,7 @@ import {
   getAdminLevel,
   getDisplayName,
   getPopulation,
+  PROVINCE_ADMIN_LEVEL,
 } from '../classification/places';
 import type {OsmReader} from '../osm/OsmReader';
 import type {OsmTags} from '../osm/types';
@@ -50,9 +51,12 @@ export function estimatePopulation({tags, category}: NamedFeature): number {
   return getPopulation(tags) || (TYPICAL_POPULATIONS[category] ?? 0);
 }
 
-/** Returns the administrative level that a settlement is the seat of. */
-export function getCapitalLevel({capital, admin_level: adminLevel = '2'}: OsmTags): number {
-  return Number(capital === 'yes' ? adminLevel : capital) || Infinity;
+/** True for the capital of the country or of a province. */
+export function isCapital({capital, place, admin_level: adminLevel}: OsmTags): boolean {
+  if (capital === 'yes' && !adminLevel) {
+    return place === 'city';
+  }
+  return Number(capital === 'yes' ? adminLevel : capital) <= PROVINCE_ADMIN_LEVEL;
 }
 
 function classifyArea(tags: OsmTags): Area['category'] | undefined {
@@ -132,14 +136,13 @@ function getAliases({name, category, tags}: NamedFeature): string[] {
     return [];
   }
   const aliases = ALIASES_BY_PLACE_NAME.get(name) ?? [];
-  switch (getCapitalLevel(tags)) {
-    case 2:
-      return [...aliases, ...FEDERAL_CAPITAL_ALIASES];
-    case 4:
-      return [...aliases, `${aliases[0] ?? name} Capital`];
-    default:
-      return aliases;
+  if (!isCapital(tags)) {
+    return aliases;
   }
+  return [
+    ...aliases,
+    ...(name === 'Buenos Aires' ? FEDERAL_CAPITAL_ALIASES : [`${aliases[0] ?? name} Capital`]),
+  ];
 }
 
 export function collectAreas(reader: OsmReader): Area[] {

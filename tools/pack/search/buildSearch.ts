@@ -27,7 +27,7 @@ export const writeSearchDatabaseTask = defineTask(__filename, writeSearchDatabas
 
 export async function buildSearch(
   {osm, outputDirectory, runTask}: StageContext,
-  transit: TransitMapData = {lines: [], stations: []},
+  transit: TransitMapData,
 ): Promise<void> {
   const filePath = path.join(outputDirectory, PACK_FILE_NAMES.search);
   await runTask(writeSearchDatabaseTask, {osm, transit, filePath});

@@ -2,9 +2,8 @@ import {NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
 import type {PoiCategory} from '@types';
 import {clampNumber} from '@utils/number';
 
-import {PROVINCE_ADMIN_LEVEL} from '../classification/places';
 import type {RoadClass} from '../classification/roads';
-import {estimatePopulation, getCapitalLevel, isInhabited} from './areas';
+import {estimatePopulation, isCapital, isInhabited} from './areas';
 import type {Area, Feature} from './types';
 
 // Importance is in ranking points. Doubling the distance to a result costs 5 of them.
@@ -66,7 +65,7 @@ export function getAreaImportance(area: Area): number {
       return (area.tags.place === 'suburb' ? 28 : 16) + notabilityBonus;
     default: {
       const magnitude = Math.log10(Math.max(1, estimatePopulation(area) / 100));
-      if (getCapitalLevel(area.tags) <= PROVINCE_ADMIN_LEVEL) {
+      if (isCapital(area.tags)) {
         return MIN_CAPITAL_IMPORTANCE + 3 * magnitude;
       }
       return (isInhabited(area) ? 24 + 9 * magnitude : 10) + notabilityBonus;

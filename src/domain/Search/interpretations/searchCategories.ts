@@ -25,7 +25,7 @@ function getStemKey(tokens: readonly Token[]): string {
   return getPhraseKey(tokens).replace(/(es|e|s)\b/g, '');
 }
 
-let phrases: {key: string; filter: string; isQualifier: boolean}[] | undefined;
+let phrases: {text: string; key: string; filter: string; isQualifier: boolean}[] | undefined;
 
 /** Built on first use, to keep it out of the app's start. */
 function getPhrases() {
@@ -35,7 +35,7 @@ function getPhrases() {
       const isQualifier = table === QUALIFIER_PHRASES;
       return texts
         .split(', ')
-        .map(text => ({key: getStemKey(tokenizeText(text)), filter, isQualifier}));
+        .map(text => ({text, key: getStemKey(tokenizeText(text)), filter, isQualifier}));
     }),
   );
   return phrases;
@@ -43,7 +43,13 @@ function getPhrases() {
 
 function findPhrase(tokens: readonly Token[]) {
   const key = getStemKey(tokens);
-  return getPhrases().find(phrase => phrase.key === key);
+  // A short key is ambiguous: "mal" has the key of "mall", but is on its way to "Malabia".
+  return getPhrases().find(
+    phrase =>
+      phrase.key === key &&
+      (key.length >= MIN_PARTIAL_PHRASE_LENGTH ||
+        tokens.some(({text}) => text.startsWith(phrase.text))),
+  );
 }
 
 function searchNearest(

@@ -18,6 +18,8 @@ import {removeHouseNumber} from './searchAddresses';
 import {addFilter, matchRequiredTokens} from './searchNames';
 import {BLOCK_WORDS, CORNER_WORDS, isStreetName, scoreStreet, scoreStreetPoint} from './streets';
 
+/** Enough for two names that each contain a connecting word. */
+const MAX_SPLIT_COUNT = 3;
 const MAX_STREETS_PER_NAME = 400;
 const MAX_DISTANT_STREETS = 24;
 const MAX_CROSSING_COUNT = 12;
@@ -52,7 +54,8 @@ function splitAtWords(tokens: Tokens, words: ReadonlySet<string>): [Tokens, Toke
     .flatMap(({text}, index): [Tokens, Tokens][] =>
       words.has(text) ? [[trimEnd(tokens.slice(0, index), words), tokens.slice(index + 1)]] : [],
     )
-    .filter(names => names.every(isStreetName));
+    .filter(names => names.every(isStreetName))
+    .slice(0, MAX_SPLIT_COUNT);
 }
 
 /** Looks around the bias position, and failing that, wherever the rarer of the two names occurs. */
