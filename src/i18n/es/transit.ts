@@ -1,4 +1,97 @@
 import type {transit as english} from '../en/transit';
 
-// PLACEHOLDER
-export const transit: typeof english = {};
+export const transit: typeof english = {
+  modes: {subway: 'Subte', rail: 'Trenes'},
+  lineTitle: 'Línea {{name}}',
+  towards: 'hacia {{termini}}',
+  terminusSeparator: ' o ',
+  stopCount_one: '{{count}} parada',
+  stopCount_other: '{{count}} paradas',
+  stationCount_one: '{{count}} estación',
+  stationCount_other: '{{count}} estaciones',
+  city: {
+    title: 'Ciudad',
+    change: '{{name}}, cambiar de ciudad',
+    dataDate: 'Descargado · datos del {{date}}',
+    notDownloaded: 'Sin descargar',
+  },
+  status: {
+    loading: 'Cargando el mapa de transporte',
+    notDownloaded: 'Mapa de transporte sin descargar',
+    offline: 'Conectate una vez para descargarlo. Después funciona sin señal.',
+    failed: 'Falló la descarga. Probá de nuevo en un momento.',
+    noCities: 'Este paquete de mapas no tiene líneas de subte ni de tren.',
+  },
+  refresh: {
+    prompt: 'Este mapa tiene más de 30 días',
+    action: 'Actualizar',
+    done: 'Mapa de transporte actualizado',
+    failed: 'No se pudo actualizar. El mapa guardado sigue funcionando.',
+  },
+  diagram: {
+    label: 'Esquema de las líneas. El botón Líneas muestra sus estaciones en una lista.',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+  },
+  planner: {
+    from: 'Desde',
+    to: 'Hasta',
+    field: '{{end}}: {{station}}',
+    choose: 'Elegí una estación',
+    swap: 'Invertir estaciones',
+    go: 'Ir',
+    lockedHint: 'Abre la pantalla de compra',
+  },
+  picker: {
+    from: 'Salir desde',
+    to: 'Viajar hasta',
+    search: 'Buscar estaciones',
+    nearest: 'La más cercana',
+    locating: 'Buscando tu ubicación',
+    noMatchTitle: 'No hay estaciones con ese nombre',
+    noMatchMessage: 'Revisá cómo lo escribiste o probá con una sola palabra.',
+  },
+  station: {
+    from: 'Desde acá',
+    to: 'Hasta acá',
+    showOnMap: 'Ver en el mapa',
+    connections: 'Combina con',
+  },
+  line: {
+    listTitle: 'Líneas',
+    branchCount: '{{count}} ramales',
+    direction: 'Hacia {{terminus}}',
+    reverse: 'Invertir el sentido',
+    connections: 'Combina con {{lines}}',
+  },
+  trip: {
+    transferCount_zero: 'directo',
+    transferCount_one: '{{count}} combinación',
+    transferCount_other: '{{count}} combinaciones',
+    arrival: 'llegás {{time}}',
+    ride_one: 'Viajá {{count}} parada',
+    ride_other: 'Viajá {{count}} paradas',
+    changeToLine: 'Combiná con la línea {{name}}',
+    changeToService: 'Combiná con el {{name}}',
+    changeTrains: 'Cambiá de tren',
+    walk: 'Caminá de {{from}} a {{to}}',
+    changeStations: 'Cambiar estaciones',
+    routeByRoad: 'Ir en auto o a pie',
+    same_station: {
+      title: 'Es la misma estación',
+      message: 'Elegí otra estación de destino.',
+    },
+    same_interchange: {
+      title: 'No hace falta viajar',
+      message: '{{from}} y {{to}} se conectan a pie.',
+    },
+    no_connection: {
+      title: 'No hay conexión entre estas estaciones',
+      message: 'Ninguna línea ni combinación del mapa va de {{from}} a {{to}}.',
+    },
+  },
+  outdated: {
+    title: 'El mapa de transporte cambió',
+    message: 'Volvé y elegí de nuevo.',
+  },
+};

@@ -1,4 +1,54 @@
-// PLACEHOLDER
-export function TransitTripScreen() {
-  return null;
+import {useTranslation} from 'react-i18next';
+
+import {Divider, IconButton, MapCanvas, ScreenScrollView} from '@components';
+import {TrackMapLayout} from '@components/TrackMapLayout/TrackMapLayout';
+import {TransitFallback} from '@components/TransitFallback/TransitFallback';
+
+import type {StackScreenProps} from '../screenParams';
+import {Itinerary} from './Itinerary';
+import {TripFailureNotice} from './TripFailureNotice';
+import {TripSummary} from './TripSummary';
+import {useTransitTripScreen} from './useTransitTripScreen';
+
+export function TransitTripScreen(props: StackScreenProps<'TransitTrip'>) {
+  const {t} = useTranslation();
+  const {result, isLoading, goBack, routeByRoad} = useTransitTripScreen(props);
+
+  if (!result) {
+    return <TransitFallback isLoading={isLoading} onBack={goBack} />;
+  }
+  const {plan, map} = result;
+
+  return (
+    <TrackMapLayout
+      maxPanelHeight="62%"
+      renderMap={insets => <MapCanvas {...map} insets={insets} />}
+      topControls={
+        <IconButton
+          variant="floating"
+          icon="arrow-back"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+      }>
+      {plan.status === 'found' ? (
+        <>
+          <TripSummary trip={plan.trip} />
+          <Divider />
+          <ScreenScrollView>
+            <Itinerary result={result} segments={plan.trip.segments} />
+          </ScreenScrollView>
+        </>
+      ) : (
+        <ScreenScrollView>
+          <TripFailureNotice
+            result={result}
+            failure={plan.status}
+            onChangeStations={goBack}
+            onRouteByRoad={() => routeByRoad(result.destination)}
+          />
+        </ScreenScrollView>
+      )}
+    </TrackMapLayout>
+  );
 }

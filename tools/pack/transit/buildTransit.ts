@@ -2,7 +2,7 @@ import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {getTransitFilePath, type PackManifest} from '@infra/packManifest';
-import {getShortLineName} from '@infra/transit/names';
+import {getShortLineName} from '@utils/transitNames';
 import {transitNetworkSchema} from '@infra/transit/networkSchema';
 import {TransitIndex} from '@infra/transit/TransitIndex';
 

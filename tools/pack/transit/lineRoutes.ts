@@ -1,4 +1,4 @@
-import {getShortStationName} from '@infra/transit/names';
+import {getShortStationName} from '@utils/transitNames';
 import type {Station, TransitRoute} from '@types';
 
 import type {OsmRoute} from './osmRoutes';

@@ -1,7 +1,7 @@
 import {colord, extend} from 'colord';
 import namesPlugin from 'colord/plugins/names';
 
-import {getShortLineName} from '@infra/transit/names';
+import {getShortLineName} from '@utils/transitNames';
 import type {TransitLine} from '@types';
 
 import type {CityRoutes} from './cities';

@@ -1,5 +1,5 @@
 import {getTextKey} from '@infra/search/tokenizer';
-import {getShortStationName} from '@infra/transit/names';
+import {getShortStationName} from '@utils/transitNames';
 import type {Station} from '@types';
 import {getDistanceM} from '@utils/geo';
 

@@ -4,6 +4,7 @@ import {getDistanceM, METERS_PER_DEGREE, projectOntoSegment, RADIANS_PER_DEGREE}
 
 import {getOrCreate} from '../../search/collections';
 import {getConsecutivePairs} from '../collections';
+import {countCrossings} from './geometry';
 
 /** One station, or the stations of one interchange. */
 export interface GraphNode {
@@ -21,6 +22,8 @@ export interface Chain {
   innerNodes: GraphNode[];
   end: GraphNode;
   lineIds: string[];
+  /** The chains that it passes over or under on the ground. */
+  crossedChains: Chain[];
 }
 
 const MAX_PASSING_DISTANCE_M = 60;
@@ -107,6 +110,15 @@ function splitLoop(path: GraphNode[]): GraphNode[][] {
   return getConsecutivePairs(cornerIndexes).map(([from, to]) => path.slice(from, to + 1));
 }
 
+function getGroundPolyline({start, innerNodes, end}: Chain): SchematicPoint[] {
+  return [start, ...innerNodes, end].map(node => node.groundPoint);
+}
+
+/** Two crossings cancel out. */
+function isCrossingOnGround(first: Chain, second: Chain): boolean {
+  return countCrossings(getGroundPolyline(first), getGroundPolyline(second)) % 2 === 1;
+}
+
 /** Cuts the graph at its junctions and at `fixedNodes`. */
 export function splitIntoChains(nodes: GraphNode[], fixedNodes: Iterable<GraphNode>): Chain[] {
   const ends = new Set([...nodes.filter(isJunction), ...fixedNodes]);
@@ -128,10 +140,17 @@ export function splitIntoChains(nodes: GraphNode[], fixedNodes: Iterable<GraphNo
       addPathsFrom(node);
     }
   }
-  return paths.flatMap(splitLoop).map(path => ({
-    start: path[0],
-    innerNodes: path.slice(1, -1),
-    end: path[path.length - 1],
-    lineIds: getLineIds(path[0], path[1]),
-  }));
+  const chains = paths.flatMap(splitLoop).map(
+    (path): Chain => ({
+      start: path[0],
+      innerNodes: path.slice(1, -1),
+      end: path[path.length - 1],
+      lineIds: getLineIds(path[0], path[1]),
+      crossedChains: [],
+    }),
+  );
+  for (const chain of chains) {
+    chain.crossedChains = chains.filter(other => isCrossingOnGround(chain, other));
+  }
+  return chains;
 }

@@ -1,5 +1,10 @@
-import {getShortStationName} from '@infra/transit/names';
-import {BADGE_RADIUS, LINE_WIDTH, NODE_RADII} from '@infra/transit/schematicMetrics';
+import {getShortStationName} from '@utils/transitNames';
+import {
+  BADGE_RADIUS,
+  getPointDistance,
+  LINE_WIDTH,
+  NODE_RADII,
+} from '@infra/transit/schematicMetrics';
 import {TransitIndex} from '@infra/transit/TransitIndex';
 import type {
   Schematic,
@@ -17,6 +22,7 @@ import {createGraph, type GraphNode, isJunction, splitIntoChains} from './chains
 import {distributePoints, getCapacity} from './chainShapes';
 import {type Drawing, type DrawingMatch, matchDrawing} from './drawing';
 import {
+  addPoints,
   createSquare,
   getBoundingBox,
   getDistanceToPolyline,
@@ -38,7 +44,8 @@ interface Layout {
 const DRAWINGS = new Map([['buenos-aires/subway', SUBTE_DRAWING]]);
 /** Labels keep their size, so spreading the lines by a larger factor gives them more room. */
 const SPREAD_FACTORS = [1.1, 1.2, 1.35, 1.5, 2, 3];
-const OBSTACLES_PER_SLOT = 16;
+const OBSTACLES_PER_SLOT = 12;
+const FOCUS_RADIUS = 200;
 
 function roundPoint({x, y}: Point): Point {
   return {x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10};
@@ -65,11 +72,15 @@ function createPathObstacles({points}: SchematicPath): SchematicBox[] {
   return distributePoints(points, obstacleCount).map(point => createSquare(point, LINE_WIDTH / 2));
 }
 
+/** Returns the middle of the nodes around the city's largest interchange. */
 function findCentralPoint(pointsByNode: Map<GraphNode, Point>): Point {
   const entry = findMinimum(pointsByNode, ([{groundPoint}]) =>
     Math.hypot(groundPoint.x, groundPoint.y),
   );
-  return entry?.[1] ?? {x: 0, y: 0};
+  const points = [...pointsByNode.values()];
+  const hub = entry?.[1] ?? points[0];
+  const nearPoints = points.filter(point => getPointDistance(point, hub) < FOCUS_RADIUS);
+  return roundPoint(scalePoint(nearPoints.reduce(addPoints), 1 / nearPoints.length));
 }
 
 function renderLayout({mode, chainPolylines, drawing, drawnNodes}: Layout, spreadFactor: number) {

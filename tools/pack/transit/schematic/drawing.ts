@@ -1,5 +1,5 @@
 import {getCanonicalTerm, tokenizeText} from '@infra/search/tokenizer';
-import {getShortStationName} from '@infra/transit/names';
+import {getShortStationName} from '@utils/transitNames';
 import type {SchematicBadge, SchematicPoint as Point, Station} from '@types';
 
 import {removeDuplicates} from '../collections';

@@ -40,6 +40,29 @@ export function getDistanceToPolyline({x, y}: Point, polyline: readonly Point[])
   return Math.sqrt(minSquaredDistance);
 }
 
+/** Positive when `point` is to the right of the line from `start` to `end`, and 0 on it. */
+function getSide(start: Point, end: Point, point: Point): number {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+}
+
+/** Polylines that only touch do not cross. */
+export function countCrossings(first: readonly Point[], second: readonly Point[]): number {
+  let count = 0;
+  for (let index = 1; index < first.length; index++) {
+    const start = first[index - 1];
+    const end = first[index];
+    for (let otherIndex = 1; otherIndex < second.length; otherIndex++) {
+      const otherStart = second[otherIndex - 1];
+      const otherEnd = second[otherIndex];
+      const isCrossing =
+        getSide(start, end, otherStart) * getSide(start, end, otherEnd) < 0 &&
+        getSide(otherStart, otherEnd, start) * getSide(otherStart, otherEnd, end) < 0;
+      count += isCrossing ? 1 : 0;
+    }
+  }
+  return count;
+}
+
 /** Returns the parallel of `polyline` at `distance` to its right, with mitred corners. */
 export function offsetPolyline(polyline: readonly Point[], distance: number): Point[] {
   const getNormal = (segmentIndex: number) => {

@@ -88,13 +88,17 @@ function createLabel(
 
 /** Returns every way to wrap a label and set it beside its node. */
 export function createLabelCandidates(request: LabelRequest): LabelCandidate[] {
-  return WRAP_OPTIONS.flatMap(wrap => {
-    const rows = request.names.flatMap(name => wrapText(name, wrap.maxWidth));
+  const wraps = WRAP_OPTIONS.map(({maxWidth, cost}) => ({
+    rows: request.names.flatMap(name => wrapText(name, maxWidth)),
+    cost,
+  })).filter(({rows}, index, others) => rows.join() !== others[index - 1]?.rows.join());
+
+  return wraps.flatMap(wrap => {
     return Object.entries(SIDES).flatMap(([sideName, side]) => {
       const cost =
         wrap.cost + (sideName === request.preferredSide ? PREFERRED_SIDE_COST : side.cost);
       return GAP_OPTIONS.map(gap => ({
-        label: createLabel(request, rows, side, gap.size),
+        label: createLabel(request, wrap.rows, side, gap.size),
         cost: cost + gap.cost,
       }));
     });

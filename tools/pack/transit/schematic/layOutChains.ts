@@ -7,9 +7,10 @@ import {getOrCreate} from '../../search/collections';
 import {removeDuplicates} from '../collections';
 import type {Chain, GraphNode} from './chains';
 import {createShape, SHAPE_COUNT, SLOT_LENGTHS} from './chainShapes';
+import {CostedLayout} from './CostedLayout';
 import type {DrawingMatch} from './drawing';
 import {addPoints, getAngle, scalePoint} from './geometry';
-import {getPairCost, getRequiredCapacity, placeChain, type PlacedChain} from './layoutCost';
+import {getRequiredCapacity, placeChain, type PlacedChain} from './layoutCost';
 
 /** An end of one or more chains. */
 interface Vertex {
@@ -35,10 +36,11 @@ const ANCHOR_POINTS_PER_METER = 0.08;
 const ANCHOR_RADIUS_M = 8_000;
 const ANCHOR_COST_PER_POINT = 0.02;
 const RELAXATION_PASS_COUNT = 300;
-const MOVES_PER_EDGE = 800;
-const MAX_MOVE_CELLS = 6;
-const INITIAL_TEMPERATURE = 10;
-const FINAL_TEMPERATURE = 0.1;
+const MOVES_PER_EDGE = 2000;
+const MAX_MOVE_CELLS = 40;
+const MOVE_DEPTHS = [0, 0, 1, 3];
+const INITIAL_TEMPERATURE = 16;
+const FINAL_TEMPERATURE = 0.15;
 const RANDOM_SEED = 0.5;
 
 function createVertex(node: GraphNode, drawing: DrawingMatch): Vertex {
@@ -100,12 +102,14 @@ function relaxVertices(vertices: Vertex[]): void {
 
 /** Simulated annealing over the positions of the free vertices and the shapes of their edges. */
 class LayoutAnnealer {
-  placedChains: PlacedChain[];
+  readonly layout: CostedLayout;
   private readonly getRandom = randomLcg(RANDOM_SEED);
 
   constructor(edges: Edge[]) {
-    this.placedChains = edges.map(({chain, start, end, shapeIndex, drawnPolyline}) =>
-      placeChain(chain, drawnPolyline ?? createShape(start.point, end.point, shapeIndex)),
+    this.layout = new CostedLayout(
+      edges.map(({chain, start, end, shapeIndex, drawnPolyline}) =>
+        placeChain(chain, drawnPolyline ?? createShape(start.point, end.point, shapeIndex)),
+      ),
     );
   }
 
@@ -118,19 +122,19 @@ class LayoutAnnealer {
       movedVertices.includes(vertex) ? addPoints(vertex.point, offset) : vertex.point;
 
     const changedEdges = removeDuplicates([edge, ...movedVertices.flatMap(vertex => vertex.edges)]);
-    const candidate = [...this.placedChains];
-    for (const changed of changedEdges) {
-      const shape = changed === edge ? shapeIndex : changed.shapeIndex;
-      const polyline = createShape(getPoint(changed.start), getPoint(changed.end), shape);
-      candidate[changed.index] = placeChain(changed.chain, polyline);
-    }
-    const indexes = changedEdges.map(({index}) => index);
-    let increase = getPartialCost(candidate, indexes) - getPartialCost(this.placedChains, indexes);
+    const changes = new Map(
+      changedEdges.map(changed => {
+        const shape = changed === edge ? shapeIndex : changed.shapeIndex;
+        const polyline = createShape(getPoint(changed.start), getPoint(changed.end), shape);
+        return [changed.index, placeChain(changed.chain, polyline)];
+      }),
+    );
+    // The Metropolis criterion, as a limit on the increase in cost.
+    let maxIncrease = -temperature * Math.log(this.getRandom());
     for (const vertex of movedVertices) {
-      increase += getAnchorCost(vertex, getPoint(vertex)) - getAnchorCost(vertex, vertex.point);
+      maxIncrease -= getAnchorCost(vertex, getPoint(vertex)) - getAnchorCost(vertex, vertex.point);
     }
-    if (this.getRandom() < Math.exp(-increase / temperature)) {
-      this.placedChains = candidate;
+    if (this.layout.tryChanges(changes, maxIncrease)) {
       edge.shapeIndex = shapeIndex;
       for (const vertex of movedVertices) {
         vertex.point = getPoint(vertex);
@@ -144,35 +148,20 @@ class LayoutAnnealer {
 
   /** Short moves are the most frequent. */
   private pickOffset(): Point {
-    const cellCount = 1 + this.pickIndex(1 + this.pickIndex(MAX_MOVE_CELLS));
+    const cellCount = Math.floor(MAX_MOVE_CELLS ** this.getRandom());
     return scalePoint({x: this.pickIndex(3) - 1, y: this.pickIndex(3) - 1}, cellCount * GRID_SIZE);
   }
 
   /** Picks one end of `edge`, and the vertices up to a random depth behind it. */
   private pickVertices(edge: Edge): Vertex[] {
     let vertices = [this.getRandom() < 0.5 ? edge.start : edge.end];
-    while (this.getRandom() < 0.4) {
+    const depth = MOVE_DEPTHS[this.pickIndex(MOVE_DEPTHS.length)];
+    for (let level = 0; level < depth; level++) {
       const edges = vertices.flatMap(vertex => vertex.edges).filter(other => other !== edge);
       vertices = removeDuplicates([...vertices, ...edges.flatMap(({start, end}) => [start, end])]);
     }
     return vertices.filter(vertex => !vertex.isFixed);
   }
-}
-
-/** Sums the terms of the layout's cost that involve a chain at one of `indexes`. */
-function getPartialCost(placedChains: PlacedChain[], indexes: number[]): number {
-  const isCounted = new Uint8Array(placedChains.length);
-  let cost = 0;
-  for (const index of indexes) {
-    isCounted[index] = 1;
-    cost += placedChains[index].shapeCost;
-    for (let otherIndex = 0; otherIndex < placedChains.length; otherIndex++) {
-      cost += isCounted[otherIndex]
-        ? 0
-        : getPairCost(placedChains[index], placedChains[otherIndex]);
-    }
-  }
-  return cost;
 }
 
 /** Gives every chain a polyline in 45° steps, around the drawn ones. The result is deterministic. */
@@ -188,5 +177,5 @@ export function layOutChains(chains: Chain[], drawing: DrawingMatch): PlacedChai
     const temperature = INITIAL_TEMPERATURE * coolingFactor ** step;
     freeEdges.forEach(edge => annealer.tryMove(edge, temperature));
   }
-  return annealer.placedChains;
+  return annealer.layout.placedChains;
 }

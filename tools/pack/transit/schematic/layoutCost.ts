@@ -4,7 +4,13 @@ import type {SchematicBox, SchematicPoint as Point} from '@types';
 import {getConsecutivePairs} from '../collections';
 import type {Chain, GraphNode} from './chains';
 import {distributePoints, getBadgeLineIds, getCapacity} from './chainShapes';
-import {getAngle, getAngleDifference, getDistanceToPolyline, getPolylineBox} from './geometry';
+import {
+  countCrossings,
+  getAngle,
+  getAngleDifference,
+  getDistanceToPolyline,
+  getPolylineBox,
+} from './geometry';
 
 export interface PlacedChain {
   chain: Chain;
@@ -23,20 +29,28 @@ const WEIGHTS = {
   shortSegment: 4,
   direction: 2,
   turnAtJunction: 2,
-  proximity: 2.5,
+  proximity: 6,
   overlap: 12,
+  wrongCrossing: 18,
   coveredJunction: 40,
 };
 const MIN_SEGMENT_LENGTH = 36;
 /** Lines further apart than this leave room for a label between them. */
 const LABEL_CLEARANCE = 130;
-const OVERLAP_DISTANCE = 6;
+const OVERLAP_DISTANCE = 1;
 const JUNCTION_CLEARANCE = 44;
 /** Room for the larger symbols and labels at the two ends of a chain. */
 const END_SLOT_COUNT = 0.8;
 
 export function getRequiredCapacity(chain: Chain): number {
   return chain.innerNodes.length + 1 + getBadgeLineIds(chain).length + END_SLOT_COUNT;
+}
+
+/** Stretching a short chain costs more than adding the same length to a long one. */
+function getLengthCost(capacity: number, requiredCapacity: number): number {
+  return capacity < requiredCapacity
+    ? WEIGHTS.missingSlot * (requiredCapacity - capacity)
+    : WEIGHTS.spareSlot * (capacity - requiredCapacity) * (capacity / requiredCapacity);
 }
 
 /** Compares each half of the chain with its direction on the ground. */
@@ -57,7 +71,7 @@ function getDirectionCost({start, innerNodes, end}: Chain, polyline: Point[]): n
 
 export function placeChain(chain: Chain, polyline: Point[]): PlacedChain {
   const capacity = getCapacity(polyline);
-  const spareSlotCount = capacity - getRequiredCapacity(chain);
+
   const shortSegments = getConsecutivePairs(polyline).filter(
     ([from, to]) => getPointDistance(from, to) < MIN_SEGMENT_LENGTH,
   );
@@ -67,7 +81,7 @@ export function placeChain(chain: Chain, polyline: Point[]): PlacedChain {
     samples: distributePoints(polyline, Math.ceil(capacity)),
     box: getPolylineBox(polyline),
     shapeCost:
-      Math.max(spareSlotCount * WEIGHTS.spareSlot, -spareSlotCount * WEIGHTS.missingSlot) +
+      getLengthCost(capacity, getRequiredCapacity(chain)) +
       (polyline.length - 2) * WEIGHTS.bend +
       shortSegments.length * WEIGHTS.shortSegment +
       getDirectionCost(chain, polyline),
@@ -90,7 +104,7 @@ function getCrowdingCost({chain, polyline, samples}: PlacedChain, other: PlacedC
   for (const sample of samples) {
     const distance = getDistanceToPolyline(sample, other.polyline);
     const closeness = Math.max(0, 1 - distance / LABEL_CLEARANCE);
-    cost += WEIGHTS.proximity * closeness * closeness;
+    cost += WEIGHTS.proximity * closeness ** 3;
     cost += distance < OVERLAP_DISTANCE ? WEIGHTS.overlap : 0;
   }
   cost += getEndCost(chain.start, polyline[0], other);
@@ -128,10 +142,14 @@ function getTurnCost(first: PlacedChain, second: PlacedChain, node: GraphNode): 
 }
 
 export function getPairCost(first: PlacedChain, second: PlacedChain): number {
+  // Lines should cross where they do on the ground, and nowhere else.
+  const groundCrossingCount = first.chain.crossedChains.includes(second.chain) ? 1 : 0;
   if (!areBoxesOverlapping(first.box, second.box, LABEL_CLEARANCE)) {
-    return 0;
+    return groundCrossingCount * WEIGHTS.wrongCrossing;
   }
+  const crossingCount = countCrossings(first.polyline, second.polyline);
   return (
+    Math.abs(crossingCount - groundCrossingCount) * WEIGHTS.wrongCrossing +
     getCrowdingCost(first, second) +
     getCrowdingCost(second, first) +
     getTurnCost(first, second, first.chain.start) +

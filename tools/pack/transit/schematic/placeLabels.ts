@@ -25,7 +25,7 @@ interface LabelChoice {
 const LABEL_MARGIN = 4;
 const OBSTACLE_COST = 1000;
 const OVERLAP_COST = 20;
-const MAX_REPAIR_PASS_COUNT = 100;
+const MAX_REPAIR_PASS_COUNT = 50;
 const RANDOM_SEED = 0.5;
 
 function createChoice(request: LabelRequest, obstacles: SchematicBox[]): LabelChoice {
@@ -68,7 +68,7 @@ export function placeLabels(requests: LabelRequest[], obstacles: SchematicBox[])
   // Noise lets a label displace a neighbour, which then moves on in a later pass.
   const getNoise = randomLcg(RANDOM_SEED);
   for (let pass = 0; pass < MAX_REPAIR_PASS_COUNT && choices.some(hasOverlap); pass++) {
-    choices.forEach(choice => selectCandidate(choice));
+    choices.filter(hasOverlap).forEach(choice => selectCandidate(choice));
     choices.filter(hasOverlap).forEach(choice => selectCandidate(choice, getNoise));
   }
   choices.forEach(choice => selectCandidate(choice));

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+
+import {Box, PressableBox, Text} from '@components';
+import {LineBadgeRow} from '@components/LineBadgeRow/LineBadgeRow';
+import {StopRow} from '@components/StopRow/StopRow';
+import {getLinesText} from '@i18n/transitText';
+import {sizes} from '@theme/metrics';
+import type {Place} from '@types';
+import {joinDetails} from '@utils/text';
+
+import type {LineView} from './useTransitLineScreen';
+
+export function StopList({view, onSelect}: {view: LineView; onSelect(place: Place): void}) {
+  const {t} = useTranslation();
+  const {line, stops} = view;
+
+  return (
+    <Box paddingHorizontal="lg" paddingVertical="sm" marginLeft="xxs">
+      {stops.map(({place, connections}, stopIndex) => (
+        <PressableBox
+          key={stopIndex}
+          aria-label={joinDetails(
+            place.name,
+            connections.length > 0 &&
+              t('transit.line.connections', {lines: getLinesText(connections, t)}),
+          )}
+          accessibilityHint={t('transit.station.showOnMap')}
+          onPress={() => onSelect(place)}>
+          <StopRow
+            color={line.color}
+            marker="ring"
+            isFirst={stopIndex === 0}
+            isLast={stopIndex === stops.length - 1}
+            minHeight={sizes.touchTarget}
+            paddingVertical="xs">
+            <Text variant={connections.length > 0 ? 'itemTitle' : 'body'} flex={1}>
+              {place.name}
+            </Text>
+            <LineBadgeRow lines={connections} />
+          </StopRow>
+        </PressableBox>
+      ))}
+    </Box>
+  );
+}

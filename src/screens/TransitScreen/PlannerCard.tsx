@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+
+import {Box, Button, Card, Divider, IconButton, PressableBox, Row, Text} from '@components';
+import {LineBadgeRow} from '@components/LineBadgeRow/LineBadgeRow';
+import type {TransitIndex} from '@infra/transit/TransitIndex';
+import {sizes} from '@theme/metrics';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import {getShortStationName} from '@utils/transitNames';
+
+import type {TransitScreenState, TripEnd} from './useTransitScreen';
+
+const END_LABEL_WIDTH = 46;
+const GO_BUTTON_WIDTH = 60;
+
+interface PlannerCardProps {
+  index: TransitIndex;
+  screen: TransitScreenState;
+}
+
+/** The station wraps below its label when both do not fit in one row. */
+function EndField({end, index, screen}: PlannerCardProps & {end: TripEnd}) {
+  const {t} = useTranslation();
+  const station = screen.ends[end];
+  const endLabel = t(`transit.planner.${end}`);
+  const stationLabel = station ? getShortStationName(station.name) : t('transit.planner.choose');
+
+  return (
+    <PressableBox
+      aria-label={t('transit.planner.field', {end: endLabel, station: stationLabel})}
+      onPress={() => screen.openSheet({kind: 'picker', end})}
+      justifyContent="center"
+      minHeight={sizes.touchTarget}>
+      <Row flexWrap="wrap">
+        <Text
+          variant="detail"
+          color="textSecondary"
+          minWidth={END_LABEL_WIDTH}
+          maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+          {endLabel}
+        </Text>
+        <Row gap="sm" maxWidth="100%">
+          {station && <LineBadgeRow lines={index.getStationLines(station.id)} />}
+          <Text
+            variant={station ? 'itemTitle' : 'body'}
+            color={station ? 'text' : 'textSecondary'}
+            flexShrink={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+            {stationLabel}
+          </Text>
+        </Row>
+      </Row>
+    </PressableBox>
+  );
+}
+
+export function PlannerCard({index, screen}: PlannerCardProps) {
+  const {t} = useTranslation();
+  const {isPlannerLocked} = screen;
+
+  return (
+    <Card
+      isFloating
+      flexDirection="row"
+      alignItems="center"
+      marginHorizontal="lg"
+      marginBottom="md"
+      paddingVertical="sm"
+      paddingLeft="lg"
+      paddingRight="md">
+      <Box flex={1}>
+        <EndField end="from" index={index} screen={screen} />
+        <Divider />
+        <EndField end="to" index={index} screen={screen} />
+      </Box>
+      <IconButton
+        icon="swap-vert"
+        color="primary"
+        label={t('transit.planner.swap')}
+        onPress={screen.swapEnds}
+      />
+      <Button
+        label={t('transit.planner.go')}
+        icon={isPlannerLocked ? 'lock' : undefined}
+        accessibilityHint={isPlannerLocked ? t('transit.planner.lockedHint') : undefined}
+        onPress={screen.openTrip}
+        flexDirection="column"
+        gap="none"
+        minWidth={GO_BUTTON_WIDTH}
+        paddingHorizontal="sm"
+        paddingVertical="sm"
+      />
+    </Card>
+  );
+}
