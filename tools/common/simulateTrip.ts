@@ -11,21 +11,17 @@ const MIN_SPEED_MPS = 1;
 
 interface TripOptions {
   /** Standard deviation of the position error on each axis, independent between fixes. */
-  noiseM?: number;
-  seed?: number;
-  /** A constant speed. By default it is each step's average, slowing down for the manoeuvres. */
-  speedMps?: number;
-  startTimeMs?: number;
+  noiseM: number;
+  seed: number;
 }
 
-export interface SimulatedFix extends Fix {
+interface SimulatedFix extends Fix {
   /** The true distance along the route. */
   offsetM: number;
 }
 
-/** One fix a second along the whole of `route`. */
-export function simulateTrip(route: Route, options: TripOptions = {}): SimulatedFix[] {
-  const {noiseM = 0, seed = 1, startTimeMs = 0} = options;
+/** One fix a second along `route`, at each step's average speed and slowing for manoeuvres. */
+export function simulateTrip(route: Route, {noiseM, seed}: TripOptions): SimulatedFix[] {
   const indexedRoute = createIndexedRoute(route);
   const {stepOffsetsM, lengthM} = indexedRoute;
   const getNoiseM = randomNormal.source(randomLcg(seed))(0, noiseM);
@@ -45,11 +41,11 @@ export function simulateTrip(route: Route, options: TripOptions = {}): Simulated
   let offsetM = 0;
   while (fixes.at(-1)?.offsetM !== lengthM) {
     const {position, bearingDeg} = locateOnRoute(indexedRoute, offsetM);
-    const speedMps = options.speedMps ?? getTypicalSpeedMps(offsetM);
+    const speedMps = getTypicalSpeedMps(offsetM);
     fixes.push({
       ...offsetPosition(offsetPosition(position, 0, getNoiseM()), 90, getNoiseM()),
-      timestampMs: startTimeMs + fixes.length * 1000,
-      accuracyM: Math.max(5, noiseM),
+      timestampMs: fixes.length * 1000,
+      accuracyM: noiseM,
       speedMps,
       courseDeg: bearingDeg,
       offsetM,

@@ -1,4 +1,185 @@
+import type {AppPage} from '../../browser/appPage';
+import {openPlanner, startGuidance} from '../../browser/plannerActions';
 import type {Scene} from '../scene';
 
-// PLACEHOLDER
-export const navigationScenes: Scene[] = [];
+const TEATRO_COLON = {name: 'Teatro Colón', lat: -34.6011, lon: -58.3832};
+const USHUAIA = {name: 'Ushuaia', lat: -54.8019, lon: -68.303};
+const RESERVA = {name: 'Reserva Ecológica', lat: -34.607, lon: -58.3535};
+const SAO_PAULO = {name: 'São Paulo', lat: -23.55, lon: -46.63};
+const PALERMO = {lat: -34.5887, lon: -58.4298};
+const RIO_GALLEGOS = {lat: -51.6226, lon: -69.2181};
+const LANDSCAPE = {width: 844, height: 390};
+/** By day, guidance follows the light and the dark theme of the capture. */
+const NOON = new Date('2027-01-15T12:00:00-03:00');
+
+type SceneStep = (app: AppPage) => Promise<unknown>;
+
+function createScene(name: string, steps: SceneStep[], setup: Scene['setup'] = {}): Scene {
+  return {
+    name,
+    setup: {isAdvanced: true, ...setup, conditions: {position: PALERMO, ...setup.conditions}},
+    async reachState(app) {
+      await app.page.clock.setSystemTime(NOON);
+      for (const runStep of steps) {
+        await runStep(app);
+      }
+    },
+  };
+}
+
+const planTo =
+  (destination: typeof USHUAIA): SceneStep =>
+  app =>
+    openPlanner(app, destination);
+const travelFor =
+  (durationS: number): SceneStep =>
+  app =>
+    app.simulateTravel(durationS);
+const waitForRoute: SceneStep = app => app.waitForText(app.t('planner.tab.steps'));
+const selectWalk: SceneStep = app => app.getControl('radio', app.t('planner.mode.walk')).click();
+
+async function pickPlace(app: AppPage, fieldLabel: string, name: string) {
+  await app.pressButton(fieldLabel);
+  await app.page.getByPlaceholder(app.t('search.placeholder')).fill(name);
+  await app.pressButton(new RegExp(name));
+}
+
+const addStop =
+  (name: string): SceneStep =>
+  app =>
+    pickPlace(app, app.t('planner.addStop'), name);
+
+/** Real routing finishes too quickly to capture, and does not fail on the sample map. */
+function replaceRouting(outcome: 'pending' | 'failed'): SceneStep {
+  const result = outcome === 'pending' ? 'new Promise(() => {})' : 'Promise.reject(new Error())';
+  return async app => {
+    await app.getControl('button', /./).waitFor();
+    await app.page.evaluate(
+      `void (appContainer.mapPackStore.getState().pack.routingService.findRoute = () => ${result})`,
+    );
+  };
+}
+
+async function scrubPreview(app: AppPage) {
+  await app.openTab(app.t('planner.tab.preview'));
+  await app.getControl('slider', app.t('planner.preview.position')).click();
+}
+
+/** Travels until the next manoeuvre is within 150 m and, if `needsLanes`, has mapped lanes. */
+function approachTurn(needsLanes: boolean): SceneStep {
+  return app =>
+    app.page.waitForFunction(
+      isLaneRequired => {
+        window.standIns.simulateTravel(4);
+        const {indexedRoute, currentStep, offsetM} =
+          window.appContainer.navigationStore.getState().session!;
+        const step = indexedRoute.route.steps[currentStep + 1];
+        return (
+          indexedRoute.stepOffsetsM[step.index] - offsetM < 150 && (!isLaneRequired || step.lanes)
+        );
+      },
+      needsLanes,
+      {polling: 10},
+    );
+}
+
+const planCityRoute = [planTo(TEATRO_COLON), waitForRoute];
+const driveInCity = [...planCityRoute, startGuidance, travelFor(60), approachTurn(false)];
+const leaveRoute: SceneStep[] = [app => app.leaveRoute(), travelFor(12)];
+
+export const navigationScenes: Scene[] = [
+  createScene('planner-steps', planCityRoute),
+  createScene('planner-step-selected', [
+    ...planCityRoute,
+    app => app.page.getByRole('button', {name: /· \d/}).nth(1).click(),
+  ]),
+  createScene('planner-preview', [...planCityRoute, scrubPreview]),
+  createScene('planner-walk', [...planCityRoute, selectWalk]),
+  createScene('planner-long-route', [planTo(USHUAIA), waitForRoute], {
+    settings: {avoid: ['ferry']},
+  }),
+  createScene('planner-long-preview', [planTo(USHUAIA), scrubPreview]),
+  createScene('planner-stops', [
+    ...planCityRoute,
+    addStop('Café Tortoni'),
+    addStop('Obelisco'),
+    waitForRoute,
+  ]),
+  createScene('planner-landscape', planCityRoute, {viewport: LANDSCAPE}),
+  createScene('planner-pin-picker', [
+    ...planCityRoute,
+    app => app.pressButton(app.t('planner.addStop')),
+    app => app.pressButton(app.t('search.chooseOnMap')),
+  ]),
+  createScene('planner-start-elsewhere', [
+    ...planCityRoute,
+    app =>
+      pickPlace(app, `${app.t('planner.from')}: ${app.t('planner.myLocation')}`, 'Café Tortoni'),
+    app => app.pressButton(app.t('planner.start')),
+  ]),
+  createScene('planner-calculating', [replaceRouting('pending'), planTo(USHUAIA)]),
+  createScene('planner-cancelled', [
+    replaceRouting('pending'),
+    planTo(USHUAIA),
+    app => app.pressButton(app.t('common.cancel')),
+  ]),
+  createScene('planner-failed', [replaceRouting('failed'), planTo(TEATRO_COLON)]),
+  createScene('planner-same-point', [planTo({name: 'Plaza Serrano', ...PALERMO})]),
+  createScene('planner-outside-map', [planTo(SAO_PAULO)]),
+  createScene('planner-walk-too-long', [planTo(USHUAIA), selectWalk]),
+  createScene('planner-locating', [planTo(TEATRO_COLON)], {conditions: {hasGpsSignal: false}}),
+  createScene('planner-location-off', [planTo(TEATRO_COLON)], {conditions: {permission: 'denied'}}),
+
+  createScene('navigation-guiding', driveInCity),
+  createScene('navigation-lanes', [...driveInCity, approachTurn(true)]),
+  createScene('navigation-landscape', driveInCity, {viewport: LANDSCAPE}),
+  createScene(
+    'navigation-free-walk',
+    [...planCityRoute, selectWalk, startGuidance, travelFor(30)],
+    {isAdvanced: false},
+  ),
+  createScene('navigation-long-route', [planTo(USHUAIA), startGuidance, travelFor(200)]),
+  createScene('navigation-rural', [planTo(USHUAIA), startGuidance, travelFor(1500)], {
+    conditions: {position: RIO_GALLEGOS},
+  }),
+  createScene('navigation-overview', [
+    ...driveInCity,
+    app => app.pressButton(app.t('navigation.overview')),
+  ]),
+  createScene('navigation-stop', [
+    ...planCityRoute,
+    addStop('Café Tortoni'),
+    startGuidance,
+    travelFor(60),
+  ]),
+  createScene('navigation-rerouting', [...driveInCity, replaceRouting('pending'), ...leaveRoute]),
+  createScene('navigation-reroute-failed', [
+    ...driveInCity,
+    replaceRouting('failed'),
+    ...leaveRoute,
+  ]),
+  createScene(
+    'navigation-warnings',
+    [
+      ...driveInCity,
+      app => app.setConditions({hasGpsSignal: false}),
+      app => app.waitForText(app.t('navigation.status.noFix')),
+    ],
+    {conditions: {isSpeechFailing: true}},
+  ),
+  createScene('navigation-location-off', [
+    ...driveInCity,
+    app => app.setConditions({permission: 'denied'}),
+  ]),
+  createScene('navigation-arrived', [...driveInCity, travelFor(900)]),
+  createScene('navigation-road-ends', [planTo(RESERVA), startGuidance, travelFor(1500)]),
+  createScene('navigation-ended', [
+    ...driveInCity,
+    app => app.pressButton(app.t('navigation.end')),
+  ]),
+  createScene('navigation-resume', [
+    ...driveInCity,
+    app => app.page.reload(),
+    app => app.waitForText(app.t('navigation.resume.title')),
+  ]),
+];

@@ -30,7 +30,7 @@ function formatSpokenDistance(distanceM: number, t: TFunction, formatter: Format
 }
 
 function describeSpokenStep(step: Step, language: Language): StepText {
-  const streetName = getSpokenRoadName(step);
+  const streetName = step.ferry || step.border ? undefined : getSpokenRoadName(step);
   const toward = step.toward && expandAbbreviations(step.toward);
   return describeStep({...step, streetName, routeRef: undefined, toward}, language);
 }

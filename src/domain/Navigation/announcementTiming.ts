@@ -93,8 +93,10 @@ export function findDueAnnouncement(session: NavSession): DueAnnouncement | null
     return null;
   }
   const distanceM = triggerM - remainingM <= MAX_TRIGGER_OVERSHOOT_M ? triggerM : remainingM;
-  const chainedSteps =
-    triggerM === NEAR_TRIGGER_M ? getChainedSteps(route, step.index).slice(0, 1) : [];
+  const nearChain = getChainedSteps(route, step.index)
+    .slice(0, 1)
+    .filter(({maneuver}) => maneuver !== 'arrive');
+  const chainedSteps = triggerM === NEAR_TRIGGER_M ? nearChain : [];
   return {announcement: {type: 'maneuver', step, distanceM, chainedSteps}, triggerM};
 }
 

@@ -8,8 +8,11 @@ import type {IndexedRoute, Motion, NavSession} from './navigationTypes';
 const OFF_ROUTE_DISTANCE_M = 40;
 /** A ferry does not keep to its mapped line. */
 const OFF_FERRY_DISTANCE_M = 2000;
-/** Cost of a metre of progress, relative to a metre of distance from the line. */
-const ADVANCE_COST = 0.25;
+/**
+ * Cost of a metre of progress, relative to a metre of distance from the line. A walker spends many
+ * fixes at a hairpin, so an outlier on its far side is likely and needs more resistance.
+ */
+const ADVANCE_COSTS = {car: 0.35, walk: 0.7};
 const MAX_DETOUR_FACTOR = 2;
 const DETOUR_ALLOWANCE_M = 50;
 const MAX_COURSE_DIFFERENCE_DEG = 45;
@@ -71,10 +74,6 @@ function getProjectionRange(session: NavSession): ProjectionRange {
   };
 }
 
-function getProjectionCost({offsetM, distanceM}: Projection): number {
-  return distanceM + ADVANCE_COST * offsetM;
-}
-
 /**
  * Returns the user's offset on the part of the current leg that is still ahead, or null when they
  * are not on it. Where the route passes a place twice, the earlier pass wins. A later one matches
@@ -82,8 +81,10 @@ function getProjectionCost({offsetM, distanceM}: Projection): number {
  */
 export function matchRouteOffsetM(session: NavSession, {fix, courseDeg}: Motion): number | null {
   const {indexedRoute} = session;
+  const getCost = ({offsetM, distanceM}: Projection) =>
+    distanceM + ADVANCE_COSTS[indexedRoute.route.mode] * offsetM;
   const projections = findProjections(indexedRoute, fix, getProjectionRange(session)).sort(
-    (first, second) => getProjectionCost(first) - getProjectionCost(second),
+    (first, second) => getCost(first) - getCost(second),
   );
   const progressPosition = locateOnRoute(indexedRoute, session.offsetM).position;
   const maxOffsetM = session.offsetM + getMaxAdvanceM(getDistanceM(progressPosition, fix));

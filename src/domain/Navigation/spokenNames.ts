@@ -61,10 +61,10 @@ export function expandAbbreviations(name: string): string {
     .trim();
 }
 
-/** "Avenida San Martín, Ruta Nacional 40". A route number that the name contains is not repeated. */
+/** "Avenida San Martín, Ruta Nacional 40". It has at most one route number, said once. */
 export function getSpokenRoadName({streetName = '', routeRef = ''}: RoadLabel): string | undefined {
   const name = expandAbbreviations(streetName);
-  const routeName = expandAbbreviations(routeRef);
+  const routeName = expandAbbreviations(routeRef.split('/')[0]);
   const parts = name.includes(routeName) ? [name] : [name, routeName];
   return parts.filter(Boolean).join(', ') || undefined;
 }
