@@ -34,12 +34,13 @@ const GRID_SIZE = 20;
 const INITIAL_POINTS_PER_METER = 0.025;
 const ANCHOR_POINTS_PER_METER = 0.08;
 const ANCHOR_RADIUS_M = 8_000;
-const ANCHOR_COST_PER_POINT = 0.02;
+const ANCHOR_COST_PER_POINT = 0.06;
 const RELAXATION_PASS_COUNT = 300;
-const MOVES_PER_EDGE = 2000;
+const MOVES_PER_EDGE = 1200;
 const MAX_MOVE_CELLS = 40;
 const MOVE_DEPTHS = [0, 0, 1, 3];
-const INITIAL_TEMPERATURE = 16;
+/** Low enough that the lines keep the arrangement that they have on the ground. */
+const INITIAL_TEMPERATURE = 2;
 const FINAL_TEMPERATURE = 0.15;
 const RANDOM_SEED = 0.5;
 

@@ -23,13 +23,13 @@ export interface PlacedChain {
 }
 
 const WEIGHTS = {
-  missingSlot: 14,
+  missingSlot: 8,
   spareSlot: 0.7,
   bend: 1.5,
   shortSegment: 4,
   direction: 2,
   turnAtJunction: 2,
-  proximity: 6,
+  proximity: 4,
   overlap: 12,
   wrongCrossing: 18,
   coveredJunction: 40,
