@@ -8,7 +8,7 @@ import {getDistanceM} from '@utils/geo';
 
 const MAX_QUERY_LENGTH = 100;
 /** In the ranking points of `NameMatch`. */
-const LATER_WORD_PENALTY = 8;
+const NON_PREFIX_PENALTY = 20;
 
 /** Ignores case, accents and abbreviations, and completes the last word. The best match is first. */
 export function searchStations(stations: readonly Station[], query: string): Station[] {
@@ -21,12 +21,14 @@ export function searchStations(stations: readonly Station[], query: string): Sta
   );
   return stations
     .flatMap(station => {
-      const match =
-        matchName(tokenizeText(getShortStationName(station.name))) ??
-        matchName(tokenizeText(station.name));
-      return match
-        ? {station, penalty: match.penalty + (match.startIndex > 0 ? LATER_WORD_PENALTY : 0)}
-        : [];
+      const nameTokens = tokenizeText(station.name);
+      const fullMatch = matchName(nameTokens);
+      if (!fullMatch) {
+        return [];
+      }
+      const {penalty} = matchName(tokenizeText(getShortStationName(station.name))) ?? fullMatch;
+      const isPrefix = tokens.every(({text}, index) => nameTokens[index]?.text.startsWith(text));
+      return {station, penalty: isPrefix ? penalty : penalty + NON_PREFIX_PENALTY};
     })
     .sort((first, second) => first.penalty - second.penalty)
     .map(({station}) => station);

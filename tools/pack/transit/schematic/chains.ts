@@ -81,6 +81,10 @@ export function createGraph(index: TransitIndex, lines: TransitLine[]): GraphNod
   return [...nodesByKey.values()];
 }
 
+export function hasEnd({start, end}: Chain, node: GraphNode): boolean {
+  return node === start || node === end;
+}
+
 function getLineIds(from: GraphNode, to: GraphNode): string[] {
   return [...(from.lineIdsByNeighbor.get(to) ?? [])];
 }

@@ -37,6 +37,8 @@ const GAP_OPTIONS = [
   {size: 8, cost: 2},
   {size: 13, cost: 4},
 ];
+/** Sets the label of a crowded interchange between two diagonals. A stop's would be ambiguous. */
+const INTERCHANGE_GAP_OPTIONS = [...GAP_OPTIONS, {size: 30, cost: 12}];
 const PREFERRED_SIDE_COST = -5;
 const WRAP_OPTIONS = [
   {maxWidth: 125, cost: 0},
@@ -93,11 +95,13 @@ export function createLabelCandidates(request: LabelRequest): LabelCandidate[] {
     cost,
   })).filter(({rows}, index, others) => rows.join() !== others[index - 1]?.rows.join());
 
+  const gaps = request.kind === 'interchange' ? INTERCHANGE_GAP_OPTIONS : GAP_OPTIONS;
+
   return wraps.flatMap(wrap => {
     return Object.entries(SIDES).flatMap(([sideName, side]) => {
       const cost =
         wrap.cost + (sideName === request.preferredSide ? PREFERRED_SIDE_COST : side.cost);
-      return GAP_OPTIONS.map(gap => ({
+      return gaps.map(gap => ({
         label: createLabel(request, wrap.rows, side, gap.size),
         cost: cost + gap.cost,
       }));

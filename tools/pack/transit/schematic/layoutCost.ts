@@ -2,7 +2,7 @@ import {areBoxesOverlapping, getPointDistance} from '@infra/transit/schematicMet
 import type {SchematicBox, SchematicPoint as Point} from '@types';
 
 import {getConsecutivePairs} from '../collections';
-import type {Chain, GraphNode} from './chains';
+import {type Chain, type GraphNode, hasEnd} from './chains';
 import {distributePoints, getBadgeLineIds, getCapacity} from './chainShapes';
 import {
   countCrossings,
@@ -86,10 +86,6 @@ export function placeChain(chain: Chain, polyline: Point[]): PlacedChain {
       shortSegments.length * WEIGHTS.shortSegment +
       getDirectionCost(chain, polyline),
   };
-}
-
-function hasEnd({start, end}: Chain, node: GraphNode): boolean {
-  return node === start || node === end;
 }
 
 function getEndCost(node: GraphNode, point: Point, other: PlacedChain): number {

@@ -1,8 +1,8 @@
 import type {SchematicBadge, SchematicPoint as Point} from '@types';
 
-import type {Chain, GraphNode} from './chains';
+import {type Chain, type GraphNode, hasEnd} from './chains';
 import {distributePoints, getBadgeLineIds} from './chainShapes';
-import {getDistanceToPolyline} from './geometry';
+import {countCrossings, getDistanceToPolyline} from './geometry';
 
 export interface ChainPolyline {
   chain: Chain;
@@ -12,6 +12,10 @@ export interface ChainPolyline {
 /** A stop any closer to a line that crosses its own would look like an interchange. */
 const CROSSING_CLEARANCE = 20;
 const MAX_SKIPPED_SLOTS = 6;
+
+function isAdjacent(chain: Chain, other: Chain): boolean {
+  return hasEnd(other, chain.start) || hasEnd(other, chain.end);
+}
 
 /** Spaces `slotCount` points evenly along `polyline`, leaving gaps where other lines cross it. */
 function findSlots(polyline: Point[], slotCount: number, otherPolylines: Point[][]): Point[] {
@@ -30,14 +34,17 @@ function findSlots(polyline: Point[], slotCount: number, otherPolylines: Point[]
 export function placeStops(chainPolylines: ChainPolyline[]) {
   const pointsByNode = new Map<GraphNode, Point>();
   const badges: SchematicBadge[] = [];
-  const polylines = chainPolylines.map(({polyline}) => polyline);
 
   for (const {chain, polyline} of chainPolylines) {
     const {start, innerNodes, end} = chain;
     const [startDegree, endDegree] = [start, end].map(node => node.lineIdsByNeighbor.size);
     // Both ends of a line with no junction are termini, which show its badge already.
     const lineIds = startDegree + endDegree > 2 ? getBadgeLineIds(chain) : [];
-    const otherPolylines = polylines.filter(other => other !== polyline);
+    const otherPolylines = chainPolylines
+      .filter(
+        other => !isAdjacent(chain, other.chain) || countCrossings(polyline, other.polyline) > 0,
+      )
+      .map(other => other.polyline);
     const slots = findSlots(polyline, innerNodes.length + lineIds.length, otherPolylines);
     const badgeSlots = slots.splice(
       startDegree >= endDegree ? 0 : innerNodes.length,
