@@ -4,40 +4,16 @@ import {deflateSync} from 'node:zlib';
 
 import {PbfWriter} from 'pbf';
 
+import type {
+  NodeElement,
+  OsmElement,
+  OsmTags,
+  RelationElement,
+  WayElement,
+} from '../pack/osm/types';
+
 // Field numbers are those of fileformat.proto and osmformat.proto:
 // https://wiki.openstreetmap.org/wiki/PBF_Format
-
-export type OsmTags = Record<string, string>;
-
-export interface OsmNode {
-  type: 'node';
-  id: number;
-  lat: number;
-  lon: number;
-  tags?: OsmTags;
-}
-
-export interface OsmWay {
-  type: 'way';
-  id: number;
-  refs: number[];
-  tags?: OsmTags;
-}
-
-export interface OsmMember {
-  type: OsmElement['type'];
-  ref: number;
-  role: string;
-}
-
-export interface OsmRelation {
-  type: 'relation';
-  id: number;
-  members: OsmMember[];
-  tags?: OsmTags;
-}
-
-export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
 /** Index of each string of a block. Index 0 is reserved as the delimiter of dense node tags. */
 type StringTable = Map<string, number>;
@@ -121,12 +97,12 @@ function writeStringTable(strings: StringTable, pbf: PbfWriter): void {
   }
 }
 
-function writeDenseNodes(pbf: PbfWriter, nodes: OsmNode[], strings: StringTable): void {
+function writeDenseNodes(pbf: PbfWriter, nodes: NodeElement[], strings: StringTable): void {
   const toUnits = (degrees: number) => Math.round(degrees * COORDINATE_UNITS_PER_DEGREE);
   const tagIndexes: number[] = [];
   for (const {tags} of nodes) {
     if (tags) {
-      tagIndexes.push(...internStrings(strings, Object.entries(tags).flat()));
+      tagIndexes.push(...internStrings(strings, listTags(tags).flat()));
     }
     tagIndexes.push(0);
   }
@@ -136,12 +112,12 @@ function writeDenseNodes(pbf: PbfWriter, nodes: OsmNode[], strings: StringTable)
   pbf.writePackedVarint(10, tagIndexes);
 }
 
-function writeWay(pbf: PbfWriter, way: OsmWay, strings: StringTable): void {
+function writeWay(pbf: PbfWriter, way: WayElement, strings: StringTable): void {
   writeIdAndTags(pbf, way, strings);
   pbf.writePackedSVarint(8, encodeDeltas(way.refs));
 }
 
-function writeRelation(pbf: PbfWriter, relation: OsmRelation, strings: StringTable): void {
+function writeRelation(pbf: PbfWriter, relation: RelationElement, strings: StringTable): void {
   const roles = relation.members.map(member => member.role);
   const typeCodes = relation.members.map(member => MEMBER_TYPE_CODES[member.type]);
   writeIdAndTags(pbf, relation, strings);
@@ -150,10 +126,26 @@ function writeRelation(pbf: PbfWriter, relation: OsmRelation, strings: StringTab
   pbf.writePackedVarint(10, typeCodes);
 }
 
+function listTags(tags: OsmTags): [key: string, value: string][] {
+  return Object.entries(tags).filter((tag): tag is [string, string] => tag[1] !== undefined);
+}
+
 function writeIdAndTags(pbf: PbfWriter, {id, tags = {}}: OsmElement, strings: StringTable): void {
   pbf.writeVarintField(1, id);
-  pbf.writePackedVarint(2, internStrings(strings, Object.keys(tags)));
-  pbf.writePackedVarint(3, internStrings(strings, Object.values(tags)));
+  pbf.writePackedVarint(
+    2,
+    internStrings(
+      strings,
+      listTags(tags).map(([key]) => key),
+    ),
+  );
+  pbf.writePackedVarint(
+    3,
+    internStrings(
+      strings,
+      listTags(tags).map(([, value]) => value),
+    ),
+  );
 }
 
 function internStrings(strings: StringTable, texts: string[]): number[] {

@@ -41,6 +41,7 @@ export interface BuildPackOptions {
   /** ISO 8601. Default: the date of the first of `osmFiles`, or the current time. */
   dataDate?: string;
   onProgress?: (stageName: string, status: string) => void;
+  onWarning?: (message: string) => void;
   signal?: AbortSignal;
 }
 
@@ -80,13 +81,14 @@ async function runStages(
   const {transitCities, mapData: transit} = await runStage('transit', runtime =>
     buildTransit({...inputs, ...runtime}),
   );
-  await Promise.all([
+  const [, articleWarnings] = await Promise.all([
     runStage('routing', runtime => buildRouting({...inputs, ...runtime})),
     runStage('search', runtime => buildSearch({...inputs, ...runtime}, transit)).then(() =>
       runStage('articles', runtime => buildArticles({...inputs, ...runtime})),
     ),
     runStage('tiles', runtime => buildTiles({...inputs, ...runtime}, {transit, landFilePath})),
   ]);
+  articleWarnings.forEach(message => options.onWarning?.(message));
   const fields = {dataDate, channel, sources, transitCities, bounds};
   return writeManifest(directories.outputDirectory, fields);
 }

@@ -26,7 +26,7 @@ const CORNER_FRACTION = 0.1;
 export function listNumberedStreets(streets: Road[]): NumberedStreet[] {
   return streets.flatMap(street => {
     const numbers = street.path.flatMap(vertex => vertex.houseNumber ?? []);
-    if (numbers.length < 2) {
+    if (!street.tags.name || numbers.length < 2) {
       return [];
     }
     const path = numbers[0] < numbers[1] ? street.path : street.path.toReversed();

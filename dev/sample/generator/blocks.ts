@@ -1,6 +1,6 @@
 import {getAngleDifferenceDeg, getBearingDeg} from '@utils/geo';
 
-import type {OsmNode} from '../../../tools/common/writeOsmPbf';
+import type {NodeElement} from '../../../tools/pack/osm/types';
 import {listSegments} from './geometry';
 import type {JoinedRoad} from './junctions';
 import {isGradeSeparated} from './junctions';
@@ -8,8 +8,8 @@ import {groupBy} from './table';
 
 /** A directed piece of road, with its block on the right. */
 export interface BlockSide {
-  start: OsmNode;
-  end: OsmNode;
+  start: NodeElement;
+  end: NodeElement;
   bearingDeg: number;
   highway: string;
 }
@@ -18,7 +18,7 @@ export interface BlockSide {
 export function findBlocks(roads: JoinedRoad[]): BlockSide[][] {
   const sides = roads
     .filter(road => !isGradeSeparated(road.tags))
-    .flatMap(({nodes, tags: {highway}}) =>
+    .flatMap(({nodes, tags: {highway = 'residential'}}) =>
       [...listSegments(nodes), ...listSegments(nodes.toReversed())].map(([start, end]) => ({
         start,
         end,

@@ -1,6 +1,6 @@
 import type {LatLon} from '@types';
 
-import type {OsmTags} from '../../../tools/common/writeOsmPbf';
+import type {OsmTags} from '../../../tools/pack/osm/types';
 import type {NumberedStreet} from './addresses';
 import {locateAddress} from './addresses';
 import {findNearest, listSegments, traceCurveSpan} from './geometry';

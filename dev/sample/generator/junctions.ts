@@ -1,7 +1,7 @@
 import type {LatLon} from '@types';
 import {getDistanceM, projectOntoSegment} from '@utils/geo';
 
-import type {OsmNode, OsmTags} from '../../../tools/common/writeOsmPbf';
+import type {NodeElement, OsmTags} from '../../../tools/pack/osm/types';
 import type {Segment} from './geometry';
 import {createSpatialIndex, intersectLines, listSegments} from './geometry';
 import type {OsmExtract} from './OsmExtract';
@@ -16,7 +16,7 @@ export interface Road {
 /** A road that shares a node with every road that it meets. */
 export interface JoinedRoad {
   tags: OsmTags;
-  nodes: OsmNode[];
+  nodes: NodeElement[];
 }
 
 interface RoadSegment {
@@ -44,7 +44,7 @@ export function joinRoads(extract: OsmExtract, roads: Road[]): JoinedRoad[] {
   });
 
   const findVertices = createSpatialIndex(vertices, vertex => [vertex.position]);
-  const nodeByPosition = new Map<LatLon, OsmNode>();
+  const nodeByPosition = new Map<LatLon, NodeElement>();
   return [...groupBy(vertices, vertex => vertex.road)].map(([{tags}, roadVertices]) => {
     const nodes = roadVertices.map(vertex => {
       const [nearbyNode] = findVertices([vertex.position], SNAP_DISTANCE_M).flatMap(

@@ -1,6 +1,6 @@
 import {getAngleDifferenceDeg, getBearingDeg} from '@utils/geo';
 
-import type {OsmNode, OsmWay} from '../../../tools/common/writeOsmPbf';
+import type {NodeElement, WayElement} from '../../../tools/pack/osm/types';
 import {findNearest} from './geometry';
 import type {JoinedRoad} from './junctions';
 import type {OsmExtract} from './OsmExtract';
@@ -10,8 +10,8 @@ import {readTable} from './table';
 
 /** A way with its nodes in a direction in which it can be driven. */
 interface Traversal {
-  way: OsmWay;
-  nodes: OsmNode[];
+  way: WayElement;
+  nodes: NodeElement[];
 }
 
 /** Adds `roads` as ways, with their barriers and turn restrictions. */
@@ -57,7 +57,9 @@ export function addRoadWays(extract: OsmExtract, roads: JoinedRoad[]): void {
 }
 
 function tagBarriers(roads: JoinedRoad[]): void {
-  const mainRoads = roads.filter(({tags}) => ['motorway', 'trunk'].includes(tags.highway));
+  const mainRoads = roads.filter(
+    ({tags}) => tags.highway === 'motorway' || tags.highway === 'trunk',
+  );
   const nodes = mainRoads.flatMap(road => road.nodes);
   for (const {name, barrier, position} of readTable<'name' | 'barrier' | 'position'>('barriers')) {
     const node = findNearest(nodes, parsePosition(position));
@@ -70,8 +72,8 @@ function tagBarriers(roads: JoinedRoad[]): void {
   }
 }
 
-function splitAtNodes(nodes: OsmNode[], splitNodes: Set<OsmNode>): OsmNode[][] {
-  const parts: OsmNode[][] = [[]];
+function splitAtNodes(nodes: NodeElement[], splitNodes: Set<NodeElement>): NodeElement[][] {
+  const parts: NodeElement[][] = [[]];
   for (const node of nodes) {
     parts[parts.length - 1].push(node);
     if (splitNodes.has(node)) {

@@ -1,7 +1,7 @@
 import type {LatLon} from '@types';
 import {getDistanceM} from '@utils/geo';
 
-import type {OsmTags} from '../../../tools/common/writeOsmPbf';
+import type {OsmTags} from '../../../tools/pack/osm/types';
 import {findNearest, listSegments, traceCurveSpan} from './geometry';
 import type {Road} from './junctions';
 import {isPosition, parsePosition} from './position';

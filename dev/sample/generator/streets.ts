@@ -1,7 +1,7 @@
 import type {LatLon} from '@types';
 import {getAngleDifferenceDeg, getBearingDeg, projectOntoSegment} from '@utils/geo';
 
-import type {OsmTags} from '../../../tools/common/writeOsmPbf';
+import type {OsmTags} from '../../../tools/pack/osm/types';
 import {findNearest, intersectLines, listSegments} from './geometry';
 import type {Road} from './junctions';
 import type {PathVertex} from './path';

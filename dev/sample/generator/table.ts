@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {parse} from 'csv-parse/sync';
 
-import type {OsmTags} from '../../../tools/common/writeOsmPbf';
+import type {OsmTags} from '../../../tools/pack/osm/types';
 
 /** Reads the pipe-separated file `tables/<tableName>.psv`. Omitted trailing cells are empty. */
 export function readTable<Column extends string>(tableName: string): Record<Column, string>[] {

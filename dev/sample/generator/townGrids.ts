@@ -53,7 +53,9 @@ function createGrid(town: Town, row: Record<GridColumn, string>): TownGrid {
   return {
     town,
     streets,
-    entrances: streets.flatMap(({tags, path}) => (AVENUE_PATTERN.test(tags.name) ? path : [])),
+    entrances: streets.flatMap(({tags, path}) =>
+      AVENUE_PATTERN.test(tags.name ?? '') ? path : [],
+    ),
     plazas: row.plaza ? [{outline, tags: {leisure: 'park', name: row.plaza}}] : [],
   };
 }

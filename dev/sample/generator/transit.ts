@@ -1,10 +1,10 @@
 import type {
+  NodeElement,
   OsmMember,
-  OsmNode,
-  OsmRelation,
   OsmTags,
-  OsmWay,
-} from '../../../tools/common/writeOsmPbf';
+  RelationElement,
+  WayElement,
+} from '../../../tools/pack/osm/types';
 import type {OsmExtract} from './OsmExtract';
 import {toMember} from './OsmExtract';
 import {parsePosition} from './position';
@@ -14,8 +14,8 @@ type Line = Record<'ref' | 'name' | 'route' | 'network' | 'colour', string>;
 type StationRow = Record<'line' | 'name' | 'position' | 'interchange' | 'towards', string>;
 
 interface Stop extends StationRow {
-  node: OsmNode;
-  stopArea: OsmRelation;
+  node: NodeElement;
+  stopArea: RelationElement;
 }
 
 const TAGS_BY_ROUTE: Record<string, Record<'track' | 'station' | 'route', OsmTags>> = {
@@ -69,8 +69,8 @@ function addStopArea(
   extract: OsmExtract,
   {route, network}: Line,
   name: string,
-  stopNode: OsmNode,
-): OsmRelation {
+  stopNode: NodeElement,
+): RelationElement {
   const station = extract.addNode(stopNode, {
     ...TAGS_BY_ROUTE[route].station,
     railway: 'station',
@@ -85,7 +85,12 @@ function addStopArea(
   });
 }
 
-function addRoute(extract: OsmExtract, line: Line, stops: Stop[], track: OsmWay): OsmRelation {
+function addRoute(
+  extract: OsmExtract,
+  line: Line,
+  stops: Stop[],
+  track: WayElement,
+): RelationElement {
   const terminus = stops[stops.length - 1].name;
   const members: OsmMember[] = stops
     .filter(({towards}) => !towards || towards === terminus)

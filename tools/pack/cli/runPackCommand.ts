@@ -40,6 +40,13 @@ export async function runPackCommand(
     ? describeLocalFiles(osm, land)
     : await downloadSources(sourceUrls, {cacheDirectory, reportProgress, signal});
   const channel = osm && !release ? 'test' : 'release';
-  const manifest = await buildPack({...inputs, outputDirectory, channel, onProgress, signal});
+  const manifest = await buildPack({
+    ...inputs,
+    outputDirectory,
+    channel,
+    onProgress,
+    onWarning: message => printLine(`Warning: ${message}`),
+    signal,
+  });
   printLine(formatBuildSummary(manifest, outputDirectory));
 }

@@ -1,6 +1,6 @@
 import type {LatLon} from '@types';
 
-export type OsmTags = Readonly<Record<string, string | undefined>>;
+export type OsmTags = Record<string, string | undefined>;
 export type OsmElementType = 'node' | 'way' | 'relation';
 
 export interface OsmMember {
@@ -9,11 +9,28 @@ export interface OsmMember {
   role: string;
 }
 
+export interface NodeElement extends LatLon {
+  type: 'node';
+  id: number;
+  tags?: OsmTags;
+}
+
+export interface WayElement {
+  type: 'way';
+  id: number;
+  refs: number[];
+  tags?: OsmTags;
+}
+
+export interface RelationElement {
+  type: 'relation';
+  id: number;
+  members: OsmMember[];
+  tags?: OsmTags;
+}
+
 /** An element as a PBF file holds it. */
-export type OsmElement =
-  | {type: 'node'; id: number; lat: number; lon: number; tags?: OsmTags}
-  | {type: 'way'; id: number; refs: readonly number[]; tags?: OsmTags}
-  | {type: 'relation'; id: number; members: readonly OsmMember[]; tags?: OsmTags};
+export type OsmElement = NodeElement | WayElement | RelationElement;
 
 export interface OsmNode extends LatLon {
   type: 'node';

@@ -5,6 +5,9 @@ import type {RenderedBatch, RenderedTile} from './renderBuckets';
 import {getTileKey, MAX_ZOOM} from './tileMath';
 import {FIELDS_BY_LAYER} from './tileSchema';
 
+/** A page ends in a gap of about half a tile, so a larger page wastes a smaller share. */
+const PAGE_SIZE_BYTES = 16384;
+
 // MBTiles allows `tiles` to be a view. Most tiles are open land, so a column's consecutive equal
 // tiles are stored as one run, which the view expands by joining a table of all row numbers.
 const SCHEMA_SQL = `
@@ -54,6 +57,7 @@ export class MbtilesWriter {
 
   constructor(filePath: string) {
     this.database = new Database(filePath);
+    this.database.pragma(`page_size = ${PAGE_SIZE_BYTES}`);
     this.database.exec(`BEGIN; ${SCHEMA_SQL}`);
     const metadataStatement = this.database.prepare('INSERT INTO metadata VALUES (?, ?)');
     Object.entries(METADATA).forEach(entry => metadataStatement.run(entry));

@@ -10,11 +10,18 @@ import {extractFeaturesTask, EXTRACTOR_NAMES, type TileSources} from './extractF
 import {type Bucket, groupChunks} from './featureBuckets';
 import {MbtilesWriter} from './MbtilesWriter';
 import {renderBucketsTask} from './renderBuckets';
+import {ZOOM_BANDS} from './zoomBands';
 
 /** A batch takes about a second, so that the tasks of other stages never wait long for a worker. */
-const BATCH_SIZE_BYTES = 8_000_000;
-/** The fixed cost of rendering a bucket, as an equivalent size of features. */
-const BUCKET_OVERHEAD_BYTES = 16_000;
+const BATCH_SIZE_BYTES = 6_000_000;
+/** The fixed cost of rendering a tile, as an equivalent size of features. */
+const TILE_OVERHEAD_BYTES = 4000;
+
+/** Assumes that even the sparsest bucket has a line across its whole width. */
+function estimateCostBytes({bandIndex, tile, chunks}: Bucket): number {
+  const widthInTiles = 1 << (ZOOM_BANDS[bandIndex].maxZoom - tile.zoom);
+  return chunks.reduce((sum, chunk) => sum + chunk.sizeBytes, widthInTiles * TILE_OVERHEAD_BYTES);
+}
 
 function batchBuckets(buckets: readonly Bucket[]): Bucket[][] {
   const batches: Bucket[][] = [];
@@ -25,7 +32,7 @@ function batchBuckets(buckets: readonly Bucket[]): Bucket[][] {
       sizeBytes = 0;
     }
     batches[batches.length - 1].push(bucket);
-    sizeBytes += bucket.chunks.reduce((sum, chunk) => sum + chunk.sizeBytes, BUCKET_OVERHEAD_BYTES);
+    sizeBytes += estimateCostBytes(bucket);
   }
   return batches;
 }

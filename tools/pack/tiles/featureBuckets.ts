@@ -1,6 +1,7 @@
 import {appendFileSync} from 'node:fs';
 
 import {readFileRange} from '../readFileRange';
+import {decodeGeometry, encodeGeometry} from './geometryCodec';
 import {splitGeometry} from './splitGeometry';
 import {
   type FeatureDescriptor,
@@ -11,7 +12,7 @@ import {
 import {getTileKey, type TileId} from './tileMath';
 import {type BucketGrid, ZOOM_BANDS} from './zoomBands';
 
-const MAX_BUFFERED_LENGTH = 32_000_000;
+const MAX_BUFFERED_LENGTH = 16_000_000;
 
 interface BucketId {
   bandIndex: number;
@@ -88,7 +89,7 @@ export function writeBucketChunks(
     ZOOM_BANDS.forEach((band, bandIndex) => {
       if (isInZoomRange(feature.descriptor, band.minZoom, band.maxZoom)) {
         for (const {tile, geometry} of splitGeometry(feature.geometry, grids[bandIndex])) {
-          writer.addLine({bandIndex, tile}, `${descriptorJson}\t${JSON.stringify(geometry)}`);
+          writer.addLine({bandIndex, tile}, `${descriptorJson}\t${encodeGeometry(geometry)}`);
         }
       }
     });
@@ -123,7 +124,7 @@ export function readBucket(bucket: Bucket): FeatureGroup[] {
       group = {descriptor: JSON.parse(descriptorJson), geometries: []};
       groups.set(descriptorJson, group);
     }
-    group.geometries.push(JSON.parse(geometryJson));
+    group.geometries.push(decodeGeometry(geometryJson));
   }
   return [...groups.values()];
 }

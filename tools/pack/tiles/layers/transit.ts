@@ -5,6 +5,7 @@ import type {TransitMapData} from '../transitMapData';
 const LINE_MIN_ZOOM = 8;
 const STATION_MIN_ZOOM = 10;
 const DRAW_ORDER_BY_MODE = {rail: 0, subway: 1};
+const STATION_DRAW_ORDER = 2;
 
 export function* extractTransit(
   reader: OsmReader,
@@ -24,6 +25,9 @@ export function* extractTransit(
   for (const station of stations) {
     const {mode, name, color, lineRefs} = station;
     const properties = {kind: mode, ref: lineRefs.join(';'), name, color};
-    yield createPointFeature({layer: 'transit', minZoom: STATION_MIN_ZOOM, properties}, station);
+    yield createPointFeature(
+      {layer: 'transit', minZoom: STATION_MIN_ZOOM, drawOrder: STATION_DRAW_ORDER, properties},
+      station,
+    );
   }
 }
