@@ -5,9 +5,9 @@ export class InputError extends Error {
   name = 'InputError';
 }
 
-export function getErrorMessage(error: unknown): string {
+export function formatErrorChain(error: unknown): string {
   const {message, cause} = error as Error;
-  return cause ? `${message}: ${getErrorMessage(cause)}` : message;
+  return cause ? `${message}: ${formatErrorChain(cause)}` : message;
 }
 
 /** `description` names the file's role in messages, as "OSM file". Returns the size in bytes. */

@@ -42,6 +42,7 @@ it('reads a zipped shapefile', async () => {
 it.each([
   ['truncated JSON', encodeRing(RING).slice(0, -5), 'cannot be read as GeoJSON'],
   ['projected coordinates', encodeRing(createSquare(-7e6, -4e6, 1e5)), 'is not a WGS 84'],
+  ['a line', JSON.stringify({type: 'LineString', coordinates: RING}), 'is not a polygon'],
   ['an open ring', encodeRing(RING.slice(0, 4)), 'is not closed'],
   ['land elsewhere', encodeRing(createSquare(10, 50, 1)), 'has no polygon within'],
 ])('rejects %s', async (_description, content, expectedMessage) => {

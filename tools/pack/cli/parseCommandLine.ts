@@ -1,6 +1,6 @@
 import {parseArgs} from 'node:util';
 
-import {getErrorMessage, InputError} from '../inputError';
+import {formatErrorChain, InputError} from '../inputError';
 
 export const USAGE = `Usage: npm run pack:build -- [options]
 
@@ -28,6 +28,6 @@ export function parseCommandLine(args: string[]) {
     }
     return values;
   } catch (error) {
-    throw new InputError(`${getErrorMessage(error)}\n\n${USAGE}`);
+    throw new InputError(`${formatErrorChain(error)}\n\n${USAGE}`);
   }
 }

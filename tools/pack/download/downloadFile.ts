@@ -3,7 +3,7 @@ import {mkdir, rename, rm, utimes, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {ReadableStream} from 'node:stream/web';
 
-import {getErrorMessage, InputError} from '../inputError';
+import {formatErrorChain, InputError} from '../inputError';
 import {formatMegabytes, type ReportProgress} from '../tasks/task';
 
 const NOT_MODIFIED_STATUS = 304;
@@ -56,6 +56,6 @@ export async function downloadFile(url: string, options: DownloadOptions): Promi
     return filePath;
   } catch (error) {
     await rm(partialPath, {force: true});
-    throw new InputError(`Download of ${url} failed: ${getErrorMessage(error)}`);
+    throw new InputError(`Download of ${url} failed: ${formatErrorChain(error)}`);
   }
 }

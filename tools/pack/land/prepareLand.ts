@@ -10,7 +10,7 @@ import {readLandFile} from './readLandFile';
 /** Adjacent pieces overlap, so that simplification opens no line of sea between them. */
 const SEAM_OVERLAP_DEG = 0.05;
 /** Holds all of Argentina's coast, and leaves out Chile's fjords, which are several times longer. */
-const ATLANTIC_COAST_BOX: BoundingBox = [-69.8, -56.5, -52, -33];
+const ATLANTIC_COAST_BOX: BoundingBox = [-69.8, -56.5, -52, -30];
 
 /** Surrounds `land`, which ends at its own bounds or those of the detailed region, with the world. */
 export function surroundWithWorldLand(land: readonly Polygon[]): Polygon[] {

@@ -7,11 +7,14 @@ import {openShp} from 'shapefile';
 import {openPromise as openZipFile} from 'yauzl';
 
 import {type BoundingBox, getBoundingBox, intersectsBox} from '../boundingBox';
-import {checkInputFile, getErrorMessage, InputError} from '../inputError';
+import {checkInputFile, formatErrorChain, InputError} from '../inputError';
 import type {Polygon, Ring} from '../osm/types';
 
 function listPolygons(object: GeoJSON | null): Polygon[] {
-  switch (object?.type) {
+  if (object === null) {
+    return [];
+  }
+  switch (object.type) {
     case 'FeatureCollection':
       return object.features.flatMap(listPolygons);
     case 'Feature':
@@ -23,7 +26,9 @@ function listPolygons(object: GeoJSON | null): Polygon[] {
     case 'Polygon':
       return [object.coordinates];
     default:
-      return [];
+      throw new Error(
+        `type ${JSON.stringify(object.type)} is not a polygon or a collection of them`,
+      );
   }
 }
 
@@ -84,7 +89,7 @@ export async function readLandFile(filePath: string, region: BoundingBox): Promi
   } catch (error) {
     const format = isZip ? 'a zipped shapefile' : 'GeoJSON in UTF-8';
     throw new InputError(
-      `Land file ${filePath} cannot be read as ${format}: ${getErrorMessage(error)}`,
+      `Land file ${filePath} cannot be read as ${format}: ${formatErrorChain(error)}`,
     );
   }
   if (polygons.length === 0) {

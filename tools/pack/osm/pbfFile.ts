@@ -4,7 +4,7 @@ import {inflateSync} from 'node:zlib';
 import {parse} from 'osm-pbf-parser-node';
 import {PbfReader} from 'pbf';
 
-import {checkInputFile, getErrorMessage, InputError} from '../inputError';
+import {checkInputFile, formatErrorChain, InputError} from '../inputError';
 import {readFileRange} from '../readFileRange';
 import {formatPercentage, type ReportProgress} from '../tasks/task';
 import type {OsmElement} from './types';
@@ -51,7 +51,7 @@ function decodeAt<Value>(filePath: string, offset: number, decode: () => Value):
     return decode();
   } catch (error) {
     throw new InputError(
-      `OSM file ${filePath} cannot be read at byte ${offset}: ${getErrorMessage(error)}`,
+      `OSM file ${filePath} cannot be read at byte ${offset}: ${formatErrorChain(error)}`,
     );
   }
 }

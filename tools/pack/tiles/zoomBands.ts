@@ -23,7 +23,7 @@ export const ZOOM_BANDS: readonly ZoomBand[] = [
 ];
 
 /** Continental Argentina, the Malvinas and a strip of each neighbour: mapped at every zoom. */
-export const DETAILED_REGION: BoundingBox = [-75.9, -56.5, -51.8, -20];
+export const DETAILED_REGION: BoundingBox = [-75.9, -56.5, -52.5, -20];
 
 /** Every bucket has a fixed cost, so small inputs get buckets as large as this zoom's tiles. */
 const MIN_BUCKET_ZOOM = 7;
