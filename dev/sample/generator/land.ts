@@ -2,7 +2,6 @@ import type {LatLon} from '@types';
 import {toLonLat} from '@utils/geo';
 
 import {readNaturalEarthLand} from '../../../tools/pack/land/naturalEarth';
-import {clipToAtlanticCoast} from '../../../tools/pack/land/prepareLand';
 import {isInsideRing} from '../../../tools/pack/osm/polygons';
 import type {Polygon, Ring} from '../../../tools/pack/osm/types';
 import {findNearest, toRing} from './geometry';
@@ -22,7 +21,7 @@ export function generateLand(): Polygon[] {
       isInsideRing(ring, MAINLAND_POSITION) ? replaceSection(ring, riverbank) : ring,
     ),
   );
-  return clipToAtlanticCoast([...land, ...patches]);
+  return [...land, ...patches];
 }
 
 /** Replaces the part of `ring` between the vertices nearest to the two ends of `section`. */

@@ -9,8 +9,6 @@ import {readLandFile} from './readLandFile';
 
 /** Adjacent pieces overlap, so that simplification opens no line of sea between them. */
 const SEAM_OVERLAP_DEG = 0.05;
-/** Holds all of Argentina's coast, and leaves out Chile's fjords, which are several times longer. */
-const ATLANTIC_COAST_BOX: BoundingBox = [-69.8, -56.5, -52, -30];
 
 /** Surrounds `land`, which ends at its own bounds or those of the detailed region, with the world. */
 export function surroundWithWorldLand(land: readonly Polygon[]): Polygon[] {
@@ -31,12 +29,8 @@ export function surroundWithWorldLand(land: readonly Polygon[]): Polygon[] {
   return [...worldLand, ...detailedLand];
 }
 
-export function clipToAtlanticCoast(land: readonly Polygon[]): Polygon[] {
-  return land.flatMap(polygon => clipPolygon(polygon, ATLANTIC_COAST_BOX));
-}
-
 async function prepareLand(input: {land?: string | Polygon[]; filePath: string}): Promise<void> {
-  const {land = clipToAtlanticCoast(readNaturalEarthLand('10m')), filePath} = input;
+  const {land = readNaturalEarthLand('10m'), filePath} = input;
   const polygons = typeof land === 'string' ? await readLandFile(land, DETAILED_REGION) : land;
   await writeFile(filePath, JSON.stringify(surroundWithWorldLand(polygons)));
 }
