@@ -14,6 +14,12 @@ const NOON = new Date('2027-01-15T12:00:00-03:00');
 
 type SceneStep = (app: AppPage) => Promise<unknown>;
 
+/** Keeps the no-fix indicator away during a slow capture. */
+function repeatLastFix(): void {
+  const {fix} = window.appContainer.locationStore.getState();
+  setInterval(() => fix && window.standIns.emitFix(fix), 8000);
+}
+
 function createScene(name: string, steps: SceneStep[], setup: Scene['setup'] = {}): Scene {
   return {
     name,
@@ -23,6 +29,7 @@ function createScene(name: string, steps: SceneStep[], setup: Scene['setup'] = {
       for (const runStep of steps) {
         await runStep(app);
       }
+      await app.page.evaluate(repeatLastFix);
     },
   };
 }

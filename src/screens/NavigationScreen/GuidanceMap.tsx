@@ -15,10 +15,13 @@ import {getPlaceTitle} from '@i18n/placeText';
 import type {MapInsets} from '@services';
 import type {ColorScheme} from '@types';
 
+import {shortenRoadName} from './shortenRoadName';
 import type {CameraMode} from './useNavigationScreen';
 
 /** Distance from the puck to the bottom of the free map area. */
 const PUCK_CLEARANCE = 120;
+/** Keeps the overview clear of the buttons at the right and the speed at the bottom. */
+const CONTROLS_SIZE = 48;
 const CAMERA_DURATION_MS = 700;
 const SUMMARY_ZOOM = 16;
 const ROAD_LABEL_OFFSET_M = 35;
@@ -32,16 +35,24 @@ interface GuidanceMapProps {
   onUserGesture(): void;
 }
 
-function useGuidanceCamera(session: NavSession, cameraMode: CameraMode, bottomInset: number) {
+function useGuidanceCamera(
+  session: NavSession,
+  cameraMode: CameraMode,
+  {right, bottom}: MapInsets,
+) {
   const {height} = useSafeAreaFrame();
   const {indexedRoute, currentStep} = session;
   const isOverview = cameraMode === 'overview';
   const overviewCamera = useMemo(
     () =>
       isOverview
-        ? {bounds: getRemainingBounds(indexedRoute, currentStep), durationMs: CAMERA_DURATION_MS}
+        ? {
+            bounds: getRemainingBounds(indexedRoute, currentStep),
+            padding: {right: right + CONTROLS_SIZE, bottom: bottom + 2 * CONTROLS_SIZE},
+            durationMs: CAMERA_DURATION_MS,
+          }
         : undefined,
-    [isOverview, indexedRoute, currentStep],
+    [isOverview, indexedRoute, currentStep, right, bottom],
   );
 
   return useMemo((): CameraTarget | undefined => {
@@ -55,9 +66,9 @@ function useGuidanceCamera(session: NavSession, cameraMode: CameraMode, bottomIn
         durationMs: CAMERA_DURATION_MS,
       };
     }
-    const padding = {top: Math.max(0, height - bottomInset - 2 * PUCK_CLEARANCE)};
+    const padding = {top: Math.max(0, height - bottom - 2 * PUCK_CLEARANCE)};
     return cameraMode === 'follow' ? {...getFollowCamera(session), padding} : overviewCamera;
-  }, [session, cameraMode, overviewCamera, height, bottomInset]);
+  }, [session, cameraMode, overviewCamera, height, bottom]);
 }
 
 export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: GuidanceMapProps) {
@@ -67,7 +78,7 @@ export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: Guida
   const isFollowing = isActive && cameraMode === 'follow';
   const nextStep = indexedRoute.route.steps[session.currentStep + 1];
   const nextTurn = session.state === 'guiding' && nextStep.maneuver !== 'arrive' ? nextStep : null;
-  const camera = useGuidanceCamera(session, cameraMode, mapProps.insets.bottom);
+  const camera = useGuidanceCamera(session, cameraMode, mapProps.insets);
   const {position, bearingDeg} = predictPose(session, 0);
 
   const {line, gapOverlay} = useMemo(() => createRouteDrawing(indexedRoute.route), [indexedRoute]);
@@ -79,7 +90,7 @@ export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: Guida
     const label: Marker = {
       kind: 'bubble',
       position: locateOnRoute(indexedRoute, offsetM + ROAD_LABEL_OFFSET_M).position,
-      label: nextTurn.streetName ?? nextTurn.routeRef,
+      label: nextTurn.streetName ? shortenRoadName(nextTurn.streetName) : nextTurn.routeRef,
     };
     return [line.getManeuverOverlay(offsetM), createMarkerOverlay([label], 'nextRoad')];
   }, [indexedRoute, line, nextTurn]);
@@ -106,7 +117,7 @@ export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: Guida
         ...line.getDrivenOverlays(getMidwayOffsetM(session)),
         ...(cameraMode === 'overview' ? [] : turnOverlays),
         markerOverlay,
-        !isFollowing && createPuckOverlay(position, bearingDeg),
+        !isFollowing && session.state !== 'arrived' && createPuckOverlay(position, bearingDeg),
       ]}
     />
   );

@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, Card, Row} from '@components';
-import {LaneIcon} from '@components/ManeuverIcon/LaneIcon';
-import {ManeuverIcon} from '@components/ManeuverIcon/ManeuverIcon';
+import {Box, Card, Row, LaneIcon, ManeuverIcon} from '@components';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {getRemainingStops} from '@domain/Navigation/navSession';
 import {describeStep} from '@domain/Routing/stepText';
@@ -12,11 +10,12 @@ import type {Lane, Maneuver, Step} from '@types';
 
 import {BannerFooter} from './BannerFooter';
 import {GuidanceText} from './GuidanceText';
+import {shortenRoadName} from './shortenRoadName';
 
 const NOW_DISTANCE_M = 10;
 const LANE_DISTANCE_M = 600;
 /** A longer road name is set in smaller type, so that it fits in two lines. */
-const MAX_LARGE_NAME_LENGTH = 22;
+const MAX_LARGE_NAME_LENGTH = 18;
 
 function LaneRow({lanes, maneuver}: {lanes: Lane[]; maneuver: Maneuver}) {
   const {t} = useTranslation();
@@ -58,7 +57,7 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
       return getPlaceTitle(getRemainingStops(session, itinerary)[0] ?? itinerary.destination, t);
     }
     const {action, road} = describeStep(titledStep, language);
-    return titledStep.ferry || titledStep.border ? action : road ?? action;
+    return road === null || titledStep.ferry || titledStep.border ? action : shortenRoadName(road);
   }
 
   const title = getStepTitle(step);

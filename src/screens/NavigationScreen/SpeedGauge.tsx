@@ -9,7 +9,7 @@ import {GuidanceText} from './GuidanceText';
 
 const SIGN_SIZE = 46;
 /** A road sign has the same colours by day and by night. */
-const SIGN_STYLE = {borderColor: lightColors.danger};
+const SIGN_STYLE = {borderColor: lightColors.danger, boxShadow: `0 0 0 1.5px ${lightColors.white}`};
 
 export function SpeedGauge({
   speedMps,

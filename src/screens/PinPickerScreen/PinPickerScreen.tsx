@@ -1,9 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Box, Button, Card, Icon, IconButton, IconTile, ListRow, MapCanvas, Text} from '@components';
-import {MapPanel} from '@components/MapPanel/MapPanel';
-import {useMapPanelInsets} from '@components/MapPanel/useMapPanelInsets';
+import {
+  Box,
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  IconTile,
+  ListRow,
+  MapCanvas,
+  Text,
+  MapPanel,
+  useMapPanelInsets,
+} from '@components';
 import {getPlaceTitle} from '@i18n/placeText';
 import {formatCoordinates} from '@utils/geo';
 

@@ -1,5 +1,4 @@
-import {Box} from '@components';
-import {ManeuverIcon} from '@components/ManeuverIcon/ManeuverIcon';
+import {Box, ManeuverIcon} from '@components';
 import {sizes} from '@theme/metrics';
 import type {Step} from '@types';
 

@@ -1,8 +1,7 @@
 import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 
-import {Box} from '@components';
-import {DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '@components/Sheet/draggableSheet';
+import {Box, DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '@components';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {spacing} from '@theme/metrics';
 import type {Step} from '@types';
@@ -18,6 +17,8 @@ import {StepRow} from './StepRow';
 import type {RoutePlanner} from './useRoutePlannerScreen';
 
 const DEFAULT_SNAP_INDEX = 1;
+/** With less room than this, the preview hides the summary to leave some map. */
+const MIN_HEIGHT_WITH_PREVIEW_SUMMARY = 520;
 
 interface PlannerSheetProps {
   planner: RoutePlanner;
@@ -57,7 +58,7 @@ export function PlannerSheet({
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [controlsHeight, measureControls] = useMeasuredHeight();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const {status, tab, indexedRoute, selectedStep, selectStep} = planner;
+  const {status, tab, indexedRoute, playback, selectedStep, selectStep} = planner;
 
   // The sheet keeps its height through a recalculation, which usually takes a few frames.
   const hasListHeight = tab === 'steps' && (status === 'ready' || status === 'calculating');
@@ -68,14 +69,16 @@ export function PlannerSheet({
   // Snap points must be distinct.
   const middleHeight = clampNumber(contentHeight, collapsedHeight + 1, maxHeight - 1);
   const snapPoints = useMemo(
-    () => [collapsedHeight, middleHeight, hasListHeight ? maxHeight : middleHeight + 1],
-    [collapsedHeight, middleHeight, maxHeight, hasListHeight],
+    () => [collapsedHeight, middleHeight, maxHeight],
+    [collapsedHeight, middleHeight, maxHeight],
   );
 
   useEffect(
     () => onHeightChange(isCollapsed ? collapsedHeight : middleHeight),
     [isCollapsed, collapsedHeight, middleHeight, onHeightChange],
   );
+
+  useEffect(() => sheetRef.current?.snapToIndex(DEFAULT_SNAP_INDEX), [middleHeight]);
 
   const showStep = useCallback(
     (step: Step) => {
@@ -94,7 +97,9 @@ export function PlannerSheet({
       onChange={index => setIsCollapsed(index === 0)}
       {...DRAGGABLE_SHEET_PROPS}>
       <Box onLayout={measureSummary}>
-        <RouteSummary planner={planner} />
+        {(!playback || maxHeight >= MIN_HEIGHT_WITH_PREVIEW_SUMMARY) && (
+          <RouteSummary planner={planner} />
+        )}
       </Box>
       <BottomSheetFlatList
         data={tab === 'steps' ? indexedRoute?.route.steps : undefined}

@@ -30,7 +30,7 @@ export function PreviewControls({
   return (
     <Box paddingHorizontal="lg" paddingTop="xs" paddingBottom="md">
       <PreviewScrubber indexedRoute={indexedRoute} offsetM={offsetM} onSeek={seekToOffset} />
-      <Row gap="xs">
+      <Row>
         <PressableBox
           aria-label={t(isPlaying ? 'planner.preview.pause' : 'planner.preview.play')}
           onPress={isPlaying ? pausePlayback : startPlayback}
@@ -48,7 +48,11 @@ export function PreviewControls({
           onPress={() => seekToOffset(0)}
         />
         <Box flex={1}>
-          <Text variant="section" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+          <Text
+            variant="section"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
             {formatDistance(offsetM)}
           </Text>
           <Text

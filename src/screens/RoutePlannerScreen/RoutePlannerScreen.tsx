@@ -51,16 +51,15 @@ export function RoutePlannerScreen(props: StackScreenProps<'RoutePlanner'>) {
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const isLandscape = sidePanelWidth > 0;
-  const headerBottom = safeArea.top + headerHeight;
-  const maxSheetHeight =
-    height - footerHeight - (isLandscape ? safeArea.top : headerBottom) - spacing.sm;
+
+  const maxSheetHeight = height - footerHeight - safeArea.top - spacing.sm;
 
   return (
     <Box flex={1}>
       <PlannerMap
         planner={planner}
         insets={{
-          top: headerBottom,
+          top: safeArea.top + headerHeight,
           right: safeArea.right,
           bottom: isLandscape ? safeArea.bottom : sheetHeight + footerHeight,
           left: sidePanelWidth,

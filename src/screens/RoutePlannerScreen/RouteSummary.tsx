@@ -1,5 +1,6 @@
 import {isToday} from 'date-fns/isToday';
 import {useTranslation} from 'react-i18next';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Box, Row, SegmentedControl, Text} from '@components';
 import {useFormatter} from '@hooks/useFormatter';
@@ -11,6 +12,11 @@ import type {RoutePlanner} from './useRoutePlannerScreen';
 
 const SECONDS_PER_HOUR = 3600;
 const SUMMARY_HEIGHT = 56;
+const MIN_WIDTH_WITH_MODE_ICONS = 375;
+const MODES = [
+  {value: 'car', icon: 'directions-car'},
+  {value: 'walk', icon: 'directions-walk'},
+] as const;
 
 function RouteTotals({route: {distanceM, durationS}}: {route: Route}) {
   const {t} = useTranslation();
@@ -35,6 +41,7 @@ function RouteTotals({route: {distanceM, durationS}}: {route: Route}) {
 
 export function RouteSummary({planner: {indexedRoute, mode, setMode}}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
+  const hasModeIcons = useSafeAreaFrame().width >= MIN_WIDTH_WITH_MODE_ICONS;
 
   return (
     <Row gap="sm" paddingHorizontal="lg" paddingBottom="xs">
@@ -49,10 +56,11 @@ export function RouteSummary({planner: {indexedRoute, mode, setMode}}: {planner:
       </Box>
       <SegmentedControl
         aria-label={t('planner.mode.label')}
-        options={[
-          {value: 'car', label: t('planner.mode.car'), icon: 'directions-car'},
-          {value: 'walk', label: t('planner.mode.walk'), icon: 'directions-walk'},
-        ]}
+        options={MODES.map(({value, icon}) => ({
+          value,
+          label: t(`planner.mode.${value}`),
+          icon: hasModeIcons ? icon : undefined,
+        }))}
         value={mode}
         onChange={setMode}
       />
