@@ -7,6 +7,15 @@ import {fillField, pressButton, renderApp} from '../support/renderApp';
 
 const FIELD_LABEL = 'Place, address or corner';
 
+function seedBookmark({profile}) {
+  createBookmarkService(profile).createBookmark({
+    name: 'Lo de la abuela',
+    note: '',
+    lat: -34.6044,
+    lon: -58.3923,
+  });
+}
+
 async function searchFor(query, options) {
   const app = await renderApp(options);
   await pressButton('Search Argentina');
@@ -49,10 +58,7 @@ describe('results', () => {
   });
 
   it('includes bookmarks', async () => {
-    const bookmark = {name: 'Lo de la abuela', note: '', lat: -34.6, lon: -58.38};
-    await searchFor('abuela', {
-      seedStorage: ({profile}) => createBookmarkService(profile).createBookmark(bookmark),
-    });
+    await searchFor('abuela', {seedStorage: seedBookmark});
 
     expect(await screen.findByText('Lo de la abuela')).toBeOnTheScreen();
   });
@@ -155,5 +161,42 @@ describe('under two characters', () => {
     await pressButton('Pharmacy');
 
     expect(await screen.findAllByText('Farmacity')).not.toHaveLength(0);
+  });
+});
+
+describe('as the picker of the Route planner', () => {
+  async function openPicker(fieldName) {
+    await searchFor('tortoni', {seedStorage: seedBookmark});
+    await pressButton(/Café Tortoni/);
+    await pressButton('Route');
+    await screen.findByText(/arrive \d/);
+    await pressButton(fieldName);
+  }
+
+  it('returns a result', async () => {
+    await openPicker(/^To:/);
+
+    await fillField(FIELD_LABEL, 'corrientes 348');
+    await pressButton(/Avenida Corrientes 348/);
+
+    expect(
+      await screen.findByRole('button', {name: 'To: Avenida Corrientes 348'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers the bookmarks before anything is typed', async () => {
+    await openPicker(/^From:/);
+
+    await pressButton(/Lo de la abuela/);
+
+    expect(await screen.findByRole('button', {name: 'From: Lo de la abuela'})).toBeOnTheScreen();
+  });
+
+  it('offers the current location', async () => {
+    await openPicker(/^To:/);
+
+    await pressButton('My location');
+
+    expect(await screen.findByRole('button', {name: /^To: My location/})).toBeOnTheScreen();
   });
 });

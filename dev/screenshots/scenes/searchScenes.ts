@@ -66,4 +66,15 @@ export const searchScenes: Scene[] = [
   createResultScene('search-approximate', 'corrientes 99999'),
   createResultScene('search-category', 'nafta'),
   createResultScene('search-no-results', 'xyzzy'),
+  {
+    name: 'search-waypoint-picker',
+    setup: {seedStorage},
+    async reachState(app) {
+      await openSearch(app);
+      await app.pressButton(/Café Tortoni/);
+      await app.pressButton(app.t('map.place.route'));
+      await app.pressButton(app.t('planner.addStop'));
+      await app.waitForText(app.t('search.chooseOnMap'));
+    },
+  },
 ];

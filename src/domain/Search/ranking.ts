@@ -6,7 +6,9 @@ import {getDistanceM} from '@utils/geo';
 import type {Entry} from './index/searchIndex';
 
 /** The base score of each tier. Importance, distance and match quality order results within it. */
-export const TIER_SCORES = {category: 400, prefix: 200, otherWord: 0};
+export const TIER_SCORES = {category: 400, prefix: 200, otherWord: 0, typo: -200};
+/** Reached by a prefix match that is either within the user's city or important. */
+export const CONVINCING_SCORE = TIER_SCORES.prefix - 15;
 
 const POINTS_PER_DOUBLING = 5;
 const DISTANCE_UNIT_M = 1_000;
@@ -49,6 +51,19 @@ function isPrefixMatch(
   );
 }
 
+function getTier(
+  entry: Rankable,
+  name: readonly Token[],
+  match: NameMatch,
+): keyof typeof TIER_SCORES {
+  if (match.hasTypo) {
+    return 'typo';
+  }
+  // Only streets go by their name with or without its type and titles.
+  const isLoose = match.hasSurplus && entry.kind !== 'address';
+  return !isLoose && isPrefixMatch(entry, name, match) ? 'prefix' : 'otherWord';
+}
+
 /** Returns -Infinity when none of the entry's names matches. */
 export function scoreEntry(entry: Rankable, matchName: NameMatcher, biasPosition: LatLon): number {
   const isFarSought = entry.kind === 'place' || entry.importance >= MIN_LANDMARK_IMPORTANCE;
@@ -56,9 +71,7 @@ export function scoreEntry(entry: Rankable, matchName: NameMatcher, biasPosition
   entry.names.forEach((name, nameIndex) => {
     const match = matchName(name);
     if (match) {
-      // Only streets go by their name with or without its type and titles.
-      const isLoose = match.hasTypo || (match.hasSurplus && entry.kind !== 'address');
-      const tier = !isLoose && isPrefixMatch(entry, name, match) ? 'prefix' : 'otherWord';
+      const tier = getTier(entry, name, match);
       const bonus = match.isComplete && entry.kind === 'place' ? COMPLETE_PLACE_NAME_BONUS : 0;
       matchScore = Math.max(
         matchScore,

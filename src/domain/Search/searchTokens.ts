@@ -17,7 +17,7 @@ import {
   isStreetName,
   scoreStreetPoint,
 } from './interpretations/streets';
-import {TIER_SCORES} from './ranking';
+import {CONVINCING_SCORE, TIER_SCORES} from './ranking';
 import {listRespacings, relaxTokens, shortenTokens} from './relaxQuery';
 import type {Interpretation, ScoredResult} from './searchTypes';
 
@@ -32,8 +32,6 @@ const INTERPRETATIONS = [
   searchMilestones,
 ];
 
-/** A prefix match that is either within the user's city or important. */
-const CONVINCING_SCORE = TIER_SCORES.prefix - 15;
 /** Keeps the hospitals in Rivadavia below a Hospital Rivadavia in the user's own city. */
 const IMPLIED_AREA_SCORE = TIER_SCORES.prefix - 14;
 const EXPLICIT_AREA_BONUS = 10;

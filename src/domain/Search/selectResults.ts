@@ -4,7 +4,7 @@ import {getDistanceM} from '@utils/geo';
 
 import type {PlaceRecord} from './index/searchIndex';
 import {projectOntoStreets} from './index/streetLines';
-import {TIER_SCORES} from './ranking';
+import {CONVINCING_SCORE, TIER_SCORES} from './ranking';
 import type {ScoredResult, SearchScope} from './searchTypes';
 
 export const MAX_CATEGORY_RESULTS = 20;
@@ -17,6 +17,7 @@ export const MAX_COUNTS_BY_KIND: Record<PlaceKind, number> = {
   bookmark: 5,
 };
 const MIN_CATEGORY_SCORE = (TIER_SCORES.category + TIER_SCORES.prefix) / 2;
+const MAX_TYPO_SCORE = (TIER_SCORES.otherWord + TIER_SCORES.typo) / 2;
 const NEARBY_STREET_DISTANCE_M = 3_000;
 const SAME_ADDRESS_DISTANCE_M = 140;
 
@@ -56,13 +57,17 @@ function getDisplayPosition({index, biasPosition}: SearchScope, record: PlaceRec
   return isNear ? nearest.position : record.position;
 }
 
-/** Returns the best results, each place once. */
-export function selectResults(scope: SearchScope, results: ScoredResult[]): Place[] {
+/** Returns the best results, each place once. Typo matches appear only when needed. */
+export function selectResults(scope: SearchScope, results: readonly ScoredResult[]): Place[] {
   const places: Place[] = [];
   const countsByKind = {address: 0, place: 0, station: 0, poi: 0, bookmark: 0};
   let hasExactAddress = false;
 
-  for (const {record, score} of results.sort((first, second) => second.score - first.score)) {
+  const isConvincing = results.some(({score}) => score >= CONVINCING_SCORE);
+  const rankedResults = results
+    .filter(({score}) => !isConvincing || score > MAX_TYPO_SCORE)
+    .sort((first, second) => second.score - first.score);
+  for (const {record, score} of rankedResults) {
     const maxCount =
       score > MIN_CATEGORY_SCORE ? MAX_CATEGORY_RESULTS : MAX_COUNTS_BY_KIND[record.kind];
     if (countsByKind[record.kind] >= maxCount || (record.isApproximate && hasExactAddress)) {

@@ -9,7 +9,13 @@ import type {Place} from '@types';
 export function HighlightedName({place, query}: {place: Place; query: string}) {
   const {t} = useTranslation();
 
-  return highlightMatches(getPlaceTitle(place, t), query).map(({text, isMatch}, index) => (
+  const title = getPlaceTitle(place, t);
+  const spans = highlightMatches(title, query);
+  if (!spans.some(({isMatch}) => isMatch)) {
+    return title;
+  }
+
+  return spans.map(({text, isMatch}, index) => (
     <Text
       key={index}
       variant="itemTitle"

@@ -98,6 +98,14 @@ describe('matching', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
+  it('omits a name that only sounds alike when another begins with the query', () => {
+    const service = new TestMap()
+      .addGrid([0, 0], ['Callao', 'Calabria'], ['Mitre', 'Roca'])
+      .buildService();
+
+    expect(service.searchFrom('calla')).toMatchObject([{name: 'Callao'}]);
+  });
+
   it('finds a bookmark by name, with its locality', () => {
     const bookmarks = [
       {id: '1', name: 'Hostel in Córdoba', note: '', ...toPosition([-530_100, 350_000])},
