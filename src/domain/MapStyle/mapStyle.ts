@@ -73,8 +73,8 @@ function createLayers(options: MapStyleOptions): LayerSpecification[] {
     visibility.pois ? [pois.major, createPeakLayer(flavor, units)] : [],
     hasStreets ? [roadNames.major, ...createShieldLayers(flavor)] : [],
     createWaterLabelLayers(flavor, language),
-    hasTransit ? createTransitLabelLayers(flavor) : [],
     createPlaceLayers(flavor, language),
+    hasTransit ? createTransitLabelLayers(flavor) : [],
     SLOTS_ABOVE_LABELS.map(createSlotLayer),
   ].flat();
 }

@@ -65,7 +65,7 @@ const LOCALITY_RANKS: LocalityRank[] = [
     filter: IS_METROPOLIS,
     font: MAP_FONTS.bold,
     sizes: {3: 11.5, 7: 15.5, 12: 21},
-    maxzoom: 12.8,
+    maxzoom: 12,
   },
 ];
 

@@ -71,7 +71,7 @@ export function getRoadClasses(flavor: MapFlavor): RoadClass[] {
     {
       name: 'street',
       widths: {10: 0.3, 12: 0.6, 13: 1.2, 14: 2.6, 15: 5, 16: 9, 19: 42},
-      color: interpolateByZoom({12: extras.distantMinor, 13: flavor.minor_a}),
+      color: interpolateByZoom({11.5: extras.distantMinor, 12.8: flavor.minor_a}),
       casingColor: flavor.minor_casing,
       casingMinZoom: 12,
     },

@@ -78,9 +78,9 @@ export function createTransitLabelLayers(flavor: MapFlavor): LayerSpecification[
       filter: ['all', hasGeometry('LineString'), isLetterRef],
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 260,
+        'symbol-spacing': interpolateByZoom({12: 110, 16: 300}),
         'icon-image': 'line-badge',
-        'icon-padding': 10,
+        'icon-padding': 6,
         'icon-rotation-alignment': 'viewport',
         'text-field': ['get', 'ref'],
         'text-font': [MAP_FONTS.bold],
