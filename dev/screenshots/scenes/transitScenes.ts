@@ -87,7 +87,11 @@ export const transitScenes: Scene[] = [
   createScene('station', [app => pressDiagramLabel(app, '9 de Julio')]),
   createScene('picker', [openPicker]),
   createScene('picker-results', [openPicker, createSearchStep('san')]),
-  createScene('picker-no-match', [openPicker, createSearchStep('zzz')]),
+  createScene('picker-no-match', [
+    openPicker,
+    createSearchStep('zzz'),
+    app => app.waitForText(app.t('transit.picker.noMatchTitle')),
+  ]),
   createScene('picker-location-off', [openPicker], {conditions: {permission: 'denied'}}),
   createScene('lines', [openLines]),
   createScene('line', [openLines, createLineStep('C')]),

@@ -93,9 +93,10 @@ export function SchematicView(props: SchematicViewProps) {
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
   function measureViewport({nativeEvent: {layout}}: LayoutChangeEvent) {
+    const {width, height} = layout;
     // A hidden screen reports a size of zero, which must not move the camera.
-    if (layout.height > 0) {
-      setViewport({width: layout.width, height: layout.height});
+    if (height > 0 && (width !== viewport?.width || height !== viewport.height)) {
+      setViewport({width, height});
     }
   }
 

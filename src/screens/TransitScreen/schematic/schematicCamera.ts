@@ -16,7 +16,7 @@ export const MAX_ZOOM = 3;
 const MIN_INITIAL_ZOOM = 0.8;
 const FIT_MARGIN = 16;
 /** Lets the edge of the diagram be pulled clear of the floating buttons. */
-export const PAN_MARGIN = 80;
+const PAN_MARGIN = 80;
 const RENDER_STEPS_PER_OCTAVE = 4;
 const RENDER_CELL_SIZE = 120;
 /** Drawn beyond each side of the viewport, to cover a pan until the next redraw. */
@@ -38,14 +38,17 @@ export function clampCamera(
   {x, y, zoom}: Camera,
   bounds: SchematicBox,
   viewport: Viewport,
-  margin: number,
 ): Camera {
   'worklet';
-  const [minX, maxX] = getCenterRange(bounds.x, bounds.width, (viewport.width - 2 * margin) / zoom);
+  const [minX, maxX] = getCenterRange(
+    bounds.x,
+    bounds.width,
+    (viewport.width - 2 * PAN_MARGIN) / zoom,
+  );
   const [minY, maxY] = getCenterRange(
     bounds.y,
     bounds.height,
-    (viewport.height - 2 * margin) / zoom,
+    (viewport.height - 2 * PAN_MARGIN) / zoom,
   );
   return {x: Math.min(Math.max(x, minX), maxX), y: Math.min(Math.max(y, minY), maxY), zoom};
 }
@@ -57,8 +60,11 @@ export function getInitialCamera(
   fontScale: number,
 ): Camera {
   const fitZoom = (viewport.width - 2 * FIT_MARGIN) / bounds.width;
-  const zoom = fitZoom >= MIN_INITIAL_ZOOM * fontScale ? Math.min(fitZoom, fontScale) : fontScale;
-  return clampCamera({...focus, zoom}, bounds, viewport, FIT_MARGIN);
+  const camera =
+    fitZoom >= MIN_INITIAL_ZOOM * fontScale
+      ? {x: bounds.x + bounds.width / 2, y: focus.y, zoom: Math.min(fitZoom, fontScale)}
+      : {...focus, zoom: fontScale};
+  return clampCamera(camera, bounds, viewport);
 }
 
 /** Converts a point of the viewport to the schematic's coordinates. */

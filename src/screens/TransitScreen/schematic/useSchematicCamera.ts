@@ -19,7 +19,6 @@ import {
   getInitialCamera,
   getMinZoom,
   MAX_ZOOM,
-  PAN_MARGIN,
   quantizeCamera,
   unprojectPoint,
   type Viewport,
@@ -58,7 +57,7 @@ export function useSchematicCamera(schematic: Schematic, viewport: Viewport) {
   const animateCamera = useCallback(
     (target: Camera) => {
       'worklet';
-      camera.set(withTiming({...clampCamera(target, bounds, viewport, PAN_MARGIN)}, ANIMATION));
+      camera.set(withTiming({...clampCamera(target, bounds, viewport)}, ANIMATION));
     },
     [camera, bounds, viewport],
   );
@@ -69,7 +68,7 @@ export function useSchematicCamera(schematic: Schematic, viewport: Viewport) {
       .onChange(({changeX, changeY}) => {
         const {x, y, zoom} = camera.get();
         const target = {x: x - changeX / zoom, y: y - changeY / zoom, zoom};
-        camera.set(clampCamera(target, bounds, viewport, PAN_MARGIN));
+        camera.set(clampCamera(target, bounds, viewport));
       })
       .onEnd(({velocityX, velocityY}) => {
         const {x, y, zoom} = camera.get();
@@ -80,7 +79,7 @@ export function useSchematicCamera(schematic: Schematic, viewport: Viewport) {
       const current = camera.get();
       const zoom = clamp(current.zoom * scaleChange, minZoom, MAX_ZOOM);
       const pivot = unprojectPoint(current, viewport, {x: focalX, y: focalY});
-      camera.set(clampCamera(zoomCamera(current, zoom, pivot), bounds, viewport, PAN_MARGIN));
+      camera.set(clampCamera(zoomCamera(current, zoom, pivot), bounds, viewport));
     });
     return Gesture.Simultaneous(pan, pinch);
   }, [animateCamera, camera, bounds, viewport, minZoom]);

@@ -11,7 +11,7 @@ export interface GraphNode {
   stations: Station[];
   /** True where trains start or end, even if the track goes on. */
   isRouteEnd: boolean;
-  /** In metres from the city's largest interchange, with y pointing south. */
+  /** In metres from the diagram's largest interchange, with y pointing south. */
   groundPoint: SchematicPoint;
   lineIdsByNeighbor: Map<GraphNode, Set<string>>;
 }
@@ -46,19 +46,20 @@ function expandHop(index: TransitIndex, line: TransitLine, hop: [string, string]
 /** Merges all branches and directions of `lines` into one undirected graph. */
 export function createGraph(index: TransitIndex, lines: TransitLine[]): GraphNode[] {
   const nodesByKey = new Map<string, GraphNode>();
-  const [origin] = [...index.stations].sort(
-    (first, second) =>
-      index.getInterchangeIds(second.id).length - index.getInterchangeIds(first.id).length,
-  );
+  const isServed = (station: Station) => lines.some(line => station.lineIds.includes(line.id));
+  const [origin] = index.stations
+    .filter(isServed)
+    .sort(
+      (first, second) =>
+        index.getInterchangeIds(second.id).length - index.getInterchangeIds(first.id).length,
+    );
   const routeEndIds = lines.flatMap(line => line.routes.map(route => route.stationIds.at(-1)));
   const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
 
   function getNode({id, lat, lon}: Station): GraphNode {
     const stationIds = index.getInterchangeIds(id);
     return getOrCreate(nodesByKey, stationIds[0], () => ({
-      stations: stationIds
-        .map(stationId => index.getStation(stationId))
-        .filter(station => lines.some(line => station.lineIds.includes(line.id))),
+      stations: stationIds.map(stationId => index.getStation(stationId)).filter(isServed),
       isRouteEnd: stationIds.some(stationId => routeEndIds.includes(stationId)),
       groundPoint: {
         x: (lon - origin.lon) * lonScale * METERS_PER_DEGREE,

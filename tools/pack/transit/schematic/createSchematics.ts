@@ -72,7 +72,7 @@ function createPathObstacles({points}: SchematicPath): SchematicBox[] {
   return distributePoints(points, obstacleCount).map(point => createSquare(point, LINE_WIDTH / 2));
 }
 
-/** Returns the middle of the nodes around the city's largest interchange. */
+/** Returns the middle of the nodes around the largest interchange. */
 function findCentralPoint(pointsByNode: Map<GraphNode, Point>): Point {
   const entry = findMinimum(pointsByNode, ([{groundPoint}]) =>
     Math.hypot(groundPoint.x, groundPoint.y),

@@ -1,0 +1,64 @@
+import {
+  getLabelBox,
+  openTransit,
+  planTransitTrip,
+  pressDiagramLabel,
+} from '../../dev/browser/transitActions';
+import {expectVisibleText, openBrowserApp} from '../support/openBrowserApp';
+
+const ANIMATION_TIMEOUT_MS = 1000;
+
+/** Returns the box of a label before and after `moveCamera`. */
+async function measureLabel(app, moveCamera) {
+  await openTransit(app);
+  const before = await getLabelBox(app, 'Congreso');
+  await moveCamera(app.page);
+  await app.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  return {before, after: await getLabelBox(app, 'Congreso')};
+}
+
+it('plans an offline trip between two lines, with one transfer and an estimated time', async () => {
+  const app = await openBrowserApp({isAdvanced: true, conditions: {isOnline: false}});
+
+  await planTransitTrip(app, ['Plaza Italia', 'D'], ['San Juan', 'C']);
+
+  await expectVisibleText(app, /^12 stops · 1 transfer · arrive/);
+  await expectVisibleText(app, '28 min');
+});
+
+it('opens a station that a drag has brought into view', async () => {
+  const app = await openBrowserApp();
+  await measureLabel(app, async ({mouse}) => {
+    await mouse.move(30, 370);
+    await mouse.down();
+    await mouse.move(330, 370, {steps: 6});
+    await mouse.up();
+  });
+
+  await pressDiagramLabel(app, 'Acoyte');
+
+  await expectVisibleText(app, 'towards San Pedrito or Plaza de Mayo');
+});
+
+it('enlarges the diagram with the zoom button', async () => {
+  const app = await openBrowserApp();
+
+  const {before, after} = await measureLabel(app, () => app.pressButton('Zoom in'));
+
+  expect(after.width / before.width).toBeCloseTo(Math.SQRT2, 1);
+});
+
+it('enlarges the diagram with a pinch', async () => {
+  const {before, after} = await measureLabel(await openBrowserApp(), async page => {
+    const session = await page.context().newCDPSession(page);
+    for (const [step, spread] of [40, 50, 60, 80, 100, 120].entries()) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [-1, 1].map((side, id) => ({id, x: 180 + side * spread, y: 400})),
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  });
+
+  expect(after.width / before.width).toBeGreaterThan(1.3);
+});
