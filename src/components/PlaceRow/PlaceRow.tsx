@@ -25,7 +25,7 @@ export function PlaceRow({place, origin, ...rowProps}: PlaceRowProps) {
   return (
     <ListRow
       title={getPlaceTitle(place, t)}
-      subtitle={getPlaceSubtitle(place, t)}
+      subtitle={getPlaceSubtitle(place, t, origin)}
       numberOfLines={2}
       leading={
         line ? (

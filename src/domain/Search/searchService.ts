@@ -8,7 +8,7 @@ import {getDistanceM} from '@utils/geo';
 
 import {findNearestIds} from './index/candidates';
 import {matchFacets} from './index/matchExpression';
-import {createSearchIndex, type Entry, type SearchIndex} from './index/searchIndex';
+import {createSearchIndex, type Entry, getPlaceKind, type SearchIndex} from './index/searchIndex';
 import {findCandidates} from './interpretations/searchNames';
 import {getBestNamePenalty, getDistancePenalty} from './ranking';
 import {reverseGeocode} from './reverseGeocode';
@@ -16,6 +16,7 @@ import {searchPlaces, type SearchRequest} from './searchPlaces';
 
 const MAX_STATION_DISTANCE_M = 1_200;
 const OTHER_CATEGORY_PENALTY = 10;
+const OTHER_KIND_PENALTY = 40;
 
 export interface NearbyRequest {
   position: LatLon;
@@ -47,6 +48,13 @@ export interface SearchService {
   findNearestStation(position: LatLon): Place | null;
 }
 
+function getCategoryPenalty(entry: Entry, category = entry.category): number {
+  if (entry.kind !== getPlaceKind(category)) {
+    return OTHER_KIND_PENALTY;
+  }
+  return entry.category === category ? 0 : OTHER_CATEGORY_PENALTY;
+}
+
 function findNamedEntry(index: SearchIndex, request: NamedPlaceRequest): Entry | undefined {
   const {name, position, maxDistanceM, category} = request;
   const tokens = tokenizeText(name);
@@ -58,10 +66,12 @@ function findNamedEntry(index: SearchIndex, request: NamedPlaceRequest): Entry |
     findCandidates({index, biasPosition: position, filters: []}, tokens),
     entry => {
       const distanceM = getDistanceM(position, entry.position);
-      const categoryPenalty = category && category !== entry.category ? OTHER_CATEGORY_PENALTY : 0;
+
       return distanceM > maxDistanceM + entry.radiusM
         ? Infinity
-        : getBestNamePenalty(entry, matchName) + categoryPenalty + getDistancePenalty(distanceM);
+        : getBestNamePenalty(entry, matchName) +
+            getCategoryPenalty(entry, category) +
+            getDistancePenalty(distanceM);
     },
   );
 }

@@ -65,7 +65,7 @@ function getTerm(word: string): string {
     .replace(/y/g, 'i')
     .replace(/v/g, 'b')
     .replace(/z/g, 's')
-    .replace(/(.)\1+/g, '$1');
+    .replace(/(.)\1/g, '$1');
 }
 
 function getRole(word: string): TokenRole {

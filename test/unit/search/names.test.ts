@@ -167,7 +167,7 @@ describe('coordinates and links', () => {
 });
 
 describe('arbitrary text', () => {
-  it.each(['"', '*', 'NEAR(', '%', '🧉', 'constructor', "'; DROP TABLE entries; --"])(
+  it.each(['"', '*', 'NEAR(', '%', '🧉', 'constructor', 'zzzz', "'; DROP TABLE entries; --"])(
     'finds nothing for %s',
     query => {
       expect(searchFrom(query)).toEqual([]);

@@ -112,6 +112,25 @@ describe('findNamedPlace', () => {
     expect(findNamedPlace({...request, category: 'park'}).category).toBe('park');
   });
 
+  it('prefers a city to a nearer street when a town is requested', () => {
+    const service = new TestMap()
+      .addStreet('Mendoza', [
+        [0, 0],
+        [100, 0],
+      ])
+      .addNode([3_000, 0], {place: 'city', name: 'Mendoza'})
+      .buildService();
+
+    const place = service.findNamedPlace({
+      ...request,
+      name: 'Mendoza',
+      category: 'town',
+      maxDistanceM: 5_000,
+    });
+
+    expect(place.category).toBe('city');
+  });
+
   it('returns null beyond maxDistanceM', () => {
     expect(findNamedPlace({...request, position: toPosition([900, 0])})).toBeNull();
   });

@@ -51,7 +51,7 @@ export type SearchIndex = ReturnType<typeof createSearchIndex>;
 
 const placeCategories = new Set<Category>(PLACE_CATEGORIES);
 
-function getPlaceKind(category: Category): PlaceKind {
+export function getPlaceKind(category: Category): PlaceKind {
   if (getPoiGroup(category)) {
     return category === 'station' ? 'station' : 'poi';
   }
