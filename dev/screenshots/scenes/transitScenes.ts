@@ -1,4 +1,4 @@
-import {addYears} from 'date-fns/addYears';
+import {millisecondsInDay} from 'date-fns/constants';
 
 import type {AppPage} from '../../browser/appPage';
 import {
@@ -14,6 +14,7 @@ import type {Scene} from '../scene';
 
 type Step = (app: AppPage) => Promise<unknown>;
 
+const CACHE_AGE_MS = 31 * millisecondsInDay;
 const ONE_WAY_NETWORK = {
   ...UNSEEDED_NETWORK,
   lines: UNSEEDED_NETWORK.lines.map(line => ({...line, routes: line.routes.slice(0, 1)})),
@@ -111,7 +112,8 @@ export const transitScenes: Scene[] = [
   {
     name: 'transit-refresh-prompt',
     async reachState(app) {
-      await app.page.clock.setSystemTime(addYears(Date.now(), 1));
+      // Playwright's clock also replaces the timers, which stops the map from rendering.
+      await app.page.evaluate(`{const {now} = Date; Date.now = () => now() + ${CACHE_AGE_MS};}`);
       await openTransit(app);
     },
   },

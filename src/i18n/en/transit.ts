@@ -10,7 +10,7 @@ export const transit = {
   city: {
     title: 'City',
     change: '{{name}}, change city',
-    dataDate: 'Offline · data from {{date}}',
+    dataDate: 'Data from {{date}}',
     notDownloaded: 'Not downloaded',
   },
   status: {

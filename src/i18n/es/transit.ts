@@ -12,7 +12,7 @@ export const transit: typeof english = {
   city: {
     title: 'Ciudad',
     change: '{{name}}, cambiar de ciudad',
-    dataDate: 'Descargado · datos del {{date}}',
+    dataDate: 'Datos del {{date}}',
     notDownloaded: 'Sin descargar',
   },
   status: {

@@ -9,7 +9,7 @@ import {getShortStationName} from '@utils/transitNames';
 
 import type {TransitScreenState, TripEnd} from './useTransitScreen';
 
-const END_LABEL_WIDTH = 46;
+const END_LABEL_WIDTH = 50;
 const GO_BUTTON_WIDTH = 60;
 
 interface PlannerCardProps {
@@ -35,6 +35,7 @@ function EndField({end, index, screen}: PlannerCardProps & {end: TripEnd}) {
           variant="detail"
           color="textSecondary"
           minWidth={END_LABEL_WIDTH}
+          paddingRight="sm"
           maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
           {endLabel}
         </Text>
@@ -70,7 +71,7 @@ export function PlannerCard({index, screen}: PlannerCardProps) {
       paddingRight="md">
       <Box flex={1}>
         <EndField end="from" index={index} screen={screen} />
-        <Divider />
+        <Divider backgroundColor="outline" opacity={0.3} />
         <EndField end="to" index={index} screen={screen} />
       </Box>
       <IconButton

@@ -1,14 +1,13 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {G, Path} from 'react-native-svg';
+import Svg, {G} from 'react-native-svg';
 
-import {createRoundedPath} from '@domain/Transit/schematicGeometry';
 import {areBoxesOverlapping, LINE_WIDTH} from '@infra/transit/schematicMetrics';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {Schematic, SchematicNode} from '@types';
 
 import {type Camera, getRenderWindow, type Viewport} from './schematicCamera';
-import {BadgeSymbol, ChosenNode, NodeLabel, NodeSymbol} from './SchematicSymbols';
+import {BadgeSymbol, ChosenNode, LinePath, NodeLabel, NodeSymbol} from './SchematicSymbols';
 
 const MIN_LABEL_ZOOMS = {stop: 0.45, interchange: 0.3, terminus: 0.3};
 
@@ -53,7 +52,7 @@ export const SchematicDrawing = memo(
         <Svg {...size} viewBox={`${x} ${y} ${width} ${height}`}>
           <G fill="none" strokeWidth={LINE_WIDTH} strokeLinecap="round">
             {schematic.paths.map(({lineId, points}, key) => (
-              <Path key={key} d={createRoundedPath(points)} stroke={index.getLine(lineId).color} />
+              <LinePath key={key} points={points} line={index.getLine(lineId)} />
             ))}
           </G>
           {schematic.badges.map((badge, key) => (

@@ -1,6 +1,9 @@
+import {colord} from 'colord';
 import {memo} from 'react';
-import {Circle, Rect, Text} from 'react-native-svg';
+import {Circle, Path, Rect, Text} from 'react-native-svg';
 
+import {createRoundedPath} from '@domain/Transit/schematicGeometry';
+import {useAppColorScheme} from '@hooks/useAppColorScheme';
 import {useAppTheme} from '@hooks/useAppTheme';
 import {
   BADGE_RADIUS,
@@ -18,6 +21,8 @@ const OUTLINE_WIDTHS = {stop: 2.5, interchange: 3, badge: 1.5};
 const BASELINE_OFFSET_EM = 0.35;
 const ANCHOR_FRACTIONS = {start: 0, middle: 0.5, end: 1};
 const MAX_BADGE_FONT_SIZE = 12;
+const MIN_DARK_THEME_BRIGHTNESS = 0.33;
+const DARK_THEME_LIGHTENING = 0.15;
 const HALO_RADIUS = 15;
 const PILL_PADDING = {x: 7, y: 4};
 
@@ -26,8 +31,21 @@ interface NodeProps {
   line: TransitLine;
 }
 
+/** Lightens a colour that would fade into the dark theme's surface. */
+function useLineColor(line: TransitLine): string {
+  const color = colord(line.color);
+  const isTooDark =
+    useAppColorScheme() === 'dark' && color.brightness() < MIN_DARK_THEME_BRIGHTNESS;
+  return isTooDark ? color.lighten(DARK_THEME_LIGHTENING).toHex() : line.color;
+}
+
+export const LinePath = memo(({points, line}: {points: SchematicPoint[]; line: TransitLine}) => (
+  <Path d={createRoundedPath(points)} stroke={useLineColor(line)} />
+));
+
 export const BadgeSymbol = memo(({center, line}: {center: SchematicPoint; line: TransitLine}) => {
   const {colors} = useAppTheme();
+  const color = useLineColor(line);
   const fontSize = Math.min(MAX_BADGE_FONT_SIZE, (3 * BADGE_RADIUS) / (line.ref.length + 1.5));
 
   return (
@@ -36,7 +54,7 @@ export const BadgeSymbol = memo(({center, line}: {center: SchematicPoint; line: 
         cx={center.x}
         cy={center.y}
         r={BADGE_RADIUS}
-        fill={line.color}
+        fill={color}
         stroke={colors.surface}
         strokeWidth={OUTLINE_WIDTHS.badge}
       />
@@ -46,7 +64,7 @@ export const BadgeSymbol = memo(({center, line}: {center: SchematicPoint; line: 
         textAnchor="middle"
         fontFamily={typography.action.fontFamily}
         fontSize={fontSize}
-        fill={getReadableTextColor(line.color)}>
+        fill={getReadableTextColor(color)}>
         {line.ref}
       </Text>
     </>
@@ -55,6 +73,7 @@ export const BadgeSymbol = memo(({center, line}: {center: SchematicPoint; line: 
 
 export const NodeSymbol = memo(({node, line}: NodeProps) => {
   const {colors} = useAppTheme();
+  const color = useLineColor(line);
   const {kind} = node;
 
   if (kind === 'terminus') {
@@ -66,7 +85,7 @@ export const NodeSymbol = memo(({node, line}: NodeProps) => {
       cy={node.y}
       r={NODE_RADII[kind] - OUTLINE_WIDTHS[kind] / 2}
       fill={kind === 'stop' ? colors.white : colors.surface}
-      stroke={kind === 'stop' ? line.color : colors.text}
+      stroke={kind === 'stop' ? color : colors.text}
       strokeWidth={OUTLINE_WIDTHS[kind]}
     />
   );
@@ -121,11 +140,12 @@ function getPillLabel({y, label}: SchematicNode): SchematicLabel {
 /** An end of the trip: a halo, and its label on a pill. */
 export function ChosenNode({node, line}: NodeProps) {
   const {colors} = useAppTheme();
+  const color = useLineColor(line);
   const label = getPillLabel(node);
 
   return (
     <>
-      <Circle cx={node.x} cy={node.y} r={HALO_RADIUS} fill={line.color} fillOpacity={0.25} />
+      <Circle cx={node.x} cy={node.y} r={HALO_RADIUS} fill={color} fillOpacity={0.25} />
       <Rect
         x={label.x - PILL_PADDING.x}
         y={label.y - PILL_PADDING.y}

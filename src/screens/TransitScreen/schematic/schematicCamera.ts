@@ -13,7 +13,7 @@ export interface Camera extends SchematicPoint {
 
 export const MAX_ZOOM = 3;
 /** Labels are too small to read below this zoom, so a diagram never starts there. */
-const MIN_INITIAL_ZOOM = 0.8;
+const MIN_INITIAL_ZOOM = 0.9;
 const FIT_MARGIN = 16;
 /** Lets the edge of the diagram be pulled clear of the floating buttons. */
 const PAN_MARGIN = 80;

@@ -11,6 +11,7 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {sizes} from '@theme/metrics';
 import type {Schematic, SchematicPoint} from '@types';
 
 import {
@@ -30,6 +31,8 @@ const ANIMATION = {duration: 400, easing: Easing.out(Easing.cubic)};
 const FLING_DURATION_S = ANIMATION.duration / 3 / 1000;
 const MAX_INITIAL_FONT_SCALE = 2;
 const REVEAL_MARGIN = 24;
+/** The floating buttons cover this much of the right edge. */
+const BUTTON_COLUMN_WIDTH = sizes.mapButton + sizes.screenGutter;
 
 export function useSchematicCamera(schematic: Schematic, viewport: Viewport) {
   const {bounds} = schematic;
@@ -89,6 +92,7 @@ export function useSchematicCamera(schematic: Schematic, viewport: Viewport) {
     (point: SchematicPoint) => {
       const {x, y, zoom} = camera.get();
       const isInView =
+        (point.x - x) * zoom < viewport.width / 2 - BUTTON_COLUMN_WIDTH &&
         Math.abs(point.x - x) * zoom < viewport.width / 2 - REVEAL_MARGIN &&
         Math.abs(point.y - y) * zoom < viewport.height / 2 - REVEAL_MARGIN;
       if (!isInView) {
