@@ -182,6 +182,17 @@ describe('category chips', () => {
   });
 });
 
+it('pins and lists the places of an article', async () => {
+  await renderApp();
+  await pressMap(MENDOZA, {kind: 'locality', kind_detail: 'city', name: 'Mendoza'});
+  await pressButton('Guide entry');
+
+  await pressButton(/on map/);
+
+  expect(await screen.findByText(`${getOverlayFeatures('pins').length} places`)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Route'})).toBeNull();
+});
+
 it('credits OpenStreetMap and marks the sample map', async () => {
   await renderApp();
 

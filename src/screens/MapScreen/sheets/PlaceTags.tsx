@@ -5,11 +5,14 @@ import {isOpenAt, parseOpeningHours} from '@domain/Place/openingHours';
 import {useNearestStation} from '@domain/Search/useCases/useNearestStation';
 import {useFormatter} from '@hooks/useFormatter';
 import {useUserPosition} from '@hooks/useLocation';
+import {sizes} from '@theme/metrics';
 import type {Place, StationLine} from '@types';
 import {getDistanceM} from '@utils/geo';
 
-function renderBadge({ref, name, color}: StationLine) {
-  return <LineBadge key={name} label={ref} color={color} size={18} />;
+function LineBadges({lines = [], size}: {lines?: StationLine[]; size: number}) {
+  return lines.map(({ref, name, color}) => (
+    <LineBadge key={name} label={ref} color={color} size={size} />
+  ));
 }
 
 function StationTag({station, place}: {station: Place; place: Place}) {
@@ -18,7 +21,7 @@ function StationTag({station, place}: {station: Place; place: Place}) {
   const label = t('map.place.nearestStation', {name: station.name, distance});
   return (
     <Box accessible aria-label={label} maxWidth="100%">
-      <Tag label={station.name} leading={station.lines?.map(renderBadge)} />
+      <Tag label={station.name} leading={<LineBadges lines={station.lines} size={18} />} />
     </Box>
   );
 }
@@ -50,9 +53,7 @@ export function PlaceTags({place}: {place: Place}) {
         <Tag tone="primary" icon="near-me" label={t('common.distanceAway', {distance})} />
       )}
       {station && <StationTag station={station} place={place} />}
-      {place.lines?.map(line => (
-        <Tag key={line.name} label={line.name} leading={renderBadge(line)} />
-      ))}
+      <LineBadges lines={place.lines} size={sizes.tag} />
       {place.openingHours ? <OpeningTag openingHours={place.openingHours} /> : null}
     </Row>
   );
