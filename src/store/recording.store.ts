@@ -117,11 +117,17 @@ export function createRecordingStore(dependencies: StoreDependencies): StoreApi<
     let isFirstFix = true;
 
     function handleFix(fix: Fix): void {
-      const {recording} = store.getState();
+      const {recording, hasWriteError} = store.getState();
       const isCached = isFirstFix && Date.now() - fix.timestampMs > MAX_FIRST_FIX_AGE_MS;
       isFirstFix = false;
-      if (recording && !isCached) {
-        updateRecording(appendTrackFix(recording, fix).recording);
+      if (!recording || isCached) {
+        return;
+      }
+      const next = appendTrackFix(recording, fix);
+      if (next.addedPoints.length > 0 || hasWriteError) {
+        updateRecording(next.recording);
+      } else {
+        store.setState({recording: next.recording});
       }
     }
 
@@ -156,7 +162,7 @@ export function createRecordingStore(dependencies: StoreDependencies): StoreApi<
   }
 
   attemptWrite(trackService.deleteOrphanedPoints);
-  savedRecording = recordingService.loadRecording();
+  savedRecording = attemptWrite(recordingService.loadRecording);
   store.setState({recording: savedRecording, isResumeOffered: savedRecording !== null});
   return store;
 }

@@ -15,6 +15,10 @@ export const seedTracks =
       saveSimulatedTrack(history, {name: `Vuelta ${index + 1}`}),
     );
 
+export function listTrackKeys({history}: StorageService) {
+  return history.getAllKeys().filter(key => /^(track|trackChunk|recording)\//.test(key));
+}
+
 /** Fixes due north of the Obelisco, timed as if the user had left it now at 2 m/s. */
 export function createWalkFixes(fromM: number, toM: number) {
   return simulateActivity({

@@ -20,6 +20,7 @@ export function createXmlReader(createHandler: (rootName: string) => ElementHand
   let handler: ElementHandler | undefined;
   let mixedContentDepth = Infinity;
   let text = '';
+  let heldXml = '';
 
   parser.on('openTag', (qualifiedName, getAttributes) => {
     const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
@@ -50,9 +51,16 @@ export function createXmlReader(createHandler: (rootName: string) => ElementHand
   });
 
   return {
-    writeText: (xml: string) => parser.write(xml),
+    writeText(xml: string): void {
+      heldXml += xml;
+      // The parser rescans an unfinished text at every write, which is quadratic for a long line.
+      if (xml.includes('>')) {
+        parser.write(heldXml);
+        heldXml = '';
+      }
+    },
     endDocument(): void {
-      parser.end();
+      parser.write(heldXml).end();
       if (!handler) {
         throw new ImportError('malformed_xml', 'The XML has no root element');
       }

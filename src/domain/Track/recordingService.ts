@@ -26,7 +26,8 @@ export function createRecordingService(storage: KeyValueStorage) {
   return {
     loadRecording(): Recording | null {
       // A header remains beside its track when the process ends inside `finishRecording`.
-      const header = recordings.listRecords().find(({id}) => tracks.getRecord(id) === null);
+      recordings.listIds().filter(tracks.getRecord).forEach(recordings.removeRecord);
+      const [header] = recordings.listRecords();
       return header ? restoreRecording(header, readChunks(header.id)) : null;
     },
     /** Writes what has changed since `saved`, the last state that was stored completely. */

@@ -12,6 +12,7 @@ export const tracker = {
   resume: 'Resume',
   stop: 'Stop',
   saveTrack: 'Save track',
+  showWholeTrack: 'Show the whole track',
   statuses: {
     off: 'GPS off',
     searching: 'Finding GPS…',

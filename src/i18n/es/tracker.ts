@@ -26,6 +26,7 @@ export const tracker: typeof english = {
   resume: 'Reanudar',
   stop: 'Terminar',
   saveTrack: 'Guardar recorrido',
+  showWholeTrack: 'Mostrar todo el recorrido',
   statuses: {
     off: 'GPS apagado',
     searching: 'Buscando GPS…',

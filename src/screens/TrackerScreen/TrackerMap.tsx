@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {MapCanvas} from '@components';
@@ -11,11 +11,7 @@ import {sizes} from '@theme/metrics';
 import type {Fix} from '@types';
 
 import {useRecordingOverlays} from './useRecordingOverlays';
-
-const DEFAULT_ZOOM = 15;
-/** Following keeps the zoom that the user chose, down to this level. */
-const MIN_FOLLOW_ZOOM = 11;
-const FOLLOW_DURATION_MS = 400;
+import {useTrackerCamera} from './useTrackerCamera';
 
 interface TrackerMapProps {
   recording: Recording | null;
@@ -27,17 +23,13 @@ export function TrackerMap({recording, fix, insets}: TrackerMapProps) {
   const {t} = useTranslation();
   const {headingDeg} = useHeading(fix !== null && recording?.header.state !== 'paused');
   const recordingOverlays = useRecordingOverlays(recording);
-  const [isFollowing, setIsFollowing] = useState(true);
-  const [zoom, setZoom] = useState(DEFAULT_ZOOM);
-  const center = fix ?? recording?.totals.lastPoint;
-
+  const {camera, hasPosition, offersOverview, switchMode, ...mapCallbacks} = useTrackerCamera(
+    recording,
+    fix,
+  );
   const locationOverlay = useMemo(
     () => fix && createLocationOverlay(fix, headingDeg),
     [fix, headingDeg],
-  );
-  const camera = useMemo(
-    () => (isFollowing && center ? {center, zoom, durationMs: FOLLOW_DURATION_MS} : undefined),
-    [center, isFollowing, zoom],
   );
 
   return (
@@ -46,17 +38,14 @@ export function TrackerMap({recording, fix, insets}: TrackerMapProps) {
         camera={camera}
         overlays={[...recordingOverlays, locationOverlay]}
         insets={{...insets, top: insets.top + sizes.mapButton}}
-        onUserGesture={() => setIsFollowing(false)}
-        onViewportIdle={viewport =>
-          !isFollowing && setZoom(Math.max(MIN_FOLLOW_ZOOM, viewport.zoom))
-        }
+        {...mapCallbacks}
       />
-      {center && (
+      {hasPosition && (
         <MapCornerButton
           insets={insets}
-          icon={isFollowing ? 'my-location' : 'location-searching'}
-          label={t(isFollowing ? 'map.following' : 'map.locate')}
-          onPress={() => setIsFollowing(true)}
+          icon={offersOverview ? 'route' : 'my-location'}
+          label={t(offersOverview ? 'tracker.showWholeTrack' : 'map.locate')}
+          onPress={switchMode}
         />
       )}
     </>

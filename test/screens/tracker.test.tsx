@@ -1,0 +1,323 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {CAPITAL_POSITION, offsetPosition} from '@utils/geo';
+
+import {pressButton, renderApp} from '../support/renderApp';
+import {openSamplePack} from '../support/samplePack';
+import {dragMap, getMapProps, getOverlayFeatures} from '../support/testMapRenderer';
+import {
+  createWalkFixes,
+  openTracker,
+  listTrackKeys,
+  seedTracks,
+  startRun,
+  stopAndSave,
+} from '../support/trackerFlows';
+
+const BATTERY_WARNING = 'Recording can drain your battery';
+
+describe('battery notice', () => {
+  it('starts nothing when declined, and comes back at the next Start', async () => {
+    const app = await openTracker();
+    await pressButton('Start');
+
+    await pressButton('Not now');
+    await pressButton('Start');
+
+    expect(screen.getByText(BATTERY_WARNING)).toBeOnTheScreen();
+    expect(app.getOutputs().backgroundNotification).toBeNull();
+  });
+
+  it('is remembered once accepted', async () => {
+    const app = await openTracker();
+    await pressButton('Start');
+    await pressButton('Got it, start');
+
+    const {container} = await app.restartApp();
+
+    expect(container.settingsStore.getState().settings.batteryNoticeSeen).toBe(true);
+  });
+
+  it('can be reread from Settings', async () => {
+    await renderApp({settings: {batteryNoticeSeen: true}});
+
+    await pressButton('Settings');
+    await pressButton(/Battery use/);
+
+    expect(screen.getByText(BATTERY_WARNING)).toBeOnTheScreen();
+  });
+
+  it('opens the phone’s settings', async () => {
+    const app = await openTracker();
+    const openAppSettings = jest.spyOn(app.services.permissions, 'openAppSettings');
+    await pressButton('Start');
+
+    await pressButton('Open phone settings');
+
+    expect(openAppSettings).toHaveBeenCalled();
+  });
+});
+
+describe('before the start', () => {
+  it.each([
+    ['GPS ready', 5],
+    ['Weak GPS', 60],
+  ])('shows "%s" for an accuracy of %d m', async (status, accuracyM) => {
+    const app = await openTracker();
+
+    await app.emitFixes([{...CAPITAL_POSITION, accuracyM}]);
+
+    expect(screen.getByText(status)).toBeOnTheScreen();
+  });
+
+  it('shows that there is no fix yet', async () => {
+    await openTracker({conditions: {hasGpsSignal: false}});
+
+    expect(screen.getByText('Finding GPS…')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [2, false],
+    [3, true],
+  ])('starts with %d saved tracks when isAdvanced is %s', async (trackCount, isAdvanced) => {
+    await openTracker({
+      isAdvanced,
+      seedStorage: seedTracks(trackCount),
+      settings: {batteryNoticeSeen: true},
+    });
+
+    await pressButton('Start');
+
+    expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
+  });
+});
+
+describe('while recording', () => {
+  it('shows the time, distance, speeds and pace of a run', async () => {
+    const app = await startRun();
+
+    await app.emitFixes(createWalkFixes(0, 1500));
+
+    expect(screen.getByRole('timer', {name: /^Elapsed time 0:\d\d$/})).toBeOnTheScreen();
+    expect(screen.getByText(/^1\.(4[89]|50) km$/)).toBeOnTheScreen();
+    expect(screen.getAllByText('7.2 km/h')).toHaveLength(2);
+    expect(screen.getByText(/^Pace 8:2\d \/km$/)).toBeOnTheScreen();
+  });
+
+  it('marks the start and each kilometre on the map', async () => {
+    const app = await startRun();
+
+    await app.emitFixes(createWalkFixes(0, 1100));
+
+    expect(getOverlayFeatures('trackMarkers').map(marker => marker.properties)).toEqual([
+      {kind: 'split', label: '1'},
+      {kind: 'start'},
+    ]);
+  });
+
+  it('follows the user instead of framing the line on request', async () => {
+    const app = await startRun();
+    const fixes = createWalkFixes(0, 100);
+    await app.emitFixes(fixes);
+    expect(getMapProps().camera.center.lat).toBeCloseTo(fixes[25].lat, 5);
+
+    await pressButton('Show my location');
+
+    expect(getMapProps().camera.center.lat).toBe(fixes[50].lat);
+  });
+
+  it('leaves the camera where the user moved it', async () => {
+    const app = await startRun();
+    await dragMap({zoom: 13});
+    const {camera} = getMapProps();
+
+    await app.emitFixes(createWalkFixes(0, 100));
+
+    expect(getMapProps().camera).toBe(camera);
+  });
+
+  it('shows a notification', async () => {
+    const app = await startRun();
+
+    expect(app.getOutputs().backgroundNotification?.title).toBe('Recording your run');
+  });
+
+  it('records in the background', async () => {
+    const app = await startRun();
+
+    await app.setConditions({isForeground: false});
+    await app.emitFixes(createWalkFixes(0, 200));
+    await app.setConditions({isForeground: true});
+    await stopAndSave();
+
+    expect(screen.getByText('200 m')).toBeOnTheScreen();
+  });
+
+  it('ignores a cached first fix from another place', async () => {
+    const app = await startRun();
+    const cachedFix = {
+      ...offsetPosition(CAPITAL_POSITION, 90, 500),
+      timestampMs: Date.now() - 300_000,
+    };
+
+    await app.emitFixes([cachedFix, ...createWalkFixes(0, 200)]);
+    await pressButton('Pause');
+
+    expect(screen.getByText('200 m')).toBeOnTheScreen();
+  });
+
+  it('shows no NaN before the first point', async () => {
+    await startRun();
+
+    expect(screen.getByText('0 m')).toBeOnTheScreen();
+    expect(screen.queryByText(/NaN|Infinity/)).toBeNull();
+  });
+
+  it('saves no track when stopped without points', async () => {
+    const app = await startRun();
+
+    await pressButton('Stop');
+
+    expect(screen.getByText(/No movement was recorded/)).toBeOnTheScreen();
+    expect(listTrackKeys(app.services.storage)).toEqual([]);
+  });
+});
+
+describe('Pause', () => {
+  async function recordAroundPause() {
+    const app = await startRun();
+    await app.emitFixes(createWalkFixes(0, 100));
+    await pressButton('Pause');
+    await app.emitFixes(createWalkFixes(100, 1100));
+    await pressButton('Resume');
+    await app.emitFixes(createWalkFixes(1100, 1200));
+    await pressButton('Pause');
+  }
+
+  it('turns off GPS and the notification', async () => {
+    const app = await startRun();
+
+    await pressButton('Pause');
+
+    expect(app.getOutputs()).toMatchObject({isGpsActive: false, backgroundNotification: null});
+  });
+
+  it('leaves guidance running', async () => {
+    const app = await startRun();
+    const destination = {
+      name: 'Plaza',
+      kind: 'poi',
+      category: 'park',
+      lat: -34.6083,
+      lon: -58.3722,
+    } as const;
+    const route = await openSamplePack().routingService.findRoute({
+      mode: 'walk',
+      from: CAPITAL_POSITION,
+      to: destination,
+    });
+    await act(async () =>
+      app.container.navigationStore.getState().startGuidance(route, {stops: [], destination}),
+    );
+
+    await pressButton('Pause');
+
+    expect(app.getOutputs()).toMatchObject({
+      isGpsActive: true,
+      backgroundNotification: expect.anything(),
+    });
+  });
+
+  it('leaves the distance travelled meanwhile out of every screen', async () => {
+    await recordAroundPause();
+    expect(screen.getByText('200 m')).toBeOnTheScreen();
+
+    await stopAndSave();
+    expect(screen.getByText('200 m')).toBeOnTheScreen();
+
+    await pressButton('Back');
+    await pressButton('Tracks');
+    expect(await screen.findByRole('button', {name: /200 m/})).toBeOnTheScreen();
+  });
+
+  it('splits the line into two segments on both maps', async () => {
+    await recordAroundPause();
+    expect(getOverlayFeatures('track')).toHaveLength(2);
+
+    await stopAndSave();
+    expect(getOverlayFeatures('track')).toHaveLength(2);
+  });
+});
+
+describe('after the process is killed', () => {
+  async function killDuringRun() {
+    const app = await startRun();
+    await app.emitFixes(createWalkFixes(0, 200));
+    const {totals} = app.container.recordingStore.getState().recording!;
+    return {app: await app.restartApp(), distanceM: totals.distanceM};
+  }
+
+  it('offers to save the recorded points', async () => {
+    const {distanceM} = await killDuringRun();
+
+    await pressButton('Save track');
+    await screen.findByText('Splits');
+
+    expect(screen.getByText(`${Math.round(distanceM)} m`)).toBeOnTheScreen();
+  });
+
+  it('offers to resume after the recorded points', async () => {
+    const {app, distanceM} = await killDuringRun();
+
+    await pressButton('Resume');
+    await app.emitFixes(createWalkFixes(200, 300));
+    await stopAndSave();
+
+    expect(screen.getByText(`${Math.round(distanceM + 100)} m`)).toBeOnTheScreen();
+  });
+
+  it('starts no background task before the user chooses', async () => {
+    const {app} = await killDuringRun();
+
+    await screen.findByText('Your track was interrupted');
+
+    expect(app.getOutputs().backgroundNotification).toBeNull();
+  });
+});
+
+describe('with a full disk', () => {
+  async function recordWithFullDisk() {
+    const app = await startRun();
+    await app.setConditions({isDiskFull: true});
+    await app.emitFixes(createWalkFixes(0, 200));
+    return app;
+  }
+
+  it('warns that points are not being saved', async () => {
+    await recordWithFullDisk();
+
+    expect(screen.getByText('New points are not being saved')).toBeOnTheScreen();
+  });
+
+  it('stores the held points once there is room', async () => {
+    const app = await recordWithFullDisk();
+    await app.setConditions({isDiskFull: false});
+    await app.emitFixes(createWalkFixes(202, 202));
+    const {openChunk} = app.container.recordingStore.getState().recording!;
+
+    const {container} = await app.restartApp();
+
+    expect(container.recordingStore.getState().recording?.openChunk).toEqual(openChunk);
+  });
+
+  it('keeps the recording when Stop cannot save it', async () => {
+    const app = await recordWithFullDisk();
+    await pressButton('Stop');
+    await pressButton('Save track');
+
+    await app.setConditions({isDiskFull: false});
+    await stopAndSave();
+
+    expect(screen.getByText('200 m')).toBeOnTheScreen();
+  });
+});
