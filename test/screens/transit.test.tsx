@@ -10,7 +10,7 @@ import {openSamplePack} from '../support/samplePack';
 import {getOverlayFeatures} from '../support/testMapRenderer';
 import {chooseStation, planTransitTrip} from '../support/transitActions';
 
-const REFRESH_PROMPT = 'This transit map is over 30 days old';
+const REFRESH_PROMPT = 'This map is over 30 days old';
 
 const findButton = name => screen.findByRole('button', {name});
 

@@ -1,6 +1,6 @@
-import {getShortStationName} from '@utils/transitNames';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {TransitLine, TransitRoute} from '@types';
+import {getShortStationName} from '@utils/transitNames';
 
 interface Branch {
   /** "Retiro – Tigre". */

@@ -1,10 +1,10 @@
 import {createNameMatcher} from '@infra/search/matchName';
 import {tokenizeText} from '@infra/search/tokenizer';
-import {getShortLineName, getShortStationName} from '@utils/transitNames';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {LatLon, Place, Station, TransitLine, TransitMode} from '@types';
 import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM} from '@utils/geo';
+import {getShortLineName, getShortStationName} from '@utils/transitNames';
 
 const MAX_QUERY_LENGTH = 100;
 /** In the ranking points of `NameMatch`. */

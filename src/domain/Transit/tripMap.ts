@@ -1,8 +1,8 @@
-import {getShortStationName} from '@utils/transitNames';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import {lightColors} from '@theme/colors';
 import type {Station} from '@types';
 import {getBounds} from '@utils/geo';
+import {getShortStationName} from '@utils/transitNames';
 
 import {createMarkerOverlay, type Marker} from '../MapStyle/overlays/markerOverlay';
 import {createTransitLegOverlay, type TransitLeg} from '../MapStyle/overlays/pathOverlays';

@@ -21,7 +21,7 @@ export const transit = {
     noCities: 'This map pack has no subway or rail lines.',
   },
   refresh: {
-    prompt: 'This transit map is over 30 days old',
+    prompt: 'This map is over 30 days old',
     action: 'Refresh',
     done: 'Transit map updated',
     failed: 'Could not refresh. The saved map still works.',

@@ -20,7 +20,7 @@ interface NetworkViewProps {
   screen: TransitScreenState;
 }
 
-/** The diagram, with the planner below it or, in landscape, at its left. */
+/** The diagram, with the planner below it or, in landscape, over its left corner. */
 export function NetworkView({transit, schematic, screen}: NetworkViewProps) {
   const {t} = useTranslation();
   const sideWidth = useSidePanelWidth();
@@ -31,8 +31,8 @@ export function NetworkView({transit, schematic, screen}: NetworkViewProps) {
   return (
     <>
       <RefreshPrompt transit={transit} />
-      <Box flex={1} flexDirection={sideWidth ? 'row-reverse' : 'column'} overflow="hidden">
-        <Box flex={1} overflow={sideWidth ? 'hidden' : 'visible'}>
+      <Box flex={1} overflow="hidden">
+        <Box flex={1}>
           <SchematicView
             key={schematic.mode}
             schematic={schematic}
@@ -53,7 +53,7 @@ export function NetworkView({transit, schematic, screen}: NetworkViewProps) {
             right={spacing.lg}
           />
         </Box>
-        <Box width={sideWidth || '100%'} justifyContent="flex-end">
+        <Box position={sideWidth ? 'absolute' : 'relative'} bottom={0} width={sideWidth || '100%'}>
           <PlannerCard index={index} screen={screen} />
         </Box>
       </Box>

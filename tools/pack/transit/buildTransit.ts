@@ -2,9 +2,9 @@ import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {getTransitFilePath, type PackManifest} from '@infra/packManifest';
-import {getShortLineName} from '@utils/transitNames';
 import {transitNetworkSchema} from '@infra/transit/networkSchema';
 import {TransitIndex} from '@infra/transit/TransitIndex';
+import {getShortLineName} from '@utils/transitNames';
 
 import {OsmReader} from '../osm/OsmReader';
 import type {StageContext} from '../stage';

@@ -1,5 +1,5 @@
-import {getShortStationName} from '@utils/transitNames';
 import type {Station, TransitRoute} from '@types';
+import {getShortStationName} from '@utils/transitNames';
 
 import type {OsmRoute} from './osmRoutes';
 import type {Stop} from './StopReader';

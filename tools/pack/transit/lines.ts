@@ -1,8 +1,8 @@
 import {colord, extend} from 'colord';
 import namesPlugin from 'colord/plugins/names';
 
-import {getShortLineName} from '@utils/transitNames';
 import type {TransitLine} from '@types';
+import {getShortLineName} from '@utils/transitNames';
 
 import type {CityRoutes} from './cities';
 import {groupLinkedItems, removeDuplicates} from './collections';

@@ -1,7 +1,7 @@
 import {getTextKey} from '@infra/search/tokenizer';
-import {getShortStationName} from '@utils/transitNames';
 import type {Station} from '@types';
 import {getDistanceM} from '@utils/geo';
+import {getShortStationName} from '@utils/transitNames';
 
 import {groupLinkedItems, removeDuplicates} from './collections';
 import {createIdGenerator} from './ids';

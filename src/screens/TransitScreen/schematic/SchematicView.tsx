@@ -10,7 +10,7 @@ import {spacing} from '@theme/metrics';
 import type {SchematicPoint} from '@types';
 
 import {unprojectPoint, type Viewport} from './schematicCamera';
-import {SchematicDrawing, type SchematicContent} from './SchematicDrawing';
+import {type SchematicContent, SchematicDrawing} from './SchematicDrawing';
 import {useSchematicCamera} from './useSchematicCamera';
 
 const ZOOM_BUTTON_FACTOR = Math.SQRT2;

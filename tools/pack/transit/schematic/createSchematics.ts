@@ -1,4 +1,3 @@
-import {getShortStationName} from '@utils/transitNames';
 import {
   BADGE_RADIUS,
   getPointDistance,
@@ -16,6 +15,7 @@ import type {
   TransitTopology,
 } from '@types';
 import {findMinimum} from '@utils/findMinimum';
+import {getShortStationName} from '@utils/transitNames';
 
 import {removeDuplicates} from '../collections';
 import {createGraph, type GraphNode, isJunction, splitIntoChains} from './chains';

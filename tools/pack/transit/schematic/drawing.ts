@@ -1,6 +1,6 @@
 import {getCanonicalTerm, tokenizeText} from '@infra/search/tokenizer';
-import {getShortStationName} from '@utils/transitNames';
 import type {SchematicBadge, SchematicPoint as Point, Station} from '@types';
+import {getShortStationName} from '@utils/transitNames';
 
 import {removeDuplicates} from '../collections';
 import type {Chain, GraphNode} from './chains';
