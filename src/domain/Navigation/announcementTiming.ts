@@ -1,6 +1,8 @@
 import type {Route, Step, TravelMode} from '@types';
 
 import type {Announcement, NavSession} from './navigationTypes';
+import {hasFollowedRoute} from './progress';
+import {OFF_ROUTE_DISTANCE_M} from './routeMatching';
 
 const AT_TURN_TRIGGER_M = 0;
 const NEAR_TRIGGER_M = 150;
@@ -100,14 +102,25 @@ export function findDueAnnouncement(session: NavSession): DueAnnouncement | null
   return {announcement: {type: 'maneuver', step, distanceM, chainedSteps}, triggerM};
 }
 
+/** A driver is already moving, so their departure matters only with a manoeuvre at hand. */
+function isDepartureUseful(route: Route): boolean {
+  return route.mode === 'walk' || startsWithUTurn(route) || getChainedSteps(route, 0).length > 0;
+}
+
+function startsWithUTurn({steps}: Route): boolean {
+  return steps[0].maneuver === 'u_turn';
+}
+
 /**
- * The departure of a route that replaces another. A driver is already moving, so theirs is spoken
- * only when it is a U-turn or chains the next manoeuvre.
+ * What to say when `route` replaces the session's. On an unmapped road, or while a U-turn is
+ * ignored, one reroute follows another every few seconds, and only the first is spoken.
  */
-export function getRerouteDeparture(route: Route): Announcement[] {
-  const isUseful =
-    route.mode === 'walk' ||
-    route.steps[0].maneuver !== 'straight' ||
-    getChainedSteps(route, 0).length > 0;
-  return isUseful ? [createTurnAnnouncement(route, 0)] : [];
+export function getRerouteAnnouncements(session: NavSession, route: Route): Announcement[] {
+  const departure = isDepartureUseful(route) ? [createTurnAnnouncement(route, 0)] : [];
+  if (hasFollowedRoute(session)) {
+    return [{type: 'rerouted'}, ...departure];
+  }
+  const isOffRoad = route.gaps[0].distanceM > OFF_ROUTE_DISTANCE_M;
+  const repeatsUTurn = startsWithUTurn(route) && startsWithUTurn(session.indexedRoute.route);
+  return isOffRoad || repeatsUTurn ? [] : departure;
 }

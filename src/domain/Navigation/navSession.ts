@@ -4,7 +4,7 @@ import {getDistanceM} from '@utils/geo';
 import {
   createTurnAnnouncement,
   findDueAnnouncement,
-  getRerouteDeparture,
+  getRerouteAnnouncements,
 } from './announcementTiming';
 import {getArrivalAnnouncement, hasReachedLegEnd} from './arrival';
 import {isFixAccurate} from './fixSpeed';
@@ -28,7 +28,7 @@ function createNavSession(route: Route): NavSession {
     legIndex: 0,
     offsetM: 0,
     isOnRoute: false,
-    hasJoinedRoute: false,
+
     offRouteSinceMs: null,
     rerouteRetryAtMs: null,
     rerouteFailureCount: 0,
@@ -148,12 +148,11 @@ export function updateNavSession(previous: NavSession, fix: Fix): NavUpdate {
 }
 
 export function completeReroute(session: NavSession, route: Route): NavUpdate {
-  const {motion, travelledM, elapsedS, hasJoinedRoute} = session;
-  // On an unmapped road one reroute follows another; only the first is spoken.
-  const announcements: Announcement[] = hasJoinedRoute
-    ? [{type: 'rerouted'}, ...getRerouteDeparture(route)]
-    : [];
-  return createUpdate({...createNavSession(route), motion, travelledM, elapsedS}, announcements);
+  const {motion, travelledM, elapsedS} = session;
+  return createUpdate(
+    {...createNavSession(route), motion, travelledM, elapsedS},
+    getRerouteAnnouncements(session, route),
+  );
 }
 
 /** Keeps the current route and schedules a retry, which a later fix triggers. */

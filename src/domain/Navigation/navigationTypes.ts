@@ -39,8 +39,6 @@ export interface NavSession {
   offsetM: number;
   /** Whether the last accepted fix matched the line. */
   isOnRoute: boolean;
-  /** Whether any fix has matched this route. */
-  hasJoinedRoute: boolean;
   offRouteSinceMs: number | null;
   /** Set between a failed reroute and its retry. */
   rerouteRetryAtMs: number | null;

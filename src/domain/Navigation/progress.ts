@@ -1,4 +1,4 @@
-import type {Fix} from '@types';
+import type {Fix, Step} from '@types';
 import {getDistanceM} from '@utils/geo';
 
 import {isMoving, updateMotion} from './motion';
@@ -9,6 +9,19 @@ import {isInDepartureGap, matchRouteOffsetM} from './routeMatching';
 const MANEUVER_CLEARANCE_M = 10;
 /** At rest, an advance shorter than this is position noise. */
 const MAX_DRIFT_M = 15;
+
+export function hasFollowedRoute({offsetM}: NavSession): boolean {
+  return offsetM > MAX_DRIFT_M;
+}
+
+/** The step whose manoeuvre comes next. A leg's opening U-turn is next until it is made. */
+export function getUpcomingStep({indexedRoute, currentStep, offsetM}: NavSession): Step {
+  const {route, stepOffsetsM} = indexedRoute;
+  const isUTurnPending =
+    route.steps[currentStep].maneuver === 'u_turn' &&
+    offsetM < stepOffsetsM[currentStep] + MANEUVER_CLEARANCE_M;
+  return route.steps[isUTurnPending ? currentStep : currentStep + 1];
+}
 
 function advanceStep(session: NavSession): NavSession {
   const {route, stepOffsetsM} = session.indexedRoute;
@@ -51,7 +64,7 @@ export function updateProgress(previous: NavSession, fix: Fix): NavSession {
     ...session,
     offsetM,
     isOnRoute: true,
-    hasJoinedRoute: true,
+
     offRouteSinceMs: null,
     // Progress along the line is free of the noise that inflates distances between fixes.
     travelledM: previous.isOnRoute

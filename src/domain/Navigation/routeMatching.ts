@@ -5,7 +5,7 @@ import {findSegmentIndex} from '@utils/polyline';
 import {getLegRange, locateOnRoute} from './indexedRoute';
 import type {IndexedRoute, Motion, NavSession} from './navigationTypes';
 
-const OFF_ROUTE_DISTANCE_M = 40;
+export const OFF_ROUTE_DISTANCE_M = 40;
 /** A ferry does not keep to its mapped line. */
 const OFF_FERRY_DISTANCE_M = 2000;
 /**

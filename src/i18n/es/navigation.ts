@@ -75,7 +75,7 @@ export const navigation: typeof english = {
   },
   summary: {
     arrived: 'Llegaste',
-    ended: 'Navegación terminada',
+    ended: 'Viaje terminado',
     roadEnds: 'El camino termina acá',
     side: {
       left: '{{destination}} está a tu izquierda',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Box, Card, Row, LaneIcon, ManeuverIcon} from '@components';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {getRemainingStops} from '@domain/Navigation/navSession';
+import {getUpcomingStep} from '@domain/Navigation/progress';
 import {describeStep} from '@domain/Routing/stepText';
 import {useFormatter} from '@hooks/useFormatter';
 import {getPlaceTitle} from '@i18n/placeText';
@@ -44,7 +45,7 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
   const {t} = useTranslation();
   const {language, formatDistance, getDistanceMeasure} = useFormatter();
   const {route, stepOffsetsM} = session.indexedRoute;
-  const step = route.steps[session.currentStep + 1];
+  const step = getUpcomingStep(session);
   const followingStep = step.maneuver === 'arrive' ? null : route.steps[step.index + 1];
   const remainingM = stepOffsetsM[step.index] - session.offsetM;
   const {value, unit} =
@@ -57,7 +58,9 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
       return getPlaceTitle(getRemainingStops(session, itinerary)[0] ?? itinerary.destination, t);
     }
     const {action, road} = describeStep(titledStep, language);
-    return road === null || titledStep.ferry || titledStep.border ? action : shortenRoadName(road);
+    const isRoadSecondary =
+      titledStep.ferry || titledStep.border || titledStep.maneuver === 'u_turn';
+    return road === null || isRoadSecondary ? action : shortenRoadName(road);
   }
 
   const title = getStepTitle(step);

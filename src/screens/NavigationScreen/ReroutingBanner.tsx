@@ -2,17 +2,19 @@ import {useTranslation} from 'react-i18next';
 
 import {Box, Card, Icon, Row, Spinner} from '@components';
 import type {NavSession} from '@domain/Navigation/navigationTypes';
+import {hasFollowedRoute} from '@domain/Navigation/progress';
 import {formatRoadLabel} from '@domain/Routing/stepText';
 
 import {BannerFooter} from './BannerFooter';
 import {GuidanceText} from './GuidanceText';
+import {shortenRoadName} from './shortenRoadName';
 
 const SYMBOL_COLUMN_WIDTH = 52;
 
 export function ReroutingBanner({session}: {session: NavSession}) {
   const {t} = useTranslation();
   const road =
-    session.hasJoinedRoute &&
+    hasFollowedRoute(session) &&
     formatRoadLabel(session.indexedRoute.route.steps[session.currentStep]);
   const hasFailed = session.rerouteFailureCount > 0;
 
@@ -26,7 +28,9 @@ export function ReroutingBanner({session}: {session: NavSession}) {
           <GuidanceText variant="title">{t('navigation.banner.rerouting')}</GuidanceText>
           {!session.isOnRoute && (
             <GuidanceText color="textSecondary" numberOfLines={2}>
-              {road ? t('navigation.banner.leftRoad', {road}) : t('navigation.banner.leftRoute')}
+              {road
+                ? t('navigation.banner.leftRoad', {road: shortenRoadName(road)})
+                : t('navigation.banner.leftRoute')}
             </GuidanceText>
           )}
         </Box>

@@ -1,9 +1,11 @@
 import type {Measure} from '@i18n/formatter';
 
-/** "12" min or "2:05" h: narrow enough for a third of a row. */
+/** "12" or "2h05", in minutes. It fits a third of a row, and cannot be read as a clock time. */
 export function getDurationMeasure(durationS: number): Measure {
   const minutes = Math.max(1, Math.round(durationS / 60));
-  return minutes < 60
-    ? {value: String(minutes), unit: 'min'}
-    : {value: `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`, unit: 'h'};
+  const value =
+    minutes < 60
+      ? String(minutes)
+      : `${Math.floor(minutes / 60)}h${String(minutes % 60).padStart(2, '0')}`;
+  return {value, unit: 'min'};
 }

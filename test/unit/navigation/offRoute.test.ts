@@ -181,6 +181,21 @@ describe('reroute', () => {
     expect(guidance.utterances.slice(1)).toEqual(['Rerouting']);
   });
 
+  it('asks for a U-turn only once while the driver ignores it', () => {
+    const buildUTurnRoute = northM =>
+      buildRoute([
+        [60, northM, {maneuver: 'u_turn'}],
+        [60, -1000],
+      ]);
+    const guidance = startRerouting();
+    guidance.applyUpdate(completeReroute(guidance.session, buildUTurnRoute(200)));
+
+    guidance.moveTo([60, 320]);
+    guidance.applyUpdate(completeReroute(guidance.session, buildUTurnRoute(320)));
+
+    expect(guidance.utterances.slice(1)).toEqual(['Rerouting. Make a U-turn']);
+  });
+
   it('keeps the old line after a failure', () => {
     const guidance = startRerouting();
 

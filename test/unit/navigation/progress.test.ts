@@ -4,6 +4,7 @@ import {
   getSpeedLimitKmh,
 } from '@domain/Navigation/indexedRoute';
 import {completeReroute} from '@domain/Navigation/navSession';
+import {getUpcomingStep} from '@domain/Navigation/progress';
 
 import {buildRoute, RIGHT_TURN_ROUTE, startGuidance} from './guidanceFixtures';
 
@@ -39,6 +40,19 @@ describe('progress', () => {
     guidance.moveTo([20, 1000]);
 
     expect(guidance.session.currentStep).toBe(1);
+  });
+
+  it("shows a route's opening U-turn until it is made", () => {
+    const guidance = startGuidance(
+      buildRoute([
+        [0, 0, {maneuver: 'u_turn'}],
+        [0, 1000],
+      ]),
+    );
+    expect(getUpcomingStep(guidance.session).maneuver).toBe('u_turn');
+
+    guidance.moveTo([0, 20]);
+    expect(getUpcomingStep(guidance.session).maneuver).toBe('arrive');
   });
 
   it('counts the distance travelled across a reroute', () => {
