@@ -25,7 +25,7 @@ export function MapCredit() {
       {channel !== 'release' && (
         <MapNote text={t('map.sampleNotice')} fill="accentContainer" color="accentText" />
       )}
-      <MapNote text={t('map.credit')} fill="surface" color="textSecondary" />
+      <MapNote text={t('map.credit')} fill="surfaceFloating" color="textSecondary" />
     </>
   );
 }
