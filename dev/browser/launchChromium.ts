@@ -12,12 +12,13 @@ export function launchChromium(): Promise<Browser> {
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install one or set CHROMIUM_PATH`,
     );
   }
-  // Software WebGL draws the map on a machine with no GPU.
+  // Software WebGL draws the map on a machine with no GPU; the page itself is faster without it.
   return chromium.launch({
     executablePath,
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
       '--disable-quic',
       '--font-render-hinting=none',
     ],

@@ -9,8 +9,11 @@ export interface PreviewServer {
 const SERVER_SCRIPT_PATH = path.resolve(__dirname, '../web/serve.mts');
 
 /** Starts the preview on a free loopback port. It exits with this process. */
-export function startPreviewServer(packDirectory: string): Promise<PreviewServer> {
-  const child = fork(SERVER_SCRIPT_PATH, ['--pack', packDirectory, '--port', '0'], {
+export function startPreviewServer(
+  packDirectory: string,
+  flags: string[] = [],
+): Promise<PreviewServer> {
+  const child = fork(SERVER_SCRIPT_PATH, ['--pack', packDirectory, '--port', '0', ...flags], {
     execArgv: ['--import', 'tsx'],
   });
 

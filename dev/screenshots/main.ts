@@ -93,7 +93,7 @@ runCommand(async () => {
     );
 
   const browser = await launchChromium();
-  const server = await startPreviewServer(options.pack ?? (await ensureSamplePack()));
+  const server = await startPreviewServer(options.pack ?? (await ensureSamplePack()), ['--bundle']);
   try {
     for (const capture of captures) {
       const problems = await captureScene(browser, server.url, capture, options);

@@ -40,17 +40,16 @@ function createUpdateManifestHandler(packDirectory: string): Connect.SimpleHandl
 
 /** Serves a pack as the app's bundle, as `PACK_BASE_URL` and as tiles, with glyphs and sprites. */
 export function createPackRoutes(packDirectory: string): Plugin {
-  return {
-    name: 'pack-routes',
-    configureServer({middlewares}) {
-      middlewares.use(
-        `/published-pack/${PACK_FILE_NAMES.manifest}`,
-        createUpdateManifestHandler(packDirectory),
-      );
-      middlewares.use('/published-pack', sirv(packDirectory, {dev: true}));
-      middlewares.use('/bundled-pack', sirv(packDirectory, {dev: true}));
-      middlewares.use('/map-assets', sirv(MAP_ASSETS_DIRECTORY, {dev: true}));
-      middlewares.use('/tiles', createTileHandler(packDirectory));
-    },
-  };
+  function addRoutes({middlewares}: {middlewares: Connect.Server}): void {
+    middlewares.use(
+      `/published-pack/${PACK_FILE_NAMES.manifest}`,
+      createUpdateManifestHandler(packDirectory),
+    );
+    middlewares.use('/published-pack', sirv(packDirectory, {dev: true}));
+    middlewares.use('/bundled-pack', sirv(packDirectory, {dev: true}));
+    middlewares.use('/map-assets', sirv(MAP_ASSETS_DIRECTORY, {dev: true}));
+    middlewares.use('/tiles', createTileHandler(packDirectory));
+  }
+
+  return {name: 'pack-routes', configureServer: addRoutes, configurePreviewServer: addRoutes};
 }

@@ -1,26 +1,41 @@
 import {existsSync} from 'node:fs';
 import {parseArgs} from 'node:util';
 
-import {createServer, mergeConfig} from 'vite';
+import {build, createServer, type InlineConfig, mergeConfig, preview} from 'vite';
 
 import {ensureSamplePack} from '../sample/ensureSamplePack';
 import {createPackRoutes} from './packRoutes.mjs';
 import {viteConfig} from './viteConfig.mjs';
 
+async function serveSources(config: InlineConfig) {
+  return (await createServer(config)).listen();
+}
+
+/** One bundle loads several times faster than the sources, but does not follow edits. */
+async function serveBundle(config: InlineConfig) {
+  // Keeps React's development warnings.
+  process.env.NODE_ENV = 'development';
+  await build({...config, logLevel: 'error'});
+  return preview(config);
+}
+
 const {values: options} = parseArgs({
-  options: {pack: {type: 'string'}, port: {type: 'string', default: '5173'}},
+  options: {
+    pack: {type: 'string'},
+    port: {type: 'string', default: '5173'},
+    bundle: {type: 'boolean'},
+  },
 });
 
 const packDirectory =
   options.pack ?? (existsSync('pack/manifest.json') ? 'pack' : await ensureSamplePack());
-
-const server = await createServer(
-  mergeConfig(viteConfig, {
-    plugins: [createPackRoutes(packDirectory)],
-    server: {host: '127.0.0.1', port: Number(options.port)},
-  }),
-);
-await server.listen();
+const address = {host: '127.0.0.1', port: Number(options.port)};
+const serverConfig = mergeConfig(viteConfig, {
+  plugins: [createPackRoutes(packDirectory)],
+  server: address,
+  preview: address,
+});
+const server = await (options.bundle ? serveBundle(serverConfig) : serveSources(serverConfig));
 
 const url = server.resolvedUrls?.local[0];
 console.log(`Baqueano preview of ${packDirectory}: ${url}`);

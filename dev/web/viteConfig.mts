@@ -48,6 +48,15 @@ export const viteConfig: InlineConfig = {
     extensions: EXTENSIONS,
     tsconfigPaths: true,
   },
+  build: {
+    outDir: path.join(PROJECT_DIRECTORY, '.cache/preview'),
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: {
+      input: path.join(import.meta.dirname, 'app.html'),
+      moduleTypes: {'.js': 'jsx'},
+    },
+  },
   optimizeDeps: {
     // It locates its .wasm file relative to its own URL.
     exclude: ['@sqlite.org/sqlite-wasm'],
