@@ -21,7 +21,7 @@ export function TextField({label, errorMessage, lengthLimit, ...inputProps}: Tex
   const validBorderColor = isFocused ? 'primary' : 'outline';
 
   return (
-    <Box gap="xs">
+    <Box gap="xs" marginTop="sm">
       <Text variant="label" color="textSecondary" marginLeft="xs">
         {label}
       </Text>

@@ -37,7 +37,7 @@ export const settings = {
   battery: 'Battery use',
   batteryDescription: 'How background GPS works',
   upgrade: 'Upgrade',
-  upgradeDescription: 'Voice, unlimited tracks, transit planner',
+  upgradeDescription: 'Voice, tracks and transit planner',
   about: {
     title: 'About',
     version: 'Version {{version}}',
@@ -47,8 +47,7 @@ export const settings = {
     osmLicense: 'Open Database Licence',
     sources: 'Sources of this map',
     articles: 'Guide and wiki',
-    articlesDescription:
-      'The articles are model-written, by a language model. Check important details locally.',
+    articlesDescription: 'The articles are model-written (AI). Check important details locally.',
     privacy: 'Privacy',
     privacyDescription: 'There is no account. Baqueano sends your bookmarks and tracks to no one.',
     fonts: 'Fonts',

@@ -39,7 +39,7 @@ export const settings: typeof english = {
   battery: 'Uso de batería',
   batteryDescription: 'Cómo funciona el GPS en segundo plano',
   upgrade: 'Pasate a Avanzado',
-  upgradeDescription: 'Voz, recorridos ilimitados, Subte y tren',
+  upgradeDescription: 'Voz, recorridos, Subte y tren',
   about: {
     title: 'Acerca de',
     version: 'Versión {{version}}',

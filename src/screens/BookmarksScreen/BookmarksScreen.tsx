@@ -53,7 +53,7 @@ export function BookmarksScreen(props: TabScreenProps<'Bookmarks'>) {
       title={t('bookmarks.title')}
       headerAccessory={
         <IconButton
-          icon="import-export"
+          icon="drive-folder-upload"
           color="primary"
           label={t('settings.importExport')}
           onPress={screen.openImportExport}

@@ -12,9 +12,9 @@ const FACADES = [
 const WINDOW_COLUMNS = [27, 42, 57];
 const WINDOW_ROWS = [36, 52, 68];
 
-/** Offers have no photograph, so each gets a drawing that depends only on the hotel's name. */
-export function HotelIllustration({hotelName}: {hotelName: string}) {
-  const checksum = [...hotelName].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+/** Offers have no photograph, so each gets a drawing that depends only on its ID. */
+export function HotelIllustration({offerId}: {offerId: string}) {
+  const checksum = [...offerId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const {sky, wall, trim, roof} = FACADES[checksum % FACADES.length];
 
   return (

@@ -19,7 +19,7 @@ export function OfferCard({offer, center, onBook}: OfferCardProps) {
 
   return (
     <Card flexDirection="row" gap="md" padding="md">
-      <HotelIllustration hotelName={offer.name} />
+      <HotelIllustration offerId={offer.id} />
       <Box flex={1} gap="sm" justifyContent="space-between">
         <Box>
           <Text variant="action">{offer.name}</Text>

@@ -69,7 +69,7 @@ export function SettingsScreen(props: StackScreenProps<'Settings'>) {
           />
           <LinkRow
             hasDivider
-            icon="import-export"
+            icon="drive-folder-upload"
             title={t('settings.importExport')}
             subtitle={t('settings.importExportDescription')}
             onPress={() => openScreen('ImportExport')}

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {Switch} from 'react-native';
 
-import {Banner, Box, Card, Icon} from '@components';
-import {useAppTheme} from '@hooks/useAppTheme';
+import {Banner, Card, Icon} from '@components';
 
 import {LinkRow} from './LinkRow';
+import {SwitchIndicator} from './SwitchIndicator';
 import {useVoiceSettings} from './useVoiceSettings';
 
 export function VoiceSettings({onUpgrade}: {onUpgrade(): void}) {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
   const voice = useVoiceSettings();
 
   return (
@@ -30,15 +28,7 @@ export function VoiceSettings({onUpgrade}: {onUpgrade(): void}) {
           icon="record-voice-over"
           title={t('settings.voice.label')}
           subtitle={t('settings.voice.description')}
-          trailing={
-            <Box aria-hidden pointerEvents="none">
-              <Switch
-                value={voice.isEnabled}
-                thumbColor={colors.white}
-                trackColor={{true: colors.primary, false: colors.outline}}
-              />
-            </Box>
-          }
+          trailing={<SwitchIndicator isOn={voice.isEnabled} />}
           onPress={() => voice.setEnabled(!voice.isEnabled)}
         />
       )}
