@@ -6,7 +6,7 @@ import {getTileKey, MAX_ZOOM} from './tileMath';
 import {FIELDS_BY_LAYER} from './tileSchema';
 
 /** A page ends in a gap of about half a tile, so a larger page wastes a smaller share. */
-const PAGE_SIZE_BYTES = 16384;
+const PAGE_SIZE_BYTES = 65536;
 
 // MBTiles allows `tiles` to be a view. Most tiles are open land, so a column's consecutive equal
 // tiles are stored as one run, which the view expands by joining a table of all row numbers.

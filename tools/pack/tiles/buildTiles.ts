@@ -13,9 +13,9 @@ import {renderBucketsTask} from './renderBuckets';
 import {ZOOM_BANDS} from './zoomBands';
 
 /** A batch takes about a second, so that the tasks of other stages never wait long for a worker. */
-const BATCH_SIZE_BYTES = 6_000_000;
+const BATCH_SIZE_BYTES = 3_000_000;
 /** The fixed cost of rendering a tile, as an equivalent size of features. */
-const TILE_OVERHEAD_BYTES = 4000;
+const TILE_OVERHEAD_BYTES = 2000;
 
 /** Assumes that even the sparsest bucket has a line across its whole width. */
 function estimateCostBytes({bandIndex, tile, chunks}: Bucket): number {
@@ -37,20 +37,28 @@ function batchBuckets(buckets: readonly Bucket[]): Bucket[][] {
   return batches;
 }
 
-export async function buildTiles(
-  {osm, outputDirectory, workDirectory, runTask, reportProgress}: StageContext,
-  otherSources: Omit<TileSources, 'osm'>,
-): Promise<void> {
-  reportProgress('extracting features');
-  const sources = {osm, ...otherSources};
+async function extractBuckets(
+  {workDirectory, runTask, reportProgress}: StageContext,
+  sources: TileSources,
+): Promise<Bucket[]> {
+  let finishedCount = 0;
   const chunkLists = await Promise.all(
-    EXTRACTOR_NAMES.map(extractorName => {
+    EXTRACTOR_NAMES.map(async extractorName => {
       const filePath = path.join(workDirectory, `${extractorName}.features`);
-      return runTask(extractFeaturesTask, {sources, extractorName, filePath});
+      const chunks = await runTask(extractFeaturesTask, {sources, extractorName, filePath});
+      reportProgress(`extracted ${++finishedCount} of ${EXTRACTOR_NAMES.length} layers`);
+      return chunks;
     }),
   );
+  return groupChunks(chunkLists.flat());
+}
 
-  const batches = batchBuckets(groupChunks(chunkLists.flat()));
+export async function buildTiles(
+  context: StageContext,
+  otherSources: Omit<TileSources, 'osm'>,
+): Promise<void> {
+  const {osm, outputDirectory, runTask, reportProgress} = context;
+  const batches = batchBuckets(await extractBuckets(context, {osm, ...otherSources}));
   // `map` preserves the order of the batches, so that equal inputs give an identical file.
   const renderedBatches = Readable.from(batches).map(batch => runTask(renderBucketsTask, batch), {
     concurrency: 2 * availableParallelism(),

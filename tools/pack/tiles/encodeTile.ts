@@ -64,8 +64,8 @@ function normalizeFeature(feature: LegacyFeature): LegacyFeature {
 }
 
 /**
- * Encodes the features visible at `zoom`, or returns undefined if there are none. Consecutive lines
- * or polygons with the same descriptor become one multi-part feature.
+ * Encodes the features visible at `zoom`, or returns undefined if there are none. Consecutive
+ * features with the same descriptor become one multi-part feature.
  */
 export function encodeTile(
   features: readonly LegacyFeature[],
@@ -79,12 +79,10 @@ export function encodeTile(
       continue;
     }
     const output = normalizeFeature(feature);
-    if (
-      output.type !== POINT_TYPE &&
-      previous?.type === output.type &&
-      previous.tags === output.tags
-    ) {
-      previous.geometry.push(...output.geometry);
+    // The user can tap any point but a house number, so those stay separate features.
+    const isSeparate = output.type === POINT_TYPE && descriptor.layer !== 'buildings';
+    if (!isSeparate && previous?.type === output.type && previous.tags === output.tags) {
+      (previous.geometry as unknown[]).push(...output.geometry);
     } else if (output.geometry.length > 0) {
       layers[descriptor.layer] ??= {features: []};
       layers[descriptor.layer].features.push(output);

@@ -12,14 +12,14 @@ import {
 import {getTileKey, type TileId} from './tileMath';
 import {type BucketGrid, ZOOM_BANDS} from './zoomBands';
 
-const MAX_BUFFERED_LENGTH = 16_000_000;
+const MAX_BUFFERED_LENGTH = 8_000_000;
 
 interface BucketId {
   bandIndex: number;
   tile: TileId;
 }
 
-/** A part of a file. Each line is a descriptor and a geometry, in JSON, separated by a tab. */
+/** A part of a file. Each line is a descriptor and its geometries, in JSON, separated by tabs. */
 export interface BucketChunk extends BucketId {
   filePath: string;
   offset: number;
@@ -36,6 +36,12 @@ export interface FeatureGroup {
   geometries: TileGeometry[];
 }
 
+interface ChunkBuffer {
+  bucketId: BucketId;
+  /** The fields of each line, by the first of them. */
+  fieldsByDescriptor: Map<string, string[]>;
+}
+
 function getBucketKey({bandIndex, tile}: BucketId): number {
   return getTileKey(tile) * ZOOM_BANDS.length + bandIndex;
 }
@@ -43,7 +49,7 @@ function getBucketKey({bandIndex, tile}: BucketId): number {
 class ChunkWriter {
   readonly chunks: BucketChunk[] = [];
   private readonly filePath: string;
-  private readonly buffers = new Map<number, {bucketId: BucketId; lines: string[]}>();
+  private readonly buffers = new Map<number, ChunkBuffer>();
   private bufferedLength = 0;
   private offset = 0;
 
@@ -51,12 +57,17 @@ class ChunkWriter {
     this.filePath = filePath;
   }
 
-  addLine(bucketId: BucketId, line: string): void {
+  addFeature(bucketId: BucketId, descriptorJson: string, geometryJson: string): void {
     const key = getBucketKey(bucketId);
-    const buffer = this.buffers.get(key) ?? {bucketId, lines: []};
+    const buffer = this.buffers.get(key) ?? {
+      bucketId,
+      fieldsByDescriptor: new Map<string, string[]>(),
+    };
     this.buffers.set(key, buffer);
-    buffer.lines.push(line);
-    this.bufferedLength += line.length;
+    const fields = buffer.fieldsByDescriptor.get(descriptorJson) ?? [descriptorJson];
+    buffer.fieldsByDescriptor.set(descriptorJson, fields);
+    fields.push(geometryJson);
+    this.bufferedLength += geometryJson.length;
     if (this.bufferedLength > MAX_BUFFERED_LENGTH) {
       this.flushBuffers();
     }
@@ -65,7 +76,8 @@ class ChunkWriter {
   flushBuffers(): void {
     const {filePath} = this;
     const contents: Buffer[] = [];
-    for (const {bucketId, lines} of this.buffers.values()) {
+    for (const {bucketId, fieldsByDescriptor} of this.buffers.values()) {
+      const lines = [...fieldsByDescriptor.values()].map(fields => fields.join('\t'));
       const content = Buffer.from(lines.join('\n'));
       contents.push(content);
       this.chunks.push({...bucketId, filePath, offset: this.offset, sizeBytes: content.length});
@@ -89,7 +101,7 @@ export function writeBucketChunks(
     ZOOM_BANDS.forEach((band, bandIndex) => {
       if (isInZoomRange(feature.descriptor, band.minZoom, band.maxZoom)) {
         for (const {tile, geometry} of splitGeometry(feature.geometry, grids[bandIndex])) {
-          writer.addLine({bandIndex, tile}, `${descriptorJson}\t${encodeGeometry(geometry)}`);
+          writer.addFeature({bandIndex, tile}, descriptorJson, encodeGeometry(geometry));
         }
       }
     });
@@ -118,13 +130,15 @@ function readChunkLines({filePath, offset, sizeBytes}: BucketChunk): string[] {
 export function readBucket(bucket: Bucket): FeatureGroup[] {
   const groups = new Map<string, FeatureGroup>();
   for (const line of bucket.chunks.flatMap(readChunkLines)) {
-    const [descriptorJson, geometryJson] = line.split('\t');
+    const [descriptorJson, ...geometryJsons] = line.split('\t');
     let group = groups.get(descriptorJson);
     if (!group) {
       group = {descriptor: JSON.parse(descriptorJson), geometries: []};
       groups.set(descriptorJson, group);
     }
-    group.geometries.push(decodeGeometry(geometryJson));
+    for (const geometryJson of geometryJsons) {
+      group.geometries.push(decodeGeometry(geometryJson));
+    }
   }
   return [...groups.values()];
 }

@@ -1,4 +1,4 @@
-import {gzipSync} from 'node:zlib';
+import {constants, gzipSync} from 'node:zlib';
 
 import {gzipSync as gzipInJavaScript} from 'fflate';
 
@@ -6,14 +6,14 @@ import {gzipSync as gzipInJavaScript} from 'fflate';
 const MAX_REPEATED_IMAGE_BYTES = 160;
 
 /** Deflate gains little below this size, and starting zlib costs more than rendering the tile. */
-const MIN_DEFLATED_IMAGE_BYTES = 200;
+const MIN_DEFLATED_IMAGE_BYTES = 128;
 
 export function compressImage(data: Uint8Array): Uint8Array {
   if (data.length < MIN_DEFLATED_IMAGE_BYTES) {
     return gzipInJavaScript(data, {level: 0, mtime: 0});
   }
   // The copy detaches the image from zlib's larger buffer, which would be cloned along with it.
-  return new Uint8Array(gzipSync(data));
+  return new Uint8Array(gzipSync(data, {level: constants.Z_BEST_COMPRESSION}));
 }
 
 /** Stores each distinct tile image once. */

@@ -84,7 +84,8 @@ function getRoadStyle({roadClass, isLink, surface}: Road, tags: OsmTags): LineSt
     detailZoom,
     properties: {
       kind,
-      kind_detail: roadClass,
+      // Streets and rural roads are drawn alike, and most tiles hold nothing else.
+      kind_detail: kind === 'minor_road' && roadClass !== 'service' ? undefined : roadClass,
       is_link: isLink || undefined,
       surface: surface === 'unpaved' ? surface : undefined,
       ...shield,
