@@ -1,6 +1,7 @@
 /**
  * A page is a set of columns of unsigned integers, each in the narrowest type that holds it.
  * The header gives, for each column, its bytes per value and its length as two 32-bit words.
+ * A column of zeros has 0 bytes per value.
  */
 export type Column = Uint8Array | Uint16Array | Uint32Array;
 export type ColumnPage<Names extends readonly string[]> = Record<Names[number], Column>;
@@ -8,7 +9,7 @@ export type ColumnPage<Names extends readonly string[]> = Record<Names[number], 
 const WORD_BYTES = 4;
 
 function getColumnType(valueBytes: number) {
-  if (valueBytes === 1) {
+  if (valueBytes <= 1) {
     return Uint8Array;
   }
   return valueBytes === 2 ? Uint16Array : Uint32Array;
@@ -19,9 +20,9 @@ function alignToWord(byteCount: number): number {
 }
 
 function createColumn(values: readonly number[]): Column {
-  const maximum = values.reduce((first, second) => Math.max(first, second), 1);
+  const maximum = values.reduce((first, second) => Math.max(first, second), 0);
   const ColumnType = getColumnType(Math.ceil((32 - Math.clz32(maximum)) / 8));
-  return new ColumnType(values);
+  return new ColumnType(maximum === 0 ? [] : values);
 }
 
 export function encodeColumnPage<Name extends string>(
@@ -29,7 +30,10 @@ export function encodeColumnPage<Name extends string>(
   valuesByName: Record<Name, readonly number[]>,
 ): Uint8Array {
   const columns = names.map(name => createColumn(valuesByName[name]));
-  const header = columns.flatMap(column => [column.BYTES_PER_ELEMENT, column.length]);
+  const header = columns.flatMap((column, index) => [
+    column.length === 0 ? 0 : column.BYTES_PER_ELEMENT,
+    valuesByName[names[index]].length,
+  ]);
   const parts = [new Uint32Array(header), ...columns];
   const bytes = new Uint8Array(parts.reduce((sum, part) => sum + alignToWord(part.byteLength), 0));
   let byteOffset = 0;
@@ -48,9 +52,12 @@ export function decodeColumnPage<Name extends string>(
   const header = new Uint32Array(buffer, 0, names.length * 2);
   let byteOffset = header.byteLength;
   const entries = names.map((name, index) => {
-    const ColumnType = getColumnType(header[index * 2]);
-    const column = new ColumnType(buffer, byteOffset, header[index * 2 + 1]);
-    byteOffset += alignToWord(column.byteLength);
+    const valueBytes = header[index * 2];
+    const length = header[index * 2 + 1];
+    const ColumnType = getColumnType(valueBytes);
+    const column =
+      valueBytes === 0 ? new ColumnType(length) : new ColumnType(buffer, byteOffset, length);
+    byteOffset += alignToWord(valueBytes * length);
     return [name, column];
   });
   return Object.fromEntries(entries);

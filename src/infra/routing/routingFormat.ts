@@ -62,11 +62,22 @@ export const GRAPH_COLUMNS = [
   'restrictions',
 ] as const;
 
-/** The points between an edge's nodes, as zigzag deltas. Only one of two twins stores them. */
-export const SHAPE_COLUMNS = ['firstPoints', 'deltaXs', 'deltaYs'] as const;
+/**
+ * The points between an edge's nodes, as zigzag deltas. Only the lower of two twins stores them.
+ * `firstPoints` has an entry for each `EDGES_PER_SHAPE_GROUP` edges, and `pointCounts` for each edge.
+ */
+export const SHAPE_COLUMNS = ['firstPoints', 'pointCounts', 'deltaXs', 'deltaYs'] as const;
+export const EDGES_PER_SHAPE_GROUP = 16;
 
 /** For each node, its arcs to and from the nodes that were contracted after it. */
-export const HIERARCHY_COLUMNS = ['firstArcs', 'foreignNodes', 'heads', 'costs', 'masks'] as const;
+export const HIERARCHY_COLUMNS = [
+  'firstArcs',
+  'foreignNodes',
+  'heads',
+  'costs',
+  'maskIndexes',
+  'masks',
+] as const;
 
 /**
  * One car profile for each combination of avoid options. In an arc's mask, bit `profileIndex`

@@ -5,7 +5,7 @@ import {decodeColumnPage, encodeColumnPage} from '@infra/routing/columnPage';
 it('decodes the columns that it encodes, whatever their widths', () => {
   const names = ['first', 'second', 'third'];
   const column = fc
-    .constantFrom(255, 256, 65_535, 65_536, 2 ** 32 - 1)
+    .constantFrom(0, 255, 256, 65_535, 65_536, 2 ** 32 - 1)
     .chain(max => fc.array(fc.integer({min: 0, max})));
 
   fc.assert(

@@ -3,6 +3,7 @@ import {
   decodePosition,
   EDGE_INDEX_BITS,
   EDGE_INDEX_MASK,
+  EDGES_PER_SHAPE_GROUP,
   encodeZigzag,
   GRAPH_COLUMNS,
   NODE_INDEX_BITS,
@@ -124,18 +125,22 @@ function getStoredLine(graph: RoadGraph, edge: number): GridPoint[] {
 
 export function* encodeShapePages(graph: RoadGraph): Generator<Uint8Array> {
   for (let pageIndex = 0; pageIndex < countPages(graph.nodeCount); pageIndex++) {
-    const firstPoints = [0];
+    const firstPoints = [];
+    const pointCounts = [];
     const deltaXs = [];
     const deltaYs = [];
     for (const edge of listGroupEdges(graph, pageIndex, NODES_PER_PAGE)) {
+      if (pointCounts.length % EDGES_PER_SHAPE_GROUP === 0) {
+        firstPoints.push(deltaXs.length);
+      }
       const line = getStoredLine(graph, edge);
       for (let index = 1; index < line.length - 1; index++) {
         deltaXs.push(encodeZigzag(line[index].x - line[index - 1].x));
         deltaYs.push(encodeZigzag(line[index].y - line[index - 1].y));
       }
-      firstPoints.push(deltaXs.length);
+      pointCounts.push(line.length - 2);
     }
-    yield encodeColumnPage(SHAPE_COLUMNS, {firstPoints, deltaXs, deltaYs});
+    yield encodeColumnPage(SHAPE_COLUMNS, {firstPoints, pointCounts, deltaXs, deltaYs});
   }
 }
 

@@ -17,6 +17,7 @@ import {
   decodeGraphPage,
   decodeHierarchyPage,
   decodeShapePage,
+  getFirstPoint,
   getHead,
   getRoad,
   type GraphPage,
@@ -147,12 +148,14 @@ export class GraphReader {
     const pageIndex = edgeId >> EDGE_INDEX_BITS;
     const edgeIndex = edgeId & EDGE_INDEX_MASK;
     const {origin, nodeXs, nodeYs} = this.getGraphPage(pageIndex);
-    const {firstPoints, deltaXs, deltaYs} = this.getShapePage(pageIndex);
+    const shapePage = this.getShapePage(pageIndex);
+    const {pointCounts, deltaXs, deltaYs} = shapePage;
     let x = origin[0] + nodeXs[tail & NODE_INDEX_MASK];
     let y = origin[1] + nodeYs[tail & NODE_INDEX_MASK];
     const shape = [decodePosition(x, y)];
-    const endIndex = firstPoints[edgeIndex + 1];
-    for (let index = firstPoints[edgeIndex]; index < endIndex; index++) {
+    const firstIndex = getFirstPoint(shapePage, edgeIndex);
+    const endIndex = firstIndex + pointCounts[edgeIndex];
+    for (let index = firstIndex; index < endIndex; index++) {
       x += decodeZigzag(deltaXs[index]);
       y += decodeZigzag(deltaYs[index]);
       shape.push(decodePosition(x, y));

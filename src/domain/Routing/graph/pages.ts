@@ -1,6 +1,7 @@
 import {type Column, type ColumnPage, decodeColumnPage} from '@infra/routing/columnPage';
 import type {Road} from '@infra/routing/road';
 import {
+  EDGES_PER_SHAPE_GROUP,
   GRAPH_COLUMNS,
   HIERARCHY_COLUMNS,
   NODE_INDEX_BITS,
@@ -57,6 +58,15 @@ export function getHead(page: GraphPage | HierarchyPage, index: number): number 
   return head < NODES_PER_PAGE
     ? (page.index << NODE_INDEX_BITS) | head
     : page.foreignNodes[head - NODES_PER_PAGE];
+}
+
+export function getFirstPoint({firstPoints, pointCounts}: ShapePage, edgeIndex: number): number {
+  const groupStart = edgeIndex - (edgeIndex % EDGES_PER_SHAPE_GROUP);
+  let firstPoint = firstPoints[groupStart / EDGES_PER_SHAPE_GROUP];
+  for (let index = groupStart; index < edgeIndex; index++) {
+    firstPoint += pointCounts[index];
+  }
+  return firstPoint;
 }
 
 export function getRoad(page: GraphPage, edgeIndex: number): Road {

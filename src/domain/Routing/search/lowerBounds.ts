@@ -54,10 +54,10 @@ function* searchBackward(
 
   function expandNode(node: number, cost: number) {
     const page = graph.getHierarchyPage(node >> NODE_INDEX_BITS);
-    const {firstArcs, costs, masks} = page;
+    const {firstArcs, costs, maskIndexes, masks} = page;
     const endArc = firstArcs[(node & NODE_INDEX_MASK) + 1];
     for (let arc = firstArcs[node & NODE_INDEX_MASK]; arc < endArc; arc++) {
-      if (masks[arc] & profileBit) {
+      if (masks[maskIndexes[arc]] & profileBit) {
         relaxNode(getHead(page, arc), cost + costs[arc]);
       }
     }
@@ -112,10 +112,10 @@ export function* createHierarchyBound(
       return bound;
     }
     bound = downwardCosts.get(node) ?? UNREACHABLE;
-    const {firstArcs, heads, costs, masks} = page;
+    const {firstArcs, heads, costs, maskIndexes, masks} = page;
     const endArc = firstArcs[nodeIndex + 1];
     for (let arc = firstArcs[nodeIndex]; arc < endArc; arc++) {
-      if (masks[arc] & profileBit) {
+      if (masks[maskIndexes[arc]] & profileBit) {
         let headBound = bounds[heads[arc]];
         if (headBound === NOT_COMPUTED) {
           headBound = getLowerBound(getHead(page, arc));

@@ -2,6 +2,7 @@ import {encodeColumnPage} from '@infra/routing/columnPage';
 import {CAR_PROFILE_COUNT, HIERARCHY_COLUMNS, NODES_PER_PAGE} from '@infra/routing/routingFormat';
 
 import {countPages, encodeHeads, listPageNodes} from '../graphPages';
+import {IndexTable} from '../IndexTable';
 import type {Hierarchy} from './contraction';
 
 /** Every search visits core nodes from all over the country, so they get pages of their own. */
@@ -31,12 +32,14 @@ function listArcs({outgoing, incoming}: Hierarchy, node: number, ids: Uint32Arra
 
 function encodeHierarchyPage(pageIndex: number, arcsByNode: Arc[][]): Uint8Array {
   const arcs = arcsByNode.flat();
+  const masks = new IndexTable<number>();
   const firstArcs = [0];
   arcsByNode.forEach((nodeArcs, index) => firstArcs.push(firstArcs[index] + nodeArcs.length));
   return encodeColumnPage(HIERARCHY_COLUMNS, {
     firstArcs,
     costs: arcs.map(({cost}) => cost),
-    masks: arcs.map(({mask}) => mask),
+    maskIndexes: arcs.map(({mask}) => masks.addValue(mask)),
+    masks: masks.values,
     ...encodeHeads(
       pageIndex,
       arcs.map(({head}) => head),
