@@ -6,6 +6,7 @@ import type {Fix, LatLon} from '@types';
 import {getDistanceM} from '@utils/geo';
 
 import {useContainer} from './useContainer';
+import {useIsForeground} from './useIsForeground';
 
 const POSITION_STEP_M = 25;
 
@@ -17,17 +18,18 @@ export function useLocationStatus() {
 
 /**
  * Runs GPS while the screen is focused and returns the latest fix that is at least
- * `minimumDistanceM` from the previous result. An unfocused screen does not re-render.
+ * `minimumDistanceM` from the previous result. A hidden screen does not re-render.
  */
 export function useLiveFix(minimumDistanceM = 0): Fix | null {
   const {locationStore} = useContainer();
   const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
   const [fix, setFix] = useState(locationStore.getState().fix);
 
   useFocusEffect(useCallback(() => locationStore.getState().acquireLocation(), [locationStore]));
 
   useEffect(() => {
-    if (!isFocused) {
+    if (!isVisible) {
       return;
     }
     const updateFix = ({fix: nextFix}: {fix: Fix | null}) => {
@@ -37,7 +39,7 @@ export function useLiveFix(minimumDistanceM = 0): Fix | null {
     };
     updateFix(locationStore.getState());
     return locationStore.subscribe(updateFix);
-  }, [fix, isFocused, locationStore, minimumDistanceM]);
+  }, [fix, isVisible, locationStore, minimumDistanceM]);
 
   return fix;
 }
