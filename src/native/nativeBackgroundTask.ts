@@ -37,7 +37,11 @@ function startForegroundService({title, description}: BackgroundNotification): P
 
 async function startTask(notification: BackgroundNotification): Promise<void> {
   if (!BackgroundService.isRunning()) {
-    await startForegroundService(notification);
+    await startForegroundService(notification).catch(async error => {
+      // The library still counts a service that refused to start as running.
+      await BackgroundService.stop();
+      throw error;
+    });
     // The service does not depend on the answer: a refusal only hides its notification.
     await requestNotifications();
   }

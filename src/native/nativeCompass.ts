@@ -1,22 +1,14 @@
-import {Platform} from 'react-native';
 import {magnetometer, orientation, setUpdateIntervalForType} from 'react-native-sensors';
 
 import type {CompassService} from '@services';
-import {normalizeDegrees, RADIANS_PER_DEGREE} from '@utils/geo';
+
+import {createHeadingConverter} from './screenHeading';
 
 const UPDATE_INTERVAL_MS = 100;
 
-/**
- * On Android, yaw is the azimuth of the phone's top edge, clockwise. On iOS it is the angle of the
- * right edge from north, counterclockwise.
- */
-function getHeadingDeg(yawRad: number): number {
-  const yawDeg = yawRad / RADIANS_PER_DEGREE;
-  return normalizeDegrees(Platform.OS === 'ios' ? -yawDeg - 90 : yawDeg);
-}
-
 export const nativeCompass: CompassService = {
   watchHeading(onHeading, onUnavailable) {
+    const getHeadingDeg = createHeadingConverter();
     setUpdateIntervalForType('orientation', UPDATE_INTERVAL_MS);
     setUpdateIntervalForType('magnetometer', UPDATE_INTERVAL_MS);
 
@@ -26,7 +18,7 @@ export const nativeCompass: CompassService = {
     function startOrientation() {
       subscription.unsubscribe();
       subscription = orientation.subscribe({
-        next: ({yaw}) => onHeading(getHeadingDeg(yaw)),
+        next: attitude => onHeading(getHeadingDeg(attitude)),
         error: onUnavailable,
       });
     }

@@ -36,6 +36,9 @@ export const nativeClipboard: ClipboardService = {
   copyText: text => Clipboard.setString(text),
 };
 
+/** The system returns the launch URL again to every later watch. */
+let reportedLaunchUrl: string | null = null;
+
 export const nativeLinks: LinkService = {
   openUrl: url => Linking.openURL(url),
 
@@ -43,7 +46,8 @@ export const nativeLinks: LinkService = {
     let isWatching = true;
     const subscription = Linking.addEventListener('url', event => listener(event.url));
     Linking.getInitialURL().then(url => {
-      if (url && isWatching) {
+      if (url && url !== reportedLaunchUrl && isWatching) {
+        reportedLaunchUrl = url;
         listener(url);
       }
     });

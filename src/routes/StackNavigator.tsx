@@ -24,9 +24,12 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// A full-screen back gesture would compete with maps, sliders and swipeable rows.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 export function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} options={{animation: 'fade'}} />
       <Stack.Screen name="PinPicker" component={PinPickerScreen} />

@@ -25,7 +25,7 @@ export interface PermissionService {
 
 export interface CompassService {
   /**
-   * Reports the tilt-compensated heading of the phone's top edge, in degrees clockwise from
+   * Reports the direction in which the user faces, at any tilt, in degrees clockwise from
    * magnetic north. Calls `onUnavailable` when the phone has no magnetometer.
    */
   watchHeading(onHeading: (magneticDeg: number) => void, onUnavailable: () => void): Unsubscribe;

@@ -9,6 +9,9 @@ import type {
 } from '@services';
 import type {Fix} from '@types';
 
+/** An older fix is dropped when the app returns to the foreground. */
+const MAX_FIX_AGE_MS = 120_000;
+
 export type LocationStatus = LocationPermission | 'provider_disabled';
 
 export interface LocationConsumer {
@@ -43,6 +46,7 @@ export function createLocationStore(
   let isForeground = true;
   let stopWatch: Unsubscribe | null = null;
   let shownNotification: BackgroundNotification | undefined;
+  let hasBackgroundTaskFailed = false;
   // Starting and stopping are asynchronous; chaining keeps them in call order.
   let backgroundTaskQueue = Promise.resolve();
 
@@ -84,7 +88,9 @@ export function createLocationStore(
     if (store.getState().status === 'provider_disabled') {
       clearWatch();
     }
-    store.setState(({fix}) => ({status: permission, fix: hasPermission() ? fix : null}));
+    const {fix} = store.getState();
+    const isFixUsable = hasPermission() && fix && Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS;
+    store.setState({status: permission, fix: isFixUsable ? fix : null});
     syncServices();
   }
 
@@ -101,6 +107,11 @@ export function createLocationStore(
     }
   }
 
+  function handleBackgroundTaskError(error: unknown): void {
+    hasBackgroundTaskFailed = true;
+    onBackgroundTaskError(error);
+  }
+
   function clearWatch(): void {
     stopWatch?.();
     stopWatch = null;
@@ -112,13 +123,15 @@ export function createLocationStore(
       consumer => consumer.backgroundNotification,
     )?.backgroundNotification;
 
-    if (notification !== shownNotification) {
+    // Android refuses to start the task from the background, so a failure is retried on return.
+    if (notification !== shownNotification || (hasBackgroundTaskFailed && isForeground)) {
+      hasBackgroundTaskFailed = false;
       shownNotification = notification;
       backgroundTaskQueue = backgroundTaskQueue
         .then(() =>
           notification ? backgroundTask.startTask(notification) : backgroundTask.stopTask(),
         )
-        .catch(onBackgroundTaskError);
+        .catch(handleBackgroundTaskError);
     }
 
     if (notification || (isForeground && activeConsumers.length > 0)) {

@@ -75,3 +75,10 @@ it.each([
 
   expect(callbacks.onError).toHaveBeenCalledTimes(1);
 });
+
+it('keeps a page that answers a form with status 422', () => {
+  renderWebView();
+  emitViewEvent('onHttpError', {statusCode: 422});
+
+  expect(callbacks.onError).not.toHaveBeenCalled();
+});

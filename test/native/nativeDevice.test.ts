@@ -54,3 +54,12 @@ it('reports nothing for a launch with no URL', async () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+it('reports the launch URL only once', async () => {
+  Linking.getInitialURL.mockResolvedValue('geo:-32.9,-68.8');
+  nativeLinks.watchIncomingUrls(listener);
+  nativeLinks.watchIncomingUrls(listener);
+  await flushPromises();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

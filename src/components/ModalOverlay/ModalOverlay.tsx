@@ -15,7 +15,8 @@ export function ModalOverlay({justifyContent, onDismiss, children}: ModalOverlay
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present a modal while another one is animating out.
+      animationType="none"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}>
       <Box flex={1} backgroundColor="scrim">

@@ -1,7 +1,9 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useMapPack} from '@domain/MapPack/useCases/useMapPack';
 import {useFormatter} from '@hooks/useFormatter';
+import {useServices} from '@hooks/useServices';
 
 import {Box} from '../Box/Box';
 import {Button} from '../Button/Button';
@@ -17,6 +19,13 @@ export function PackProgressCard() {
   const {t} = useTranslation();
   const {formatByteCount} = useFormatter();
   const {state, progress, cancelDownload} = useMapPack();
+  const {keepAwake} = useServices();
+
+  // iOS suspends the app, and with it the download, when the screen locks.
+  useEffect(() => {
+    keepAwake.setKeepAwake(state === 'downloading');
+    return () => keepAwake.setKeepAwake(false);
+  }, [keepAwake, state]);
 
   const isComplete = state === 'ready' && !progress;
   const fraction = progress ? progress.completedBytes / progress.totalBytes : Number(isComplete);

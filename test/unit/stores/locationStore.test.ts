@@ -22,6 +22,7 @@ async function createFixture(permission = 'granted') {
   return {
     ...store.getState(),
     store,
+    services,
     setConditions: device.conditions.setState,
     readOutputs: () => flushPromises().then(device.outputs.getState),
   };
@@ -104,4 +105,27 @@ it('opens the app settings to enable a denied permission', async () => {
   await enableLocation();
 
   expect((await readOutputs()).openedUrls).toEqual(['settings:app']);
+});
+
+it('retries a refused background task on returning to the foreground', async () => {
+  const {services, acquireLocation, setConditions, readOutputs} = await createFixture();
+  jest.spyOn(services.backgroundTask, 'startTask').mockRejectedValueOnce(new Error('Refused'));
+  setConditions({isForeground: false});
+  acquireLocation(guidance);
+  await flushPromises();
+
+  setConditions({isForeground: true});
+
+  expect(await readOutputs()).toMatchObject(guidance);
+});
+
+it('drops an old fix on returning to the foreground', async () => {
+  const {store, setConditions} = await createFixture();
+  setConditions({isForeground: false});
+  store.setState({fix: {lat: -34.6, lon: -58.38, timestampMs: Date.now() - 3_600_000}});
+
+  setConditions({isForeground: true});
+  await flushPromises();
+
+  expect(store.getState().fix).toBeNull();
 });
