@@ -3,8 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {pressButton, pressControl} from '../support/renderApp';
 import {
   createWalkFixes,
-  openTracker,
   listTrackKeys,
+  openTracker,
   seedTracks,
   stopAndSave,
 } from '../support/trackerFlows';

@@ -7,8 +7,8 @@ import {openSamplePack} from '../support/samplePack';
 import {dragMap, getMapProps, getOverlayFeatures} from '../support/testMapRenderer';
 import {
   createWalkFixes,
-  openTracker,
   listTrackKeys,
+  openTracker,
   seedTracks,
   startRun,
   stopAndSave,

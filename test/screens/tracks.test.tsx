@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {fillField, pressButton} from '../support/renderApp';
 import {getOverlayFeatures} from '../support/testMapRenderer';
-import {openTracks, listTrackKeys, seedTracks} from '../support/trackerFlows';
+import {listTrackKeys, openTracks, seedTracks} from '../support/trackerFlows';
 
 const withOneTrack = {seedStorage: seedTracks(1)};
 

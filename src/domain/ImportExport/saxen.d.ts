@@ -1,6 +1,6 @@
 /** The documented part of the API that the importer uses. The package ships no types. */
 declare module 'saxen' {
-  export class Parser {
+  interface StreamingParser {
     on(
       event: 'openTag',
       listener: (name: string, getAttributes: () => Record<string, string | undefined>) => void,
@@ -10,4 +10,6 @@ declare module 'saxen' {
     write(xml: string): this;
     end(): Error | null;
   }
+
+  export const Parser: new () => StreamingParser;
 }

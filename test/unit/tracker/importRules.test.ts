@@ -1,6 +1,7 @@
+import {deflateRawSync} from 'node:zlib';
+
 import fc from 'fast-check';
 import {strToU8, zipSync} from 'fflate';
-import {deflateRawSync} from 'node:zlib';
 
 import {
   ImportError,

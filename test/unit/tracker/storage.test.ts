@@ -13,10 +13,10 @@ import {addPointToTotals, EMPTY_TOTALS} from '@domain/Track/trackTotals';
 import type {KeyValueStorage} from '@services';
 
 import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {appendFixes} from '../../../tools/common/replayRecording';
 import {saveSimulatedTrack} from '../../../tools/common/saveSimulatedTrack';
 import {simulateActivity, SIMULATION_START_MS} from '../../../tools/common/simulateActivity';
 import formatOneEntries from '../../fixtures/storage-format-1/tracks.json';
-import {appendFixes} from '../../../tools/common/replayRecording';
 
 /** One point per fix, which fills two chunks and part of a third. */
 const DRIVE = simulateActivity({speedMps: 20, durationS: 599});
