@@ -153,6 +153,15 @@ describe('while recording', () => {
     expect(screen.getByText('200 m')).toBeOnTheScreen();
   });
 
+  it('does not render in the background', async () => {
+    const app = await startRun();
+
+    await app.setConditions({isForeground: false});
+    await app.emitFixes(createWalkFixes(0, 200));
+
+    expect(screen.getByText('0 m')).toBeOnTheScreen();
+  });
+
   it('ignores a cached first fix from another place', async () => {
     const app = await startRun();
     const cachedFix = {

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Box, Row, Text} from '@components';
 import {getElapsedMs, type RecordingHeader} from '@domain/Track/recording';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsForeground} from '@hooks/useIsForeground';
 
 /** Shorter than a second, so that timer drift never skips a displayed value. */
 const TICK_INTERVAL_MS = 250;
@@ -18,6 +19,7 @@ function getElapsedS(header: RecordingHeader): number {
 
 export function ElapsedTime({header}: {header: RecordingHeader}) {
   const {t} = useTranslation();
+  const isTicking = useIsForeground() && header.state === 'recording';
   const [elapsedS, setElapsedS] = useState(() => getElapsedS(header));
   const text = useFormatter().formatStopwatch(elapsedS);
 
@@ -25,9 +27,12 @@ export function ElapsedTime({header}: {header: RecordingHeader}) {
     useCallback(() => {
       const updateElapsed = () => setElapsedS(getElapsedS(header));
       updateElapsed();
+      if (!isTicking) {
+        return;
+      }
       const timer = setInterval(updateElapsed, TICK_INTERVAL_MS);
       return () => clearInterval(timer);
-    }, [header]),
+    }, [header, isTicking]),
   );
 
   return (

@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 
 import {useContainer} from '@hooks/useContainer';
+import {useIsForeground} from '@hooks/useIsForeground';
 import {useLocationStatus} from '@hooks/useLocation';
 import type {Fix} from '@types';
 
@@ -10,16 +11,17 @@ const MAX_READY_ACCURACY_M = 25;
 
 export type GpsSignal = 'off' | 'searching' | 'weak' | 'ready';
 
-/** Runs GPS while the screen is focused and `isEnabled`. `fix` keeps its value when GPS stops. */
+/** Runs GPS while the screen is visible and `isEnabled`. `fix` keeps its value when GPS stops. */
 export function useGpsSignal(isEnabled: boolean): {fix: Fix | null; signal: GpsSignal} {
   const {locationStore} = useContainer();
   const {status} = useLocationStatus();
+  const isActive = useIsForeground() && isEnabled;
   const [fix, setFix] = useState<Fix | null>(null);
   const [signal, setSignal] = useState<GpsSignal>('searching');
 
   useFocusEffect(
     useCallback(() => {
-      if (!isEnabled) {
+      if (!isActive) {
         return;
       }
       let timer: ReturnType<typeof setTimeout> | undefined;
@@ -42,7 +44,7 @@ export function useGpsSignal(isEnabled: boolean): {fix: Fix | null; signal: GpsS
         clearTimeout(timer);
         releaseLocation();
       };
-    }, [isEnabled, locationStore]),
+    }, [isActive, locationStore]),
   );
 
   return status === 'granted' ? {fix, signal} : {fix: null, signal: 'off'};

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useStore} from 'zustand';
 
 import {useIsAdvanced} from '@domain/Entitlement/useCases/useIsAdvanced';
 import {useTracks} from '@domain/Track/useCases/useTracks';
 import {useContainer} from '@hooks/useContainer';
+import {useForegroundStore} from '@hooks/useForegroundStore';
 import {useSettings} from '@hooks/useSettings';
 import type {Activity} from '@types';
 
@@ -11,7 +11,8 @@ import type {TabScreenProps} from '../screenParams';
 import {useGpsSignal} from './useGpsSignal';
 
 export function useTrackerScreen({navigation}: TabScreenProps<'Tracker'>) {
-  const {recording, hasWriteError, ...actions} = useStore(useContainer().recordingStore);
+  const {recordingStore} = useContainer();
+  const {recording, hasWriteError, ...actions} = useForegroundStore(recordingStore, state => state);
   const {settings, updateSettings} = useSettings();
   const {data: tracks = []} = useTracks();
   const isAdvanced = useIsAdvanced();

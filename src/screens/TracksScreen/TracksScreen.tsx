@@ -50,7 +50,7 @@ export function TracksScreen(props: StackScreenProps<'Tracks'>) {
       onBack={screen.goBack}
       headerAccessory={
         <IconButton
-          icon="import-export"
+          icon="drive-folder-upload"
           color="primary"
           label={t('settings.importExport')}
           onPress={screen.openImportExport}
