@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 
@@ -11,6 +12,7 @@ import {openAppPage} from '../browser/appPage';
 import {launchChromium} from '../browser/launchChromium';
 import {startPreviewServer} from '../browser/previewServer';
 import {ensureSamplePack} from '../sample/ensureSamplePack';
+import {auditControls} from './auditControls';
 import type {Scene} from './scene';
 import {allScenes} from './scenes/allScenes';
 
@@ -76,12 +78,32 @@ async function captureScene(
       await app.waitForMaps();
       await saveScreenshot(colorScheme);
     }
+    app.problems.push(...(await auditControls(app.page)));
   } catch (error) {
     app.problems.push(String(error));
     await saveScreenshot('failed');
   }
   await app.page.close();
   return app.problems;
+}
+
+/** Takes captures from a queue that several browsers share, until it is empty. */
+async function drainCaptures(
+  queue: Capture[],
+  previewUrl: string,
+  options: Options,
+): Promise<void> {
+  const browser = await launchChromium();
+  for (let capture = queue.shift(); capture; capture = queue.shift()) {
+    const problems = await captureScene(browser, previewUrl, capture, options);
+    console.log(
+      [`${capture.scene.name} ${capture.language} ${capture.size}`, ...problems].join('\n  '),
+    );
+    if (problems.length > 0) {
+      process.exitCode = 1;
+    }
+  }
+  await browser.close();
 }
 
 runCommand(async () => {
@@ -92,20 +114,10 @@ runCommand(async () => {
       options.language.flatMap(language => options.size.map(size => ({scene, language, size}))),
     );
 
-  const browser = await launchChromium();
   const server = await startPreviewServer(options.pack ?? (await ensureSamplePack()), ['--bundle']);
-  try {
-    for (const capture of captures) {
-      const problems = await captureScene(browser, server.url, capture, options);
-      console.log(
-        [`${capture.scene.name} ${capture.language} ${capture.size}`, ...problems].join('\n  '),
-      );
-      if (problems.length > 0) {
-        process.exitCode = 1;
-      }
-    }
-  } finally {
-    server.stopServer();
-    await browser.close();
-  }
+  const browserCount = Math.ceil(availableParallelism() / 2);
+  await Promise.all(
+    Array.from({length: browserCount}, () => drainCaptures(captures, server.url, options)),
+  );
+  server.stopServer();
 });

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import {type PropsWithChildren, type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -12,7 +12,7 @@ import {Text} from '../Text/Text';
 
 interface SwipeableCardProps extends PropsWithChildren {
   /** A control beside the pressable content. */
-  accessory?: PropsWithChildren['children'];
+  accessory?: ReactNode;
   onPress(): void;
   onDelete(): void;
 }
@@ -20,6 +20,8 @@ interface SwipeableCardProps extends PropsWithChildren {
 /** A list card that reveals Delete when swiped left. Screen readers get Delete as an action. */
 export function SwipeableCard({accessory, onPress, onDelete, children}: SwipeableCardProps) {
   const {t} = useTranslation();
+  // The card follows the finger, so the end of a swipe can also count as a press.
+  const isSwipedRef = useRef(false);
 
   const renderDeleteButton = () => (
     <PressableBox
@@ -42,12 +44,14 @@ export function SwipeableCard({accessory, onPress, onDelete, children}: Swipeabl
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       containerStyle={styles.container}
       renderRightActions={renderDeleteButton}>
       <Card flexDirection="row" alignItems="center">
         <PressableBox
           flex={1}
-          onPress={onPress}
+          onPress={() => !isSwipedRef.current && onPress()}
           accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
           onAccessibilityAction={onDelete}>
           {children}
