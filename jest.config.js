@@ -61,6 +61,7 @@ module.exports = {
       // Metro loads these sources. In the CommonJS build, gesture callbacks do not become worklets.
       moduleNameMapper: {
         '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
         '^react-native-gesture-handler/(ReanimatedSwipeable)$':
           'react-native-gesture-handler/src/components/$1',
       },

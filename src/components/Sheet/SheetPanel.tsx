@@ -7,6 +7,9 @@ export function SheetPanel({style, ...boxProps}: BoxProps) {
   return (
     <Box
       backgroundColor="surface"
+      borderWidth={1}
+      borderBottomWidth={0}
+      borderColor="cardBorder"
       borderTopLeftRadius="sheet"
       borderTopRightRadius="sheet"
       style={[shadows.sheet, style]}
