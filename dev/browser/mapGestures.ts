@@ -12,21 +12,23 @@ export async function longPressMap(app: AppPage): Promise<void> {
   await app.page.mouse.up();
 }
 
-export async function dragMap(app: AppPage): Promise<void> {
-  await app.waitForMaps();
-  await app.page.mouse.move(FREE_POINT.x, FREE_POINT.y);
-  await app.page.mouse.down();
-  await app.page.mouse.move(FREE_POINT.x + 40, FREE_POINT.y, {steps: 4});
-  await app.page.mouse.up();
-}
-
-/** Zooms by whole levels with MapLibre's keyboard shortcut; a negative count zooms out. */
-export async function zoomMap(app: AppPage, levelCount: number): Promise<void> {
+/** Uses MapLibre's keyboard shortcuts: on a busy machine, a slow drag turns into a long press. */
+async function pressMapKeys(app: AppPage, keys: string[]): Promise<void> {
   await app.waitForText(app.t('map.credit'));
   await app.waitForMaps();
   // With reduced motion, each step is complete before the next key press.
   await app.page.emulateMedia({reducedMotion: 'reduce'});
-  for (let level = 0; level < Math.abs(levelCount); level++) {
-    await app.page.locator('canvas:visible').press(levelCount < 0 ? '-' : '=');
+  const canvas = app.page.locator('canvas:visible');
+  for (const key of keys) {
+    await canvas.press(key);
   }
+  await canvas.blur();
+}
+
+export function panMap(app: AppPage): Promise<void> {
+  return pressMapKeys(app, ['ArrowLeft']);
+}
+
+export function zoomMapOut(app: AppPage, levelCount: number): Promise<void> {
+  return pressMapKeys(app, Array(levelCount).fill('-'));
 }

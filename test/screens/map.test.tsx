@@ -122,10 +122,27 @@ describe('compass', () => {
     expect(getCamera()).toMatchObject({center: MENDOZA, bearingDeg: 0});
   });
 
-  it('is hidden on a phone with no sensor', async () => {
+  it('is hidden at rest on a phone with no sensor', async () => {
     await renderApp({conditions: {magneticHeadingDeg: null}});
 
     expect(screen.queryByRole('button', {name: /Reset north/})).toBeNull();
+  });
+
+  it('shows the GPS course while moving on a phone with no sensor', async () => {
+    const app = await renderApp({conditions: {magneticHeadingDeg: null}});
+
+    await app.emitFixes([{...RETIRO, speedMps: 10, courseDeg: 120}]);
+
+    expect(screen.getByText('120°')).toBeOnTheScreen();
+  });
+
+  it('resets a rotated map on a phone with no sensor', async () => {
+    await renderApp({conditions: {magneticHeadingDeg: null}});
+    await dragMap({center: MENDOZA, bearingDeg: 70});
+
+    await pressButton('Reset north');
+
+    expect(getCamera()).toMatchObject({center: MENDOZA, bearingDeg: 0});
   });
 
   it('releases the sensor and GPS while another screen is in front', async () => {

@@ -2,7 +2,7 @@ import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 import type {StorageService} from '@services';
 
 import type {AppPage} from '../../browser/appPage';
-import {dragMap, longPressMap, zoomMap} from '../../browser/mapGestures';
+import {longPressMap, panMap, zoomMapOut} from '../../browser/mapGestures';
 import type {Scene} from '../scene';
 
 const TRANSIT_LAYERS = {streets: true, transit: true, pois: false};
@@ -28,22 +28,22 @@ export const mapScenes: Scene[] = [
   {
     name: 'map-country',
     setup: {conditions: {position: LA_PAMPA}},
-    reachState: app => zoomMap(app, -12),
+    reachState: app => zoomMapOut(app, 12),
   },
   {
     name: 'map-lakes',
     setup: {conditions: {position: BARILOCHE}},
-    reachState: app => zoomMap(app, -7),
+    reachState: app => zoomMapOut(app, 7),
   },
   {
     name: 'map-gravel',
     setup: {conditions: {position: TRES_LAGOS}},
-    reachState: app => zoomMap(app, -9),
+    reachState: app => zoomMapOut(app, 9),
   },
   {
     name: 'map-transit',
     setup: {settings: {mapLayers: TRANSIT_LAYERS}},
-    reachState: app => zoomMap(app, -2),
+    reachState: app => zoomMapOut(app, 2),
   },
   {name: 'map-no-compass', setup: {conditions: {magneticHeadingDeg: null}}},
   {name: 'map-location-off', setup: {conditions: {permission: 'denied'}}},
@@ -58,7 +58,7 @@ export const mapScenes: Scene[] = [
     name: 'map-category-moved',
     async reachState(app) {
       await app.pressButton(app.t('category.groups.fuel'));
-      await dragMap(app);
+      await panMap(app);
     },
   },
   {name: 'map-dropped-pin', reachState: longPressMap},

@@ -7,7 +7,8 @@ export const map = {
   following: 'Following your location',
   locating: 'Finding your location…',
   outsideCoverage: 'You are outside the map of Argentina',
-  resetNorth: 'Reset north. Heading {{degrees}}°',
+  resetNorth: 'Reset north',
+  heading: 'Heading {{degrees}}°',
   scale: 'Scale: {{distance}}',
   locationBanner: {
     showingCapital: 'Showing Buenos Aires',

@@ -9,7 +9,8 @@ export const map: typeof english = {
   following: 'Siguiendo tu ubicación',
   locating: 'Buscando tu ubicación…',
   outsideCoverage: 'Estás fuera del mapa de Argentina',
-  resetNorth: 'Orientar al norte. Rumbo {{degrees}}°',
+  resetNorth: 'Orientar al norte',
+  heading: 'Rumbo {{degrees}}°',
   scale: 'Escala: {{distance}}',
   locationBanner: {
     showingCapital: 'Mostrando Buenos Aires',

@@ -62,7 +62,7 @@ export function createPinOverlay(places: readonly Place[]): Overlay {
       {
         id: 'name',
         type: 'symbol',
-        layout: {...NAME_LAYOUT, 'text-field': ['get', 'name'], 'text-radial-offset': 0.5},
+        layout: {...NAME_LAYOUT, 'text-field': ['get', 'name'], 'text-radial-offset': 0.8},
         paint: createTextPaint(flavor.city_label, flavor.city_label_halo),
       },
       {

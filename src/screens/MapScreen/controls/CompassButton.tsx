@@ -7,6 +7,7 @@ import {useAppTheme} from '@hooks/useAppTheme';
 import {useHeading} from '@hooks/useHeading';
 import {shadows, sizes} from '@theme/metrics';
 import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import {joinDetails} from '@utils/text';
 
 import type {ViewportStore} from '../useCameraControl';
 
@@ -20,19 +21,24 @@ interface CompassButtonProps {
   onPress(): void;
 }
 
-/** The needle points to true north. While the map is rotated, a dot marks the map's north. */
+/** The needle points to true north and needs the sensor. The dot marks the map's north. */
 export function CompassButton({viewportStore, onPress}: CompassButtonProps) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {headingDeg, hasSensor} = useHeading();
   const mapBearingDeg = useStore(viewportStore, ({bearingDeg}) => Math.round(bearingDeg) % 360);
+  const hasHeading = headingDeg !== null;
+  const hasNeedle = hasSensor && hasHeading;
 
-  if (!hasSensor || headingDeg === null) {
+  if (!hasHeading && mapBearingDeg === 0) {
     return null;
   }
   return (
     <PressableBox
-      aria-label={t('map.resetNorth', {degrees: headingDeg})}
+      aria-label={joinDetails(
+        t('map.resetNorth'),
+        hasHeading && t('map.heading', {degrees: headingDeg}),
+      )}
       onPress={onPress}
       alignSelf="flex-end"
       alignItems="center"
@@ -52,15 +58,19 @@ export function CompassButton({viewportStore, onPress}: CompassButtonProps) {
             strokeDasharray={TICK_PATTERN}
             strokeDashoffset={TICK_WIDTH / 2}
           />
-          {mapBearingDeg !== 0 && <Circle cy={-DIAL_RADIUS} r={3.2} fill={colors.primary} />}
+          {(mapBearingDeg !== 0 || !hasNeedle) && (
+            <Circle cy={-DIAL_RADIUS} r={3.2} fill={colors.primary} />
+          )}
         </G>
-        <G transform={`rotate(${-headingDeg})`}>
-          <Path d="M0-12 4 0H-4z" fill={colors.danger} />
-          <Path d="M0 12 4 0H-4z" fill={colors.outline} />
-        </G>
+        {hasNeedle && (
+          <G transform={`rotate(${-headingDeg})`}>
+            <Path d="M0-12 4 0H-4z" fill={colors.danger} />
+            <Path d="M0 12 4 0H-4z" fill={colors.outline} />
+          </G>
+        )}
       </Svg>
       <Text variant="micro" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-        {`${headingDeg}°`}
+        {hasHeading ? `${headingDeg}°` : 'N'}
       </Text>
     </PressableBox>
   );
