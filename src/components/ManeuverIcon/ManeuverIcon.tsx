@@ -29,7 +29,11 @@ const ARROWS: Record<Exclude<Maneuver, 'arrive'>, ArrowShape> = {
   slight_right: SLIGHT_TURN,
   slight_left: mirrorArrow(SLIGHT_TURN),
   u_turn: {path: 'M19 21.5V9a5.5 5.5 0 0 0-11 0v5', head: {x: 8, y: 14, angleDeg: 180}},
-  roundabout: {path: 'M13 22.5V18.5a8 8 0 1 0-8-8', head: {x: 5, y: 11, angleDeg: 168, scale: 0.8}},
+  roundabout: {
+    path: 'M13 22.5V18.5a8 8 0 1 0-7.5-10.7',
+    head: {x: 5.5, y: 7.8, angleDeg: 195, scale: 0.75},
+    branchPath: 'M5.5 7.8A8 8 0 0 0 13 18.5',
+  },
 };
 
 function getArrowShape(maneuver: keyof typeof ARROWS, {fork, ramp}: Step): ArrowShape {

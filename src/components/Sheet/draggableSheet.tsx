@@ -9,7 +9,7 @@ function SheetBackground({style}: BottomSheetBackgroundProps) {
   return <SheetPanel pointerEvents="none" style={style} />;
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   return (
     <Box height={SHEET_HANDLE_HEIGHT} alignItems="center" justifyContent="center">
       <Box width={36} height={4} borderRadius="pill" backgroundColor="outline" opacity={0.45} />

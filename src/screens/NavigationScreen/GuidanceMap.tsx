@@ -11,11 +11,11 @@ import {getRemainingBounds, locateOnRoute} from '@domain/Navigation/indexedRoute
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {isSessionActive} from '@domain/Navigation/navSession';
 import {createRouteDrawing} from '@domain/Navigation/routeDrawing';
+import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {getPlaceTitle} from '@i18n/placeText';
 import type {MapInsets} from '@services';
 import type {ColorScheme} from '@types';
 
-import {shortenRoadName} from './shortenRoadName';
 import type {CameraMode} from './useNavigationScreen';
 
 /** Distance from the puck to the bottom of the free map area. */

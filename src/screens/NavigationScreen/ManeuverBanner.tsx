@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, Card, Row, LaneIcon, ManeuverIcon} from '@components';
+import {Box, Card, LaneIcon, ManeuverIcon, Row} from '@components';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {getRemainingStops} from '@domain/Navigation/navSession';
 import {getUpcomingStep} from '@domain/Navigation/progress';
+import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {describeStep} from '@domain/Routing/stepText';
 import {useFormatter} from '@hooks/useFormatter';
 import {getPlaceTitle} from '@i18n/placeText';
@@ -11,7 +12,6 @@ import type {Lane, Maneuver, Step} from '@types';
 
 import {BannerFooter} from './BannerFooter';
 import {GuidanceText} from './GuidanceText';
-import {shortenRoadName} from './shortenRoadName';
 
 const NOW_DISTANCE_M = 10;
 const LANE_DISTANCE_M = 600;

@@ -2,7 +2,7 @@ import {ThemeProvider} from '@shopify/restyle';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Box, Dialog, ScreenStatusBar, MapPanel, useMapPanelInsets} from '@components';
+import {Box, Dialog, MapPanel, ScreenStatusBar, useMapPanelInsets} from '@components';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {getPlaceTitle} from '@i18n/placeText';
 import {themes} from '@theme/theme';

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Box, Card, Icon, Row, Spinner} from '@components';
 import type {NavSession} from '@domain/Navigation/navigationTypes';
 import {hasFollowedRoute} from '@domain/Navigation/progress';
+import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {formatRoadLabel} from '@domain/Routing/stepText';
 
 import {BannerFooter} from './BannerFooter';
 import {GuidanceText} from './GuidanceText';
-import {shortenRoadName} from './shortenRoadName';
 
 const SYMBOL_COLUMN_WIDTH = 52;
 

@@ -10,8 +10,8 @@ import {
   IconTile,
   ListRow,
   MapCanvas,
-  Text,
   MapPanel,
+  Text,
   useMapPanelInsets,
 } from '@components';
 import {getPlaceTitle} from '@i18n/placeText';

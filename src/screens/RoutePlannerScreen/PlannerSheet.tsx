@@ -1,9 +1,8 @@
-import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import {FlatList} from 'react-native';
 
-import {Box, DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '@components';
+import {Box, SHEET_HANDLE_HEIGHT} from '@components';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
-import {spacing} from '@theme/metrics';
 import type {Step} from '@types';
 import {clampNumber} from '@utils/number';
 
@@ -11,6 +10,7 @@ import {AvoidChips} from './AvoidChips';
 import {PlannerTabs} from './PlannerTabs';
 import {PlanStatusNotice} from './PlanStatusNotice';
 import {PreviewControls} from './PreviewControls';
+import {ResizableSheet} from './ResizableSheet';
 import {RouteFacts} from './RouteFacts';
 import {RouteSummary} from './RouteSummary';
 import {StepRow} from './StepRow';
@@ -54,59 +54,40 @@ export function PlannerSheet({
   maxHeight,
   onHeightChange,
 }: PlannerSheetProps) {
-  const sheetRef = useRef<BottomSheet>(null);
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [controlsHeight, measureControls] = useMeasuredHeight();
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
   const {status, tab, indexedRoute, playback, selectedStep, selectStep} = planner;
 
   // The sheet keeps its height through a recalculation, which usually takes a few frames.
   const hasListHeight = tab === 'steps' && (status === 'ready' || status === 'calculating');
-  const collapsedHeight = SHEET_HANDLE_HEIGHT + summaryHeight + spacing.sm;
-  const contentHeight = hasListHeight
-    ? defaultHeight
-    : SHEET_HANDLE_HEIGHT + summaryHeight + controlsHeight;
-  // Snap points must be distinct.
-  const middleHeight = clampNumber(contentHeight, collapsedHeight + 1, maxHeight - 1);
-  const snapPoints = useMemo(
-    () => [collapsedHeight, middleHeight, maxHeight],
-    [collapsedHeight, middleHeight, maxHeight],
+  const hasSummary = !playback || maxHeight >= MIN_HEIGHT_WITH_PREVIEW_SUMMARY;
+  const headerHeight = SHEET_HANDLE_HEIGHT + summaryHeight;
+  const contentHeight = hasListHeight ? defaultHeight : headerHeight + controlsHeight;
+  const snapHeights = useMemo(
+    () => [headerHeight, clampNumber(contentHeight, headerHeight, maxHeight), maxHeight],
+    [headerHeight, contentHeight, maxHeight],
   );
+  const mapInset = snapHeights[Math.min(snapIndex, DEFAULT_SNAP_INDEX)];
 
-  useEffect(
-    () => onHeightChange(isCollapsed ? collapsedHeight : middleHeight),
-    [isCollapsed, collapsedHeight, middleHeight, onHeightChange],
-  );
-
-  useEffect(() => sheetRef.current?.snapToIndex(DEFAULT_SNAP_INDEX), [middleHeight]);
-
-  const showStep = useCallback(
-    (step: Step) => {
-      selectStep(step);
-      sheetRef.current?.snapToIndex(DEFAULT_SNAP_INDEX);
-    },
-    [selectStep],
-  );
+  useEffect(() => onHeightChange(mapInset), [mapInset, onHeightChange]);
+  // A pressed step and the preview are shown on the map, which an expanded sheet covers.
+  useEffect(() => setSnapIndex(DEFAULT_SNAP_INDEX), [tab, selectedStep]);
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      index={DEFAULT_SNAP_INDEX}
-      snapPoints={snapPoints}
-      animateOnMount={false}
-      onChange={index => setIsCollapsed(index === 0)}
-      {...DRAGGABLE_SHEET_PROPS}>
-      <Box onLayout={measureSummary}>
-        {(!playback || maxHeight >= MIN_HEIGHT_WITH_PREVIEW_SUMMARY) && (
-          <RouteSummary planner={planner} />
-        )}
-      </Box>
-      <BottomSheetFlatList
+    <ResizableSheet
+      snapHeights={snapHeights}
+      snapIndex={snapIndex}
+      onSnapIndexChange={setSnapIndex}
+      header={
+        <Box onLayout={measureSummary}>{hasSummary && <RouteSummary planner={planner} />}</Box>
+      }>
+      <FlatList
         data={tab === 'steps' ? indexedRoute?.route.steps : undefined}
         extraData={selectedStep}
-        keyExtractor={(step: Step) => String(step.index)}
-        renderItem={({item}: {item: Step}) => (
-          <StepRow step={item} isSelected={item === selectedStep} onSelect={showStep} />
+        keyExtractor={step => String(step.index)}
+        renderItem={({item}) => (
+          <StepRow step={item} isSelected={item === selectedStep} onSelect={selectStep} />
         )}
         ListHeaderComponent={
           <Box onLayout={measureControls}>
@@ -114,6 +95,6 @@ export function PlannerSheet({
           </Box>
         }
       />
-    </BottomSheet>
+    </ResizableSheet>
   );
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Row, Tag} from '@components';
 import {getArrivalAnnouncement} from '@domain/Navigation/arrival';
+import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {useFormatter} from '@hooks/useFormatter';
 import type {Formatter} from '@i18n/formatter';
 import type {AvoidOption, Route} from '@types';
@@ -28,7 +29,7 @@ function getFacts(route: Route, t: TFunction, {formatDistance}: Formatter): Fact
       createWarning(
         'toll',
         tollRoad
-          ? t('planner.fact.tollOn', {road: tollRoad})
+          ? t('planner.fact.tollOn', {road: shortenRoadName(tollRoad)})
           : t('planner.fact.tolls', {count: tolls.length}),
         'toll',
       ),

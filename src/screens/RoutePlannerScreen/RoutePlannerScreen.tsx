@@ -17,8 +17,9 @@ import {PreviewStepCard, StepCard} from './StepCard';
 import {type RoutePlanner, useRoutePlannerScreen} from './useRoutePlannerScreen';
 import {WaypointCard} from './WaypointCard';
 
-/** Share of a portrait screen that the sheet and the footer take by default. */
+/** Shares of a portrait screen: the sheet with the footer by default, and the least for the map. */
 const PANEL_HEIGHT_FRACTION = 0.56;
+const MIN_MAP_HEIGHT_FRACTION = 0.26;
 
 function HeaderCard({planner}: {planner: RoutePlanner}) {
   const {indexedRoute, playback, selectedStep, showWholeRoute} = planner;
@@ -52,6 +53,10 @@ export function RoutePlannerScreen(props: StackScreenProps<'RoutePlanner'>) {
 
   const isLandscape = sidePanelWidth > 0;
 
+  const panelHeight = Math.min(
+    height * PANEL_HEIGHT_FRACTION,
+    height * (1 - MIN_MAP_HEIGHT_FRACTION) - safeArea.top - headerHeight,
+  );
   const maxSheetHeight = height - footerHeight - safeArea.top - spacing.sm;
 
   return (
@@ -82,12 +87,10 @@ export function RoutePlannerScreen(props: StackScreenProps<'RoutePlanner'>) {
         left={safeArea.left}
         width={isLandscape ? sidePanelWidth - safeArea.left : '100%'}
         pointerEvents="box-none">
-        <Box flex={1} pointerEvents="box-none">
+        <Box flex={1} justifyContent="flex-end" pointerEvents="box-none">
           <PlannerSheet
             planner={planner}
-            defaultHeight={
-              isLandscape ? maxSheetHeight : height * PANEL_HEIGHT_FRACTION - footerHeight
-            }
+            defaultHeight={isLandscape ? maxSheetHeight : panelHeight - footerHeight}
             maxHeight={maxSheetHeight}
             onHeightChange={setSheetHeight}
           />
