@@ -58,9 +58,9 @@ export function reverseGeocode(index: SearchIndex, position: LatLon): PlaceRecor
 
   const streets = index.loadEntries(projections.map(({streetId}) => streetId));
   const address = findMinimum(
-    streets.flatMap(({id, name}) => {
-      const nearest = findNearestHouseNumber(index, id, position);
-      return nearest ? {...nearest, name: `${name} ${nearest.houseNumber}`} : [];
+    streets.flatMap(street => {
+      const nearest = findNearestHouseNumber(index, street, position);
+      return nearest ? {...nearest, name: `${street.name} ${nearest.houseNumber}`} : [];
     }),
     ({distanceM}) => distanceM,
     Math.min(MAX_ADDRESS_DISTANCE_M, projections[0].distanceM + ADDRESS_PREFERENCE_M),

@@ -10,6 +10,8 @@ export const NATIONAL_ROUTE_PREFIX = 'Ruta Nacional';
 
 /** Coordinates are stored as integers, in units of about one metre. */
 const UNITS_PER_DEGREE = 1e5;
+/** Street geometry is simplified anyway, so it is rounded to this many units. */
+const LINE_RESOLUTION = 4;
 
 export const SEARCH_SCHEMA = `
   -- IDs ascend as importance descends, so the first matches of a query are the most important.
@@ -30,17 +32,18 @@ export const SEARCH_SCHEMA = `
     PRIMARY KEY (key, area_id)
   ) WITHOUT ROWID;
   CREATE TABLE street_lines (street_id INTEGER PRIMARY KEY, lines TEXT NOT NULL);
-  -- An address point is a range of one number. The step is 2 on one side of a street, otherwise 1.
+  -- An address point has a span of 0. The step is 2 on one side of a street, otherwise 1.
+  -- Here and in intersections, a NULL region_id stands for that of the street.
   CREATE TABLE address_ranges (
-    street_id INTEGER, from_number INTEGER, to_number INTEGER, step INTEGER NOT NULL,
+    street_id INTEGER, from_number INTEGER, span INTEGER, step INTEGER NOT NULL,
     lat INTEGER NOT NULL, lon INTEGER NOT NULL, lat_delta INTEGER NOT NULL,
-    lon_delta INTEGER NOT NULL, region_id INTEGER NOT NULL,
-    PRIMARY KEY (street_id, from_number, to_number)
+    lon_delta INTEGER NOT NULL, region_id INTEGER,
+    PRIMARY KEY (street_id, from_number, span)
   ) WITHOUT ROWID;
   -- Each pair of streets is stored once, with street_id > cross_street_id.
   CREATE TABLE intersections (
     street_id INTEGER, cross_street_id INTEGER, lat INTEGER, lon INTEGER,
-    region_id INTEGER NOT NULL, PRIMARY KEY (street_id, cross_street_id, lat, lon)
+    region_id INTEGER, PRIMARY KEY (street_id, cross_street_id, lat, lon)
   ) WITHOUT ROWID;
   CREATE TABLE milestones (
     road_name TEXT, distance_m INTEGER, street_id INTEGER, lat INTEGER NOT NULL,
@@ -59,25 +62,29 @@ export function decodePosition(lat: number, lon: number): LatLon {
   return {lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE};
 }
 
-/** Writes JSON with one array per line, of alternating latitude and longitude differences. */
+/** Writes JSON with one array per line, of each point's offsets from the point written before. */
 export function encodeLines(lines: readonly LatLon[][]): string {
+  let previous = [0, 0];
   return JSON.stringify(
     lines.map(line =>
-      line
-        .flatMap(encodePosition)
-        .map((value, index, values) => value - (index < 2 ? 0 : values[index - 2])),
+      line.flatMap(position => {
+        const current = encodePosition(position).map(value => Math.round(value / LINE_RESOLUTION));
+        const offsets = current.map((value, axis) => value - previous[axis]);
+        previous = current;
+        return offsets;
+      }),
     ),
   );
 }
 
 export function decodeLines(text: string): LatLon[][] {
-  return (JSON.parse(text) as number[][]).map(differences => {
+  let lat = 0;
+  let lon = 0;
+  return (JSON.parse(text) as number[][]).map(offsets => {
     const line = [];
-    let lat = 0;
-    let lon = 0;
-    for (let index = 0; index < differences.length; index += 2) {
-      lat += differences[index];
-      lon += differences[index + 1];
+    for (let index = 0; index < offsets.length; index += 2) {
+      lat += offsets[index] * LINE_RESOLUTION;
+      lon += offsets[index + 1] * LINE_RESOLUTION;
       line.push(decodePosition(lat, lon));
     }
     return line;

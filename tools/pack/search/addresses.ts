@@ -8,7 +8,7 @@ import type {OsmTags, OsmWay} from '../osm/types';
 import {iterateFeatures} from './features';
 import type {RegionLocator} from './RegionLocator';
 import type {StreetResolver} from './StreetResolver';
-import {simplifyLine} from './streets';
+import {getOwnRegionId, simplifyLine} from './streets';
 import type {AddressRange} from './types';
 
 /** A straight stretch of house numbers. */
@@ -103,18 +103,17 @@ export function assignAddresses(
     const region = locator.locatePosition(midpoint);
     const [lat, lon] = encodePosition(low);
     const [highLat, highLon] = encodePosition(high);
-    resolver
-      .resolveStreet(streetName, midpoint, region)
-      .addressRanges.push([
-        low.houseNumber,
-        high.houseNumber,
-        step,
-        lat,
-        lon,
-        highLat - lat,
-        highLon - lon,
-        region.id,
-      ]);
+    const street = resolver.resolveStreet(streetName, midpoint, region);
+    street.addressRanges.push([
+      low.houseNumber,
+      high.houseNumber - low.houseNumber,
+      step,
+      lat,
+      lon,
+      highLat - lat,
+      highLon - lon,
+      getOwnRegionId(region, street),
+    ]);
   }
 }
 
@@ -122,14 +121,13 @@ export function assignAddresses(
 export function removeRangeEnds(ranges: readonly AddressRange[]): AddressRange[] {
   const getKey = (houseNumber: number, lat: number, lon: number) => `${houseNumber} ${lat} ${lon}`;
   const endKeys = new Set(
-    ranges.flatMap(([fromNumber, toNumber, , lat, lon, latDelta, lonDelta]) =>
-      fromNumber === toNumber
+    ranges.flatMap(([fromNumber, span, , lat, lon, latDelta, lonDelta]) =>
+      span === 0
         ? []
-        : [getKey(fromNumber, lat, lon), getKey(toNumber, lat + latDelta, lon + lonDelta)],
+        : [getKey(fromNumber, lat, lon), getKey(fromNumber + span, lat + latDelta, lon + lonDelta)],
     ),
   );
   return ranges.filter(
-    ([fromNumber, toNumber, , lat, lon]) =>
-      fromNumber !== toNumber || !endKeys.has(getKey(fromNumber, lat, lon)),
+    ([fromNumber, span, , lat, lon]) => span > 0 || !endKeys.has(getKey(fromNumber, lat, lon)),
   );
 }

@@ -62,6 +62,11 @@ export function getStreetKey(name: string, {locality}: Region): string {
   return `${locality?.id}/${getNameKey(name)}`;
 }
 
+/** Returns the `region_id` of a point on `street`: null, which takes no space, if it is the same. */
+export function getOwnRegionId(region: Region, street: Street): number | null {
+  return region === street.region ? null : region.id;
+}
+
 function appendWay(chains: number[][], nodeIndexes: Uint32Array): void {
   const chain = chains.findLast(candidate => candidate.at(-1) === nodeIndexes[0]);
   if (chain) {

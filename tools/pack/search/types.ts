@@ -48,13 +48,13 @@ export interface Entry {
 /** The columns of `address_ranges` after `street_id`. */
 export type AddressRange = [
   fromNumber: number,
-  toNumber: number,
+  span: number,
   step: number,
   lat: number,
   lon: number,
   latDelta: number,
   lonDelta: number,
-  regionId: number,
+  regionId: number | null,
 ];
 
 /** The ways of one name in one locality. */

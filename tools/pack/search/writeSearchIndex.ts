@@ -2,7 +2,6 @@ import type {Database} from 'better-sqlite3';
 
 import {encodeLines, encodePosition, SEARCH_SCHEMA} from '@infra/search/searchFormat';
 import type {SqlParameter} from '@services';
-import type {LatLon} from '@types';
 
 import type {OsmReader} from '../osm/OsmReader';
 import type {ReportProgress} from '../tasks/task';
@@ -26,7 +25,7 @@ import {RegionLocator} from './RegionLocator';
 import {mergeServedStations} from './stations';
 import {StreetGrid} from './StreetGrid';
 import {StreetResolver} from './StreetResolver';
-import {collectStreets} from './streets';
+import {collectStreets, getOwnRegionId} from './streets';
 import type {Entry, Street} from './types';
 
 /** Of rows with the same primary key, such as two shops at one address, the first is kept. */
@@ -95,10 +94,6 @@ export function writeSearchIndex(
     ...resolver.getUnmappedStreets(),
   ]);
   const streets = entries.filter(isStreet);
-  const getPositionColumns = (position: LatLon) => [
-    ...encodePosition(position),
-    locator.locatePosition(position).id,
-  ];
 
   database.exec(SEARCH_SCHEMA);
   database.transaction(() => {
@@ -116,7 +111,8 @@ export function writeSearchIndex(
       ({street, crossStreet, position}) => [
         street.id,
         crossStreet.id,
-        ...getPositionColumns(position),
+        ...encodePosition(position),
+        getOwnRegionId(locator.locatePosition(position), street),
       ],
     );
     insertRows(
@@ -127,7 +123,8 @@ export function writeSearchIndex(
         road.name,
         distanceM,
         road.id,
-        ...getPositionColumns(position),
+        ...encodePosition(position),
+        locator.locatePosition(position).id,
       ],
     );
     // Locating a position can create a region, so the regions are written last.

@@ -5,7 +5,7 @@ import {getDistanceM, interpolatePosition, projectOntoSegment} from '@utils/geo'
 import {clampNumber} from '@utils/number';
 
 import {getDistanceParameters, ORDER_BY_DISTANCE} from './candidates';
-import type {SearchIndex} from './searchIndex';
+import type {Entry, SearchIndex} from './searchIndex';
 
 // Argentine streets have 100 numbers to a block, about one per metre.
 const MAX_ADJACENT_GAP = 50;
@@ -25,18 +25,18 @@ const SELECT_NEAREST_RANGES = `
 
 interface RangeRow {
   from_number: number;
-  to_number: number;
+  span: number;
   step: number;
   lat: number;
   lon: number;
   lat_delta: number;
   lon_delta: number;
-  region_id: number;
+  region_id: number | null;
 }
 
 interface HouseLocation {
   position: LatLon;
-  regionId: number;
+  regionId: number | null;
   isApproximate: boolean;
 }
 
@@ -49,8 +49,8 @@ function getRangeEnds(range: RangeRow): [LatLon, LatLon] {
 
 /** Returns the point of `range` that is closest in number to `houseNumber`. */
 function approachNumber(range: RangeRow, houseNumber: number) {
-  const nearestNumber = clampNumber(houseNumber, range.from_number, range.to_number);
-  const span = range.to_number - range.from_number;
+  const {span} = range;
+  const nearestNumber = clampNumber(houseNumber, range.from_number, range.from_number + span);
   return {
     position: interpolatePosition(
       ...getRangeEnds(range),
@@ -66,14 +66,14 @@ function approachNumber(range: RangeRow, houseNumber: number) {
 /** Returns null when the street has no mapped number anywhere near `houseNumber`. */
 export function locateHouseNumber(
   index: SearchIndex,
-  streetId: number,
+  street: Entry,
   houseNumber: number,
 ): HouseLocation | null {
   const points = index
     .selectRows<RangeRow>(SELECT_RANGES_AROUND_NUMBER, [
-      streetId,
+      street.id,
       houseNumber,
-      streetId,
+      street.id,
       houseNumber,
     ])
     .map(range => approachNumber(range, houseNumber))
@@ -91,7 +91,7 @@ export function locateHouseNumber(
   if (!closest) {
     return null;
   }
-  const {regionId} = closest;
+  const regionId = closest.regionId ?? street.regionId;
   const isAdjacent = Math.abs(closest.offset) <= MAX_ADJACENT_GAP;
   if (closest.offset !== 0 && below && above) {
     const gap = above.offset - below.offset;
@@ -103,16 +103,16 @@ export function locateHouseNumber(
   return {position: closest.position, regionId, isApproximate: !isAdjacent};
 }
 
-export function findNearestHouseNumber(index: SearchIndex, streetId: number, position: LatLon) {
+export function findNearestHouseNumber(index: SearchIndex, street: Entry, position: LatLon) {
   const candidates = index
-    .selectRows<RangeRow>(SELECT_NEAREST_RANGES, [streetId, ...getDistanceParameters(position)])
+    .selectRows<RangeRow>(SELECT_NEAREST_RANGES, [street.id, ...getDistanceParameters(position)])
     .map(range => {
       const {fraction, distanceM} = projectOntoSegment(position, ...getRangeEnds(range));
-      const stepCount = Math.round(((range.to_number - range.from_number) * fraction) / range.step);
+      const stepCount = Math.round((range.span * fraction) / range.step);
       return {
         houseNumber: range.from_number + stepCount * range.step,
         distanceM,
-        regionId: range.region_id,
+        regionId: range.region_id ?? street.regionId,
       };
     });
   return findMinimum(candidates, ({distanceM}) => distanceM);

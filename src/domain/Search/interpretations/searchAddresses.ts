@@ -54,7 +54,7 @@ export function removeHouseNumber(tokens: readonly QueryToken[]): readonly Query
 }
 
 function locateAddress(index: SearchIndex, street: Entry, houseNumber: number): PlaceRecord {
-  const location = locateHouseNumber(index, street.id, houseNumber);
+  const location = locateHouseNumber(index, street, houseNumber);
   if (!location) {
     return {...street, isApproximate: true};
   }

@@ -43,7 +43,7 @@ interface CrossingRow {
   second_id: number;
   lat: number;
   lon: number;
-  region_id: number;
+  region_id: number | null;
 }
 
 type Tokens = readonly QueryToken[];
@@ -105,7 +105,7 @@ function findCrossings(scope: SearchScope, names: [Tokens, Tokens]) {
         kind: 'address',
         category: 'intersection',
         position: decodePosition(row.lat, row.lon),
-        regionId: row.region_id,
+        regionId: row.region_id ?? (street.id > crossStreet.id ? street : crossStreet).regionId,
       };
       const nameScore = scoreStreet(street, matchFirst) + scoreStreet(crossStreet, matchSecond);
       return {street, crossStreet, record, nameScore};
