@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {createTransitService} from '@domain/Transit/transitService';
@@ -40,7 +41,12 @@ describe('the diagram', () => {
   async function pressDiagram({x, y}) {
     const layout = {width: 390, height: 500};
     const {focus} = SUBTE_DRAWING;
-    const point = {x: x - focus.x + layout.width / 2, y: y - focus.y + layout.height / 2};
+    // The diagram starts at the font scale, which React Native's Jest preset sets to 2.
+    const zoom = Dimensions.get('window').fontScale;
+    const point = {
+      x: (x - focus.x) * zoom + layout.width / 2,
+      y: (y - focus.y) * zoom + layout.height / 2,
+    };
     const diagram = screen.getByTestId('schematic');
     await act(async () => fireEvent(diagram, 'layout', {nativeEvent: {layout}}));
     await act(async () => fireGestureHandler(getByGestureTestId('schematic-tap'), [point]));

@@ -1,5 +1,5 @@
 import {createNameMatcher} from '@infra/search/matchName';
-import {tokenizeText} from '@infra/search/tokenizer';
+import {type Token, tokenizeText} from '@infra/search/tokenizer';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {LatLon, Place, Station, TransitLine, TransitMode} from '@types';
 import {findMinimum} from '@utils/findMinimum';
@@ -9,6 +9,14 @@ import {getShortLineName, getShortStationName} from '@utils/transitNames';
 const MAX_QUERY_LENGTH = 100;
 /** In the ranking points of `NameMatch`. */
 const NON_PREFIX_PENALTY = 20;
+
+const nameTokensByStation = new WeakMap<Station, Token[]>();
+
+function getNameTokens(station: Station): Token[] {
+  const tokens = nameTokensByStation.get(station) ?? tokenizeText(station.name);
+  nameTokensByStation.set(station, tokens);
+  return tokens;
+}
 
 /** Ignores case, accents and abbreviations, and completes the last word. The best match is first. */
 export function searchStations(stations: readonly Station[], query: string): Station[] {
@@ -21,7 +29,7 @@ export function searchStations(stations: readonly Station[], query: string): Sta
   );
   return stations
     .flatMap(station => {
-      const nameTokens = tokenizeText(station.name);
+      const nameTokens = getNameTokens(station);
       const fullMatch = matchName(nameTokens);
       if (!fullMatch) {
         return [];

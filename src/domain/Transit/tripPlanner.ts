@@ -25,15 +25,17 @@ type ArrivalsByStationId = Map<string, Arrival>;
 /** Returns the ride of fewest total stops to each station that `route` reaches from `origins`. */
 function findRouteRides(line: TransitLine, route: TransitRoute, origins: ArrivalsByStationId) {
   const rides: Ride[] = [];
-  let boarding: Pick<Ride, 'boardingIndex' | 'previous'> | undefined;
+  let previous: Arrival | undefined;
+  let boardingIndex = 0;
   route.stationIds.forEach((stationId, stopIndex) => {
-    const ride = boarding && {line, route, ...boarding, alightingIndex: stopIndex};
+    const ride = previous && {line, route, previous, boardingIndex, alightingIndex: stopIndex};
     const origin = origins.get(stationId);
     if (ride) {
       rides.push(ride);
     }
     if (origin && (!ride || origin.stopCount < getTotalStopCount(ride))) {
-      boarding = {boardingIndex: stopIndex, previous: origin};
+      previous = origin;
+      boardingIndex = stopIndex;
     }
   });
   return rides;
