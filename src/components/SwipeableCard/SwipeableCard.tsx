@@ -28,6 +28,7 @@ export function SwipeableCard({accessory, onPress, onDelete, children}: Swipeabl
       aria-hidden
       onPress={onDelete}
       width={84}
+      margin="xxs"
       marginLeft="sm"
       gap="xs"
       alignItems="center"
