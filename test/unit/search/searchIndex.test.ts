@@ -30,6 +30,17 @@ describe('streets', () => {
     ]);
   });
 
+  it('attaches an address to the avenue beside it, not to a distant street of that name', () => {
+    const {searchFrom} = new TestMap()
+      .addBoundary('Haedo', 8, [0, 0], 9_000)
+      .addStreet('San Martín', createLine(0))
+      .addStreet('Avenida San Martín', createLine(5_000))
+      .addNode([5_100, 10], {'addr:street': 'San Martín', 'addr:housenumber': '700'})
+      .buildService();
+
+    expect(searchFrom('san martin 700')[0].name).toBe('Avenida San Martín 700');
+  });
+
   it('finds a street by its old name', () => {
     const {searchFrom} = new TestMap()
       .addStreet('Scalabrini Ortiz', createLine(0), {old_name: 'Canning'})
@@ -55,6 +66,18 @@ describe('regions', () => {
       locality: 'Rosario',
       province: 'Santa Fe',
     });
+  });
+
+  it('does not give a neighbourhood the outline of the town of the same name', () => {
+    const {searchFrom} = new TestMap()
+      .addBoundary('San Martín', 8, [0, 0], 9_000)
+      .addNode([6_000, 0], {place: 'suburb', name: 'Barrio San Martín'})
+      .addNode([0, 0], {place: 'town', name: 'San Martín'})
+      .addNode([-6_000, 100], {place: 'suburb', name: 'Las Bóvedas'})
+      .addNode([-6_000, 0], cafeTags)
+      .buildService();
+
+    expect(searchFrom('tortoni')[0].neighbourhood).toBe('Las Bóvedas');
   });
 
   it('never takes the locality from across a provincial border', () => {

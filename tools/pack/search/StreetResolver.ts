@@ -43,21 +43,27 @@ export class StreetResolver {
   }
 
   resolveStreet(name: string, position: LatLon, region: Region): Street {
-    return (
-      this.streetsByKey.get(getStreetKey(name, region)) ??
-      getOrCreate(
-        this.streetsByCellAndName,
-        `${getCellKey(position)}/${name}`,
-        () =>
-          this.findSimilarStreet(name, position) ??
-          this.extendUnmappedStreet(name, position, region),
-      )
+    const streetKey = getStreetKey(name, region);
+    return getOrCreate(
+      this.streetsByCellAndName,
+      `${getCellKey(position)}/${streetKey}`,
+      () =>
+        this.findMappedStreet(name, streetKey, position) ??
+        this.extendUnmappedStreet(name, position, region),
     );
   }
 
-  private findSimilarStreet(name: string, position: LatLon): Street | undefined {
-    const streets = this.grid.findNearbyStreets(position);
-    return findMinimum(streets, street => getNameDifference(name, street), MAX_NAME_PENALTY);
+  /** "San Martín" beside Avenida San Martín is that avenue, not the street across town. */
+  private findMappedStreet(name: string, streetKey: string, position: LatLon): Street | undefined {
+    const exactStreet = this.streetsByKey.get(streetKey);
+    const nearbyStreets = this.grid.findNearbyStreets(position);
+    if (exactStreet && nearbyStreets.includes(exactStreet)) {
+      return exactStreet;
+    }
+    return (
+      findMinimum(nearbyStreets, street => getNameDifference(name, street), MAX_NAME_PENALTY) ??
+      exactStreet
+    );
   }
 
   private extendUnmappedStreet(name: string, position: LatLon, region: Region): Street {

@@ -83,7 +83,10 @@ function readNamedFeatures(reader: OsmReader): NamedFeature[] {
 function isSamePlace(node: NamedFeature, outline: NamedFeature): boolean {
   const isUrban = (feature: NamedFeature) =>
     isSettlement(feature) || feature.category === 'neighbourhood';
+  const isPartOfTown =
+    outline.category === 'neighbourhood' && ['city', 'town'].includes(node.category);
   return (
+    !isPartOfTown &&
     (node.category === outline.category || (isUrban(node) && isUrban(outline))) &&
     getTextKey(removeAdminPrefix(node.name)) === getTextKey(removeAdminPrefix(outline.name))
   );
@@ -95,10 +98,12 @@ function mergeOutlines(features: NamedFeature[]): NamedFeature[] {
   const unmergedOutlines = new Set(features.filter(({polygons}) => polygons));
   const nodes = features
     .filter(({polygons}) => !polygons)
+    // A town claims its outline before a neighbourhood of the same name can.
+    .sort((first, second) => Number(isSettlement(second)) - Number(isSettlement(first)))
     .map(node => {
       const outlines = outlineIndex
         .findContainingItems(node.position)
-        .filter(outline => isSamePlace(node, outline));
+        .filter(outline => isSamePlace(node, outline) && unmergedOutlines.has(outline));
       outlines.forEach(outline => unmergedOutlines.delete(outline));
       const outline = findMinimum(outlines, ({radiusM}) => -radiusM);
       const estimatedRadiusM = RADIUS_M_PER_ROOT_POPULATION * Math.sqrt(estimatePopulation(node));
