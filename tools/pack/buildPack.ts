@@ -72,7 +72,7 @@ async function runStages(
   const files = osmFiles.map(openPbfFile);
   const dataDate = options.dataDate ?? getDataDate(files[0]);
   const landFilePath = path.join(directories.workDirectory, 'land.json');
-  const [{osm, bounds}] = await Promise.all([
+  const [{osm, bounds, warnings}] = await Promise.all([
     runStage('osm', ({runTask}) => runTask(loadOsmDataTask, {files, elements: [...osmElements]})),
     runStage('land', ({runTask}) => runTask(prepareLandTask, {land, filePath: landFilePath})),
   ]);
@@ -88,7 +88,7 @@ async function runStages(
     ),
     runStage('tiles', runtime => buildTiles({...inputs, ...runtime}, {transit, landFilePath})),
   ]);
-  articleWarnings.forEach(message => options.onWarning?.(message));
+  [...warnings, ...articleWarnings].forEach(message => options.onWarning?.(message));
   const fields = {dataDate, channel, sources, transitCities, bounds};
   return writeManifest(directories.outputDirectory, fields);
 }

@@ -3,7 +3,7 @@ import type {ReportProgress, RunTask} from './tasks/task';
 
 /**
  * The argument of every stage. Stages share the main thread, so a stage does its heavy work
- * through `runTask`, which queues it for a pool of one worker thread per core.
+ * through `runTask`, which queues it for a pool of worker threads.
  */
 export interface StageContext {
   osm: OsmData;

@@ -1,5 +1,6 @@
 import {
   classifyPlace,
+  getCapitalLevel,
   getDisplayName,
   getPopulation,
 } from '../../../tools/pack/classification/places';
@@ -76,6 +77,14 @@ it.each([
   ['unknown', 0],
 ])('reads the population "%s" as %d', (population, expected) => {
   expect(getPopulation({population})).toBe(expected);
+});
+
+it.each([
+  [{capital: '4'}, 4],
+  [{capital: 'yes', admin_level: '2'}, 2],
+  [{capital: 'yes'}, undefined],
+])('gives %j the capital level %s', (tags, expected) => {
+  expect(getCapitalLevel(tags)).toBe(expected);
 });
 
 it('displays the name used in Argentina', () => {

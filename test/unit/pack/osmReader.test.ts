@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import {listBoundaryWarnings, mergeOsmData} from '../../../tools/pack/osm/loadOsmData';
 import {getAreaM2, getLabelPosition, isInsideRing} from '../../../tools/pack/osm/polygons';
 import {createReader, createSquare, Extract} from './fixtures';
 
@@ -30,6 +31,24 @@ describe('elements', () => {
     const reader = createReader([createNode(1, {name: 'Ñandú'}), createNode(1, {name: 'Other'})]);
 
     expect([...reader.iterateNodes(['name'])].map(node => node.tags.name)).toEqual(['Ñandú']);
+  });
+
+  it('merges extra nodes with those of the files', () => {
+    const ids = fc.array(fc.nat(30));
+
+    fc.assert(
+      fc.property(ids, ids, (fileIds, extraIds) => {
+        const osm = mergeOsmData(
+          [fileIds.map(id => createNode(id))],
+          extraIds.map(id => createNode(id)),
+        );
+
+        expect([...osm.nodes.ids]).toEqual([
+          ...Float64Array.from(new Set([...fileIds, ...extraIds])).sort(),
+        ]);
+      }),
+      {seed: 1},
+    );
   });
 
   it('yields only the elements that have one of the keys', () => {
@@ -112,6 +131,16 @@ describe('areas', () => {
     extract.addRelation({outer: [extract.addWay(square.slice(0, 3)), 999]}, LAKE_TAGS);
 
     expect(readAreas(extract)).toEqual([]);
+  });
+
+  it('warns of an Argentine province whose boundary does not close', () => {
+    const extract = new Extract();
+    extract.addRelation({outer: [999]}, {type: 'boundary', name: 'Salta', 'ISO3166-2': 'AR-A'});
+    extract.addRelation({outer: [999]}, {type: 'boundary', name: 'Atacama', 'ISO3166-2': 'CL-AT'});
+
+    expect(listBoundaryWarnings(extract.createReader())).toEqual([
+      expect.stringContaining('Salta'),
+    ]);
   });
 
   it('measures a square degree at 35° S as about 10,200 km²', () => {

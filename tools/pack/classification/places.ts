@@ -28,6 +28,11 @@ export function getAdminLevel(tags: OsmTags): number | undefined {
   return (tags.boundary === 'administrative' && Number(tags.admin_level)) || undefined;
 }
 
+/** Returns the admin level that a place is the capital of. A bare `capital=yes` names none. */
+export function getCapitalLevel({capital, admin_level: adminLevel}: OsmTags): number | undefined {
+  return Number(capital === 'yes' ? adminLevel : capital) || undefined;
+}
+
 /** Classifies by the `place` tag. A province's boundary is a province with or without it. */
 export function classifyPlace(tags: OsmTags): PlaceCategory | undefined {
   return getAdminLevel(tags) === PROVINCE_ADMIN_LEVEL

@@ -107,11 +107,14 @@ export class OsmReader {
     if (tags.type !== 'multipolygon' && tags.type !== 'boundary') {
       return undefined;
     }
-    const members = element.members.filter(({role}) => !NON_RING_ROLES.has(role));
-    const polygons = assemblePolygons(
-      this.getMemberWays(members.filter(({role}) => role !== 'inner')),
-      this.getMemberWays(members.filter(({role}) => role === 'inner')),
-      nodeIndexes => this.getCoordinates(nodeIndexes),
+    const members = element.members.filter(
+      member => member.type === 'way' && !NON_RING_ROLES.has(member.role),
+    );
+    const outerWays = this.getMemberWays(members.filter(({role}) => role !== 'inner'));
+    const innerWays = this.getMemberWays(members.filter(({role}) => role === 'inner'));
+    const isComplete = outerWays.length + innerWays.length === members.length;
+    const polygons = assemblePolygons({outerWays, innerWays, isComplete}, nodeIndexes =>
+      this.getCoordinates(nodeIndexes),
     );
     return polygons.length > 0 ? {type, id, tags, polygons} : undefined;
   }

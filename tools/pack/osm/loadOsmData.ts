@@ -4,6 +4,7 @@ import {InputError} from '../inputError';
 import {defineTask, type ReportProgress} from '../tasks/task';
 import {DETAILED_REGION} from '../tiles/zoomBands';
 import {E7_PER_DEGREE, OsmDataBuilder} from './osmData';
+import {OsmReader} from './OsmReader';
 import {type PbfFile, readPbfBlocks} from './pbfFile';
 import type {OsmData, OsmElement} from './types';
 
@@ -27,20 +28,58 @@ function getDataBounds({latsE7, lonsE7}: OsmData['nodes']): Bounds {
   return bounds;
 }
 
+/**
+ * Merges the nodes of `extraElements` into the blocks' order of ID, which saves sorting a copy of
+ * every node of the country. A node that the blocks have at that point is left out.
+ */
+export function mergeOsmData(blocks: Iterable<OsmElement[]>, extraElements: OsmElement[]): OsmData {
+  const builder = new OsmDataBuilder();
+  const extraNodes = extraElements
+    .filter(({type}) => type === 'node')
+    .sort((first, second) => first.id - second.id);
+  let index = 0;
+  for (const block of blocks) {
+    for (const element of block) {
+      while (
+        index < extraNodes.length &&
+        element.type === 'node' &&
+        extraNodes[index].id <= element.id
+      ) {
+        const extraNode = extraNodes[index++];
+        if (extraNode.id < element.id) {
+          builder.addElement(extraNode);
+        }
+      }
+      builder.addElement(element);
+    }
+  }
+  const otherElements = extraElements.filter(({type}) => type !== 'node');
+  [...extraNodes.slice(index), ...otherElements].forEach(element => builder.addElement(element));
+  return builder.build();
+}
+
+/** The neighbours' provinces are always cut off, so only Argentina's are checked. */
+export function listBoundaryWarnings(reader: OsmReader): string[] {
+  return [...reader.iterateRelations(['ISO3166-2'])]
+    .filter(relation => relation.tags['ISO3166-2']?.startsWith('AR-') && !reader.getArea(relation))
+    .map(({id, tags}) => `the boundary of ${tags.name} (relation ${id}) has no closed ring`);
+}
+
 function loadOsmData(
   {files, elements}: {files: PbfFile[]; elements: OsmElement[]},
   reportProgress: ReportProgress,
-): {osm: OsmData; bounds: Bounds} {
-  const builder = new OsmDataBuilder();
-  for (const file of files) {
-    for (const block of readPbfBlocks(file, reportProgress)) {
-      block.forEach(element => builder.addElement(element));
+): {osm: OsmData; bounds: Bounds; warnings: string[]} {
+  function* readBlocks() {
+    for (const file of files) {
+      yield* readPbfBlocks(file, reportProgress);
     }
   }
-  elements.forEach(element => builder.addElement(element));
-  reportProgress('indexing');
-  const osm = builder.build();
-  return {osm, bounds: getDataBounds(osm.nodes)};
+  const osm = mergeOsmData(readBlocks(), elements);
+  return {
+    osm,
+    bounds: getDataBounds(osm.nodes),
+    warnings: listBoundaryWarnings(new OsmReader(osm)),
+  };
 }
 
 export const loadOsmDataTask = defineTask(__filename, loadOsmData);

@@ -1,3 +1,4 @@
+import {containsBox, getBoundingBox} from '../boundingBox';
 import {getRingAreaM2, isInsideRing} from './polygons';
 import type {OsmWay, Polygon, Ring} from './types';
 
@@ -46,19 +47,29 @@ function containsHole(outerRing: Ring, [first, second]: Ring): boolean {
   });
 }
 
-/** Returns the polygons from smallest to largest. Each hole goes to the smallest that contains it. */
+/**
+ * Returns the polygons from smallest to largest. Each hole goes to the smallest that contains it.
+ * `isComplete` tells that no member of the relation is missing.
+ */
 export function assemblePolygons(
-  outerWays: readonly OsmWay[],
-  innerWays: readonly OsmWay[],
+  {
+    outerWays,
+    innerWays,
+    isComplete,
+  }: {outerWays: OsmWay[]; innerWays: OsmWay[]; isComplete: boolean},
   getCoordinates: (nodeIndexes: number[]) => Ring,
 ): Polygon[] {
-  const polygons = joinRings(outerWays)
+  const shells = joinRings(outerWays)
     .map(getCoordinates)
-    .map(ring => ({ring, areaM2: getRingAreaM2(ring)}))
-    .sort((first, second) => first.areaM2 - second.areaM2)
-    .map(({ring}) => [ring]);
+    .map(ring => ({rings: [ring], box: getBoundingBox(ring), areaM2: getRingAreaM2(ring)}))
+    .sort((first, second) => first.areaM2 - second.areaM2);
   for (const hole of joinRings(innerWays).map(getCoordinates)) {
-    polygons.find(([outerRing]) => containsHole(outerRing, hole))?.push(hole);
+    const holeBox = getBoundingBox(hole);
+    const candidates = shells.filter(({box}) => containsBox(box, holeBox));
+    // The last candidate needs no test, which spares a river's bank one pass for each island.
+    const defaultShell = isComplete ? candidates.pop() : undefined;
+    const shell = candidates.find(({rings}) => containsHole(rings[0], hole)) ?? defaultShell;
+    shell?.rings.push(hole);
   }
-  return polygons;
+  return shells.map(({rings}) => rings);
 }

@@ -1,4 +1,4 @@
-import {availableParallelism} from 'node:os';
+import {availableParallelism, totalmem} from 'node:os';
 import path from 'node:path';
 import {MessageChannel} from 'node:worker_threads';
 
@@ -12,6 +12,22 @@ const MAX_WORKER_HEAP_MB = 4096;
 const MAX_YOUNG_HEAP_MB = 96;
 const WORKER_IDLE_TIMEOUT_MS = 3000;
 
+const MAX_BUILD_MEMORY_BYTES = 6e9;
+const MAX_SYSTEM_MEMORY_RATIO = 0.7;
+/** For the whole country: the OSM data and what the routing and search stages keep. */
+const BASE_MEMORY_BYTES = 3e9;
+const WORKER_MEMORY_BYTES = 0.55e9;
+const MIN_WORKER_COUNT = 2;
+
+/** One worker for each core, as far as the memory allows. */
+export function getWorkerCount(coreCount: number, systemMemoryBytes: number): number {
+  const budgetBytes = Math.min(MAX_BUILD_MEMORY_BYTES, systemMemoryBytes * MAX_SYSTEM_MEMORY_RATIO);
+  const affordableCount = Math.floor((budgetBytes - BASE_MEMORY_BYTES) / WORKER_MEMORY_BYTES);
+  return Math.min(coreCount, Math.max(MIN_WORKER_COUNT, affordableCount));
+}
+
+export const WORKER_COUNT = getWorkerCount(availableParallelism(), totalmem());
+
 type TaskResult<Output> = {output: Output} | {inputErrorMessage: string};
 
 export class WorkerPool {
@@ -20,7 +36,7 @@ export class WorkerPool {
     filename: path.join(__dirname, 'worker.js'),
     // An idle worker exits, which returns the memory of its last task to the system.
     minThreads: 0,
-    maxThreads: availableParallelism(),
+    maxThreads: WORKER_COUNT,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
     execArgv: [],
     resourceLimits: {

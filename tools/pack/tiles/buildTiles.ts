@@ -1,4 +1,3 @@
-import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {Readable} from 'node:stream';
 
@@ -6,6 +5,7 @@ import {PACK_FILE_NAMES} from '@infra/packManifest';
 
 import type {StageContext} from '../stage';
 import {formatPercentage} from '../tasks/task';
+import {WORKER_COUNT} from '../tasks/workerPool';
 import {extractFeaturesTask, EXTRACTOR_NAMES, type TileSources} from './extractFeatures';
 import {type Bucket, groupChunks} from './featureBuckets';
 import {MbtilesWriter} from './MbtilesWriter';
@@ -61,7 +61,7 @@ export async function buildTiles(
   const batches = batchBuckets(await extractBuckets(context, {osm, ...otherSources}));
   // `map` preserves the order of the batches, so that equal inputs give an identical file.
   const renderedBatches = Readable.from(batches).map(batch => runTask(renderBucketsTask, batch), {
-    concurrency: 2 * availableParallelism(),
+    concurrency: 2 * WORKER_COUNT,
   });
   const writer = new MbtilesWriter(path.join(outputDirectory, PACK_FILE_NAMES.tiles));
   try {

@@ -1,6 +1,12 @@
 import {clampNumber} from '@utils/number';
 
-import {classifyPlace, getPopulation} from '../../classification/places';
+import {
+  classifyPlace,
+  COUNTRY_ADMIN_LEVEL,
+  getCapitalLevel,
+  getPopulation,
+  PROVINCE_ADMIN_LEVEL,
+} from '../../classification/places';
 import type {OsmReader} from '../../osm/OsmReader';
 import type {OsmTags} from '../../osm/types';
 import {createPointFeature, type TileFeature} from '../tileFeature';
@@ -50,12 +56,12 @@ function collectPlaces<Category extends string>(
 }
 
 /** Returns "yes" for the national capital and "4" for that of a province. */
-function getCapital({capital, admin_level: adminLevel = '2'}: OsmTags): 'yes' | '4' | undefined {
-  const level = capital === 'yes' ? adminLevel : capital;
-  if (level === '2') {
+function getCapital(tags: OsmTags): 'yes' | '4' | undefined {
+  const level = getCapitalLevel(tags);
+  if (level === COUNTRY_ADMIN_LEVEL) {
     return 'yes';
   }
-  return level === '4' ? level : undefined;
+  return level === PROVINCE_ADMIN_LEVEL ? '4' : undefined;
 }
 
 function getImportance({category, tags}: Locality): number {
