@@ -28,8 +28,8 @@ export const tracker: typeof english = {
   saveTrack: 'Guardar recorrido',
   showWholeTrack: 'Mostrar todo el recorrido',
   statuses: {
-    off: 'GPS apagado',
-    searching: 'Buscando GPS…',
+    off: 'Sin GPS',
+    searching: 'Buscando…',
     weak: 'GPS débil',
     ready: 'GPS listo',
     recording: 'Grabando',

@@ -20,7 +20,7 @@ export function TrackerScreen(props: TabScreenProps<'Tracker'>) {
 
   return (
     <TrackMapLayout
-      maxPanelHeight="72%"
+      maxPanelHeight="75%"
       renderMap={insets => <TrackerMap recording={recording} fix={screen.fix} insets={insets} />}
       topControls={
         <TrackerTopControls state={state} signal={signal} onOpenTracks={screen.openTracks} />
