@@ -106,6 +106,16 @@ describe('map', () => {
     expect(getTabMapProps() === tabMapProps).toBe(true);
   });
 
+  it('does not render while the screen is locked', async () => {
+    const app = await renderGuidance();
+    await app.setConditions({isForeground: false});
+    const {camera} = getMapProps();
+
+    await app.simulateTravel(100);
+
+    expect(getMapProps().camera).toBe(camera);
+  });
+
   it('stops following after a pan until Re-centre', async () => {
     const app = await renderGuidance();
     await dragMap({zoom: 12});

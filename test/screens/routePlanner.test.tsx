@@ -188,6 +188,17 @@ describe('start', () => {
     );
   });
 
+  it('aborts the start when the user goes back during its calculation', async () => {
+    const app = await renderPlannedRoute('Obelisco');
+    await app.emitFixes([PLAZA_DE_MAYO]);
+    const findRoute = spyOnRouting(app).mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Start');
+
+    await pressButton('Back');
+
+    expect(findRoute.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+
   it('plans from a chosen start with location denied, and asks for location instead of starting', async () => {
     await renderOfflineApp({conditions: {permission: 'denied'}});
     await openPlanner('Obelisco');

@@ -32,7 +32,8 @@ export function Arrow({shape, color, opacity}: ArrowProps) {
       strokeLinecap="round"
       strokeLinejoin="round"
       opacity={opacity}
-      transform={shape.isMirrored ? 'translate(24 0) scale(-1 1)' : undefined}>
+      // On iOS, react-native-svg keeps the previous transform when this becomes undefined.
+      transform={shape.isMirrored ? 'translate(24 0) scale(-1 1)' : 'scale(1 1)'}>
       {shape.branchPath ? <Path d={shape.branchPath} opacity={FADED_OPACITY} /> : null}
       <Path d={shape.path} />
       <Path

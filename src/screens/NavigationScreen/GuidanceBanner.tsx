@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {LocationRequiredBanner} from '@components';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {useContainer} from '@hooks/useContainer';
+import {useIsForeground} from '@hooks/useIsForeground';
 import {useLocationStatus} from '@hooks/useLocation';
 import {shadows} from '@theme/metrics';
 
@@ -14,16 +15,21 @@ const MIN_REROUTING_NOTICE_MS = 1500;
 /** The session as it began rerouting, for long enough to read: a reroute can take under a frame. */
 function useRecentReroute(): NavSession | null {
   const {navigationStore} = useContainer();
+  const isForeground = useIsForeground();
   const [reroutingSession, setReroutingSession] = useState<NavSession | null>(null);
 
   useEffect(
     () =>
       navigationStore.subscribe(({session}, previous) => {
-        if (session?.state === 'rerouting' && previous.session?.state !== 'rerouting') {
+        if (
+          isForeground &&
+          session?.state === 'rerouting' &&
+          previous.session?.state !== 'rerouting'
+        ) {
           setReroutingSession(session);
         }
       }),
-    [navigationStore],
+    [isForeground, navigationStore],
   );
   useEffect(() => {
     if (reroutingSession) {

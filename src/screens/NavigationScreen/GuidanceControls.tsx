@@ -1,16 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {Box, Button, IconButton, IconTile, Row} from '@components';
 import {useIsFeatureLocked} from '@domain/Entitlement/useCases/useIsFeatureLocked';
 import {getSpeedLimitKmh} from '@domain/Navigation/indexedRoute';
 import type {NavSession} from '@domain/Navigation/navigationTypes';
-import {useContainer} from '@hooks/useContainer';
 import {useSettings} from '@hooks/useSettings';
 import {shadows, sizes} from '@theme/metrics';
 
 import {HeadingGauge} from './HeadingGauge';
 import {SpeedGauge} from './SpeedGauge';
+import {useGuidanceState} from './useGuidanceState';
 import type {CameraMode} from './useNavigationScreen';
 
 /** Larger than other map buttons, for a phone at arm's length in a moving car. */
@@ -25,7 +24,7 @@ const CREDIT_HEIGHT = 32;
 
 function VoiceButton({onUpgrade}: {onUpgrade(): void}) {
   const {t} = useTranslation();
-  const {isMuted, setMuted} = useStore(useContainer().navigationStore);
+  const {isMuted, setMuted} = useGuidanceState();
   const {settings, updateSettings} = useSettings();
   const isLocked = useIsFeatureLocked({name: 'voice_guidance'});
 

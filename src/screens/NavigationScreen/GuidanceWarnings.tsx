@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {Box, Card, Icon, type IconName} from '@components';
-import {useContainer} from '@hooks/useContainer';
 import {useLocationStatus} from '@hooks/useLocation';
 
 import {GuidanceText} from './GuidanceText';
+import {useGuidanceState} from './useGuidanceState';
 
 function Warning({icon, label}: {icon: IconName; label: string}) {
   return (
@@ -29,7 +28,7 @@ function Warning({icon, label}: {icon: IconName; label: string}) {
 
 export function GuidanceWarnings() {
   const {t} = useTranslation();
-  const {hasFixTimedOut, hasSpeechFailed, isMuted} = useStore(useContainer().navigationStore);
+  const {hasFixTimedOut, hasSpeechFailed, isMuted} = useGuidanceState();
   const {status} = useLocationStatus();
 
   return (

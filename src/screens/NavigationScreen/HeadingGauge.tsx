@@ -4,6 +4,7 @@ import {Card} from '@components';
 import {selectHeadingDeg} from '@domain/Navigation/guidanceDisplay';
 import type {NavSession} from '@domain/Navigation/navigationTypes';
 import {useHeading} from '@hooks/useHeading';
+import {useIsForeground} from '@hooks/useIsForeground';
 import {sizes} from '@theme/metrics';
 import {getCompassPoint} from '@utils/compassPoint';
 import {normalizeDegrees} from '@utils/geo';
@@ -12,7 +13,7 @@ import {GuidanceText} from './GuidanceText';
 
 export function HeadingGauge({session}: {session: NavSession}) {
   const {t} = useTranslation();
-  const headingDeg = selectHeadingDeg(session, useHeading().headingDeg);
+  const headingDeg = selectHeadingDeg(session, useHeading(useIsForeground()).headingDeg);
   if (headingDeg === null) {
     return null;
   }

@@ -1,6 +1,6 @@
 import {type NavigationProp, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -16,6 +16,8 @@ export function ResumeGuidanceDialog() {
   const {navigationStore} = useContainer();
   const guidance = useStore(navigationStore, state => state.interruptedGuidance);
   const {resumeGuidance, discardInterruptedGuidance} = navigationStore.getState();
+  // Dismissing keeps the saved trip, which is offered again on the next launch.
+  const [isDismissed, setIsDismissed] = useState(false);
   const resume = useMutation({
     mutationFn: resumeGuidance,
     onSuccess: () => navigation.navigate('Navigation'),
@@ -28,7 +30,7 @@ export function ResumeGuidanceDialog() {
     }
   }, [navigation, navigationStore]);
 
-  if (guidance === null) {
+  if (guidance === null || isDismissed) {
     return null;
   }
   const destination = getPlaceTitle(guidance.destination, t);
@@ -52,7 +54,7 @@ export function ResumeGuidanceDialog() {
           onPress: discardInterruptedGuidance,
         },
       ]}
-      onDismiss={discardInterruptedGuidance}
+      onDismiss={() => setIsDismissed(!resume.isPending)}
     />
   );
 }

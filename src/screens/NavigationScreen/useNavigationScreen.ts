@@ -1,26 +1,23 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
-import {useStore} from 'zustand';
 
 import {getGuidanceColorScheme} from '@domain/Navigation/guidanceDisplay';
 import {isSessionActive} from '@domain/Navigation/navSession';
 import {useAppColorScheme} from '@hooks/useAppColorScheme';
 import {useBackButton} from '@hooks/useBackButton';
-import {useContainer} from '@hooks/useContainer';
+import {useServices} from '@hooks/useServices';
 import {useSettings} from '@hooks/useSettings';
 import {CAPITAL_POSITION} from '@utils/geo';
 
 import type {StackScreenProps} from '../screenParams';
+import {useGuidanceState} from './useGuidanceState';
 
 export type CameraMode = 'follow' | 'overview' | 'free';
 
 export function useNavigationScreen({navigation}: StackScreenProps<'Navigation'>) {
-  const {
-    navigationStore,
-    services: {keepAwake},
-  } = useContainer();
+  const {keepAwake} = useServices();
   const {session, itinerary, hasFixTimedOut, skipStop, endGuidance, closeSession} =
-    useStore(navigationStore);
+    useGuidanceState();
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [isEndRequested, setIsEndRequested] = useState(false);
   const isActive = session !== null && isSessionActive(session);

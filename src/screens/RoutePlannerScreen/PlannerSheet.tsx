@@ -3,7 +3,6 @@ import {FlatList} from 'react-native';
 
 import {Box, SHEET_HANDLE_HEIGHT} from '@components';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
-import type {Step} from '@types';
 import {clampNumber} from '@utils/number';
 
 import {AvoidChips} from './AvoidChips';

@@ -3,10 +3,11 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {IndexedRoute} from '@domain/Navigation/navigationTypes';
 import {getPreviewSpeedMps} from '@domain/Navigation/routePreview';
+import {useIsForeground} from '@hooks/useIsForeground';
 import {clampNumber} from '@utils/number';
 
 const FRAME_INTERVAL_MS = 33;
-/** Time beyond this, as while the app was suspended, does not move the marker. */
+/** A stalled frame moves the marker by no more than this much time. */
 const MAX_FRAME_MS = 500;
 
 interface PlaybackState {
@@ -66,6 +67,8 @@ export function usePreviewPlayback(indexedRoute: IndexedRoute | null): Playback 
     () => indexedRoute && createPlayback(indexedRoute.lengthM),
     [indexedRoute],
   );
-  useEffect(() => playback?.getState().pausePlayback, [playback]);
+  const isForeground = useIsForeground();
+  // The cleanup pauses when the preview closes and when the app leaves the foreground.
+  useEffect(() => playback?.getState().pausePlayback, [playback, isForeground]);
   return playback;
 }

@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
 
 import {useContainer} from '@hooks/useContainer';
 import {usePack} from '@hooks/usePack';
@@ -14,11 +15,20 @@ export function useStartGuidance() {
   const {locationStore, navigationStore} = useContainer();
   const {routingService, searchService} = usePack();
 
+  const refreshController = useRef<AbortController>(null);
+  // Leaving the planner during the refresh must not start guidance.
+  useEffect(() => () => refreshController.current?.abort(), []);
+
   async function refreshRoute(route: Route): Promise<Route> {
+    refreshController.current = new AbortController();
+    const {signal} = refreshController.current;
     const {fix} = locationStore.getState();
     const {mode, from, via, to, avoid} = route;
     return fix && getDistanceM(fix, from) > MAX_ORIGIN_DRIFT_M
-      ? routingService.findRoute({mode, from: fix, via, to, avoid, headingDeg: fix.courseDeg})
+      ? routingService.findRoute(
+          {mode, from: fix, via, to, avoid, headingDeg: fix.courseDeg},
+          {signal},
+        )
       : route;
   }
 
@@ -32,12 +42,10 @@ export function useStartGuidance() {
           : target,
       );
       const currentRoute = origin === 'current_location' ? await refreshRoute(route) : route;
-      navigationStore
-        .getState()
-        .startGuidance(currentRoute, {
-          stops: places.slice(0, -1),
-          destination: places[places.length - 1],
-        });
+      navigationStore.getState().startGuidance(currentRoute, {
+        stops: places.slice(0, -1),
+        destination: places[places.length - 1],
+      });
     },
   });
 }
