@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, PressableBox, Text} from '@components';
-import {LineBadgeRow} from '@components/LineBadgeRow/LineBadgeRow';
-import {StopRow} from '@components/StopRow/StopRow';
+import {Box, LineBadgeRow, PressableBox, StopRow, Text} from '@components';
 import {getLinesText} from '@i18n/transitText';
 import {sizes} from '@theme/metrics';
 import type {Place} from '@types';

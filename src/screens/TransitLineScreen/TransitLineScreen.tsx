@@ -12,8 +12,8 @@ import {
   Row,
   Screen,
   ScreenScrollView,
+  TransitFallback,
 } from '@components';
-import {TransitFallback} from '@components/TransitFallback/TransitFallback';
 import {getLineTitle} from '@i18n/transitText';
 
 import type {StackScreenProps} from '../screenParams';

@@ -1,7 +1,16 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, Button, Card, Divider, IconButton, PressableBox, Row, Text} from '@components';
-import {LineBadgeRow} from '@components/LineBadgeRow/LineBadgeRow';
+import {
+  Box,
+  Button,
+  Card,
+  Divider,
+  IconButton,
+  LineBadgeRow,
+  PressableBox,
+  Row,
+  Text,
+} from '@components';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import {sizes} from '@theme/metrics';
 import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';

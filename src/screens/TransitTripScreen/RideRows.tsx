@@ -2,8 +2,7 @@ import {minutesToSeconds} from 'date-fns/minutesToSeconds';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Icon, LineBadge, PressableBox, Text} from '@components';
-import {StopRow} from '@components/StopRow/StopRow';
+import {Icon, LineBadge, PressableBox, StopRow, Text} from '@components';
 import type {TripSegment} from '@domain/Transit/transitTypes';
 import {useFormatter} from '@hooks/useFormatter';
 import {getDirectionText, getLineTitle} from '@i18n/transitText';

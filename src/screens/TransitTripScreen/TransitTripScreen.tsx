@@ -1,8 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import {Divider, IconButton, MapCanvas, ScreenScrollView} from '@components';
-import {TrackMapLayout} from '@components/TrackMapLayout/TrackMapLayout';
-import {TransitFallback} from '@components/TransitFallback/TransitFallback';
+import {
+  Divider,
+  IconButton,
+  MapCanvas,
+  ScreenScrollView,
+  TrackMapLayout,
+  TransitFallback,
+} from '@components';
 
 import type {StackScreenProps} from '../screenParams';
 import {Itinerary} from './Itinerary';

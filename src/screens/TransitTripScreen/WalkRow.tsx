@@ -1,7 +1,6 @@
 import {minutesToSeconds} from 'date-fns/minutesToSeconds';
 
-import {Box, Icon, Row, Text} from '@components';
-import {STOP_MARKER_SIZE} from '@components/StopRow/StopRow';
+import {Box, Icon, Row, STOP_MARKER_SIZE, Text} from '@components';
 import {useFormatter} from '@hooks/useFormatter';
 
 const DOT_COUNT = 6;

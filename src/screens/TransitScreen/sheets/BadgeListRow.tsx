@@ -1,5 +1,4 @@
-import {ListRow, type ListRowProps} from '@components';
-import {LineBadgeRow} from '@components/LineBadgeRow/LineBadgeRow';
+import {LineBadgeRow, ListRow, type ListRowProps} from '@components';
 import {sizes} from '@theme/metrics';
 import type {TransitLine} from '@types';
 

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {IconTile, ListRow, Spinner} from '@components';
-import {LineBadgeRow} from '@components/LineBadgeRow/LineBadgeRow';
+import {IconTile, LineBadgeRow, ListRow, Spinner} from '@components';
 import {findNearestStation} from '@domain/Transit/stations';
 import {useFormatter} from '@hooks/useFormatter';
 import {useLocationStatus, useUserPosition} from '@hooks/useLocation';
