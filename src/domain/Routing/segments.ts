@@ -4,7 +4,7 @@ import type {LatLon, RoadLabel} from '@types';
 
 import type {Computation} from './computation';
 import type {Edge, GraphReader} from './graph/GraphReader';
-import {type Profile, SECOND} from './profile';
+import {type Profile, SECOND, U_TURN_DELAY} from './profile';
 import type {Leg} from './search/legSearch';
 import type {Path} from './search/pathSearch';
 
@@ -87,7 +87,7 @@ function* tracePath(
     }
     const {road} = edge;
     const entryKind = isFirst ? NodeKind.Plain : graph.getNodeKind(edge.tail);
-    const turnDelay = profile.mode === 'car' ? turnCost : 0;
+    const turnDelay = profile.mode === 'car' ? Math.min(turnCost, U_TURN_DELAY) : 0;
     const delay =
       profile.nodeDelays[entryKind] + turnDelay + profile.getTravelDelay(road, lengthDm);
     const polylineIndex = polyline.length - 1;

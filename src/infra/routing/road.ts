@@ -39,6 +39,7 @@ export enum NodeKind {
   PrivateGate,
   CarBarrier,
   Barrier,
+  Ford,
 }
 
 /** The attributes of an edge in its direction of travel. A text ID or a limit is 0 if unmapped. */

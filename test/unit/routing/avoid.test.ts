@@ -56,7 +56,18 @@ describe('avoiding gravel on an unmapped surface', () => {
     expect(await findNodePath(graph, request)).toBe('adcb');
   });
 
-  it('does not take a long one', async () => {
+  it('stays on a gravel trunk road rather than take longer farm roads', async () => {
+    const ways = {
+      ab: {highway: 'trunk', surface: 'gravel'},
+      adcb: {highway: 'tertiary', surface: undefined},
+    };
+
+    expect(await findNodePath(buildTestGraph({nodeMap, ways, rowHeightM: 1000}), request)).toBe(
+      'ab',
+    );
+  });
+
+  it('does not take a long paved detour', async () => {
     const graph = buildTestGraph({nodeMap, ways: {ab: unmapped, afeb: ROUTE}, rowHeightM: 1000});
 
     expect(await findNodePath(graph, request)).toBe('ab');

@@ -40,7 +40,7 @@ function listTurns(profile, edge, inheritedPaths) {
         exits.length > 2 ? profile.getTurnCost(edge.road, exit.road, angleDeg) : 0;
       return {
         exit,
-        turnCost: exit.id === edge.twinId ? profile.uTurnCost : junctionCost,
+        turnCost: exit.id === edge.twinId ? profile.getUTurnCost(exit.road) : junctionCost,
         paths: paths.filter(([id]) => id === exit.id).map(path => path.slice(1)),
       };
     })

@@ -6,10 +6,25 @@ import type {OsmTags} from '../osm/types';
 /** A restricted road is used only to reach or leave a place on it. */
 export type Access = 'allowed' | 'restricted' | 'forbidden';
 
+export type Direction = 'forward' | 'backward';
+
 /** From most to least specific. */
 const ACCESS_KEYS: Record<TravelMode, string[]> = {
   car: ['motorcar', 'motor_vehicle', 'vehicle', 'access'],
   walk: ['foot', 'access'],
+};
+
+function listDirectedKeys(direction: Direction) {
+  return ACCESS_KEYS.car.map(key => ({
+    key,
+    directedKey: `${key}:${direction}`,
+    conditionalKey: `${key}:${direction}:conditional`,
+  }));
+}
+
+const DIRECTED_KEYS = {
+  forward: listDirectedKeys('forward'),
+  backward: listDirectedKeys('backward'),
 };
 
 const ACCESS_PATTERNS: [Access, RegExp][] = [
@@ -27,7 +42,7 @@ const NODE_KIND_PATTERNS: [NodeKind, RegExp][] = [
   [NodeKind.Barrier, /^(wall|fence|hedge|retaining_wall)$/],
 ];
 
-export const BARRIER_KEYS = ['barrier', 'highway'];
+export const BARRIER_KEYS = ['barrier', 'highway', 'ford'];
 
 /** Returns undefined when no tag speaks for `mode`. */
 export function getAccess(tags: OsmTags, mode: TravelMode): Access | undefined {
@@ -41,26 +56,43 @@ export function getAccess(tags: OsmTags, mode: TravelMode): Access | undefined {
   return undefined;
 }
 
+/** Returns `tags` with the access keys for one direction, such as `vehicle:backward`, applied. */
+export function resolveDirection(tags: OsmTags, direction: Direction): OsmTags {
+  let resolvedTags = tags;
+  for (const {key, directedKey, conditionalKey} of DIRECTED_KEYS[direction]) {
+    // A direction that closes at times is a bus lane for most of the day.
+    const value = /^no\s*@/.test(tags[conditionalKey] ?? '') ? 'no' : tags[directedKey];
+    resolvedTags = value ? {...resolvedTags, [key]: value} : resolvedTags;
+  }
+  return resolvedTags;
+}
+
 function applyAccess(kind: NodeKind, tags: OsmTags): NodeKind {
-  const carAccess = tags.locked === 'yes' ? 'forbidden' : getAccess(tags, 'car');
-  const walkAccess = getAccess(tags, 'walk');
+  const isLocked = tags.locked === 'yes';
+  const isObstacle = kind === NodeKind.CarBarrier || kind === NodeKind.Barrier;
+  const carAccess = isLocked ? 'forbidden' : getAccess(tags, 'car');
   if (carAccess === 'allowed') {
-    return kind === NodeKind.Gate ? kind : NodeKind.Plain;
+    return isObstacle ? NodeKind.Plain : kind;
   }
-  if (carAccess !== 'forbidden' && (kind === NodeKind.Plain || kind === NodeKind.Gate)) {
-    return carAccess === 'restricted' ? NodeKind.PrivateGate : kind;
+  if (carAccess !== 'forbidden' && !isObstacle) {
+    const isPost = kind === NodeKind.Border || kind === NodeKind.TollBooth;
+    return carAccess === 'restricted' && !isPost ? NodeKind.PrivateGate : kind;
   }
+  const walkAccess = getAccess(isLocked ? {...tags, access: 'no'} : tags, 'walk');
   const stopsWalkers = walkAccess ? walkAccess === 'forbidden' : kind === NodeKind.Barrier;
   return stopsWalkers ? NodeKind.Barrier : NodeKind.CarBarrier;
 }
 
 export function classifyNode(tags: OsmTags): NodeKind {
   const {barrier, highway} = tags;
+  if (highway === 'toll_gantry') {
+    return NodeKind.TollBooth;
+  }
   if (!barrier) {
-    return highway === 'toll_gantry' ? NodeKind.TollBooth : NodeKind.Plain;
+    return tags.ford === 'yes' ? NodeKind.Ford : NodeKind.Plain;
   }
   const [kind] = NODE_KIND_PATTERNS.find(([, pattern]) => pattern.test(barrier)) ?? [
     NodeKind.CarBarrier,
   ];
-  return kind === NodeKind.Border || kind === NodeKind.TollBooth ? kind : applyAccess(kind, tags);
+  return applyAccess(kind, tags);
 }

@@ -56,17 +56,22 @@ function scanOsmNodes(reader: OsmReader) {
   const degrees = new Uint16Array(osmNodeCount);
   const isWayEnd = new Uint8Array(osmNodeCount);
   const isOnStreet = new Uint8Array(osmNodeCount);
+  const isOnAllWeatherRoad = new Uint8Array(osmNodeCount);
   const kinds = new Uint8Array(osmNodeCount);
-  for (const {nodeIndexes, roadClass} of iterateRoadWays(reader)) {
+  for (const {nodeIndexes, roadClass, surface} of iterateRoadWays(reader)) {
     nodeIndexes.forEach((osmIndex, index) => {
       const isEnd = index === 0 || index === nodeIndexes.length - 1;
       degrees[osmIndex] += isEnd ? 1 : 2;
       isWayEnd[osmIndex] |= Number(isEnd);
       isOnStreet[osmIndex] |= Number(isStreetClass(roadClass));
+      isOnAllWeatherRoad[osmIndex] |= Number(surface === 'paved' || roadClass === 'trunk');
     });
   }
   for (const {nodeIndex, tags} of reader.iterateNodes(BARRIER_KEYS)) {
-    kinds[nodeIndex] = degrees[nodeIndex] > 0 ? classifyNode(tags) : NodeKind.Plain;
+    const kind = degrees[nodeIndex] > 0 ? classifyNode(tags) : NodeKind.Plain;
+    // A ford on a main road is a dip that is dry on most days, and some routes have hundreds.
+    kinds[nodeIndex] =
+      kind === NodeKind.Ford && isOnAllWeatherRoad[nodeIndex] ? NodeKind.Plain : kind;
   }
   return {degrees, isWayEnd, isOnStreet, kinds};
 }

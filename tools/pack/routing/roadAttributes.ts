@@ -8,8 +8,9 @@ import {
   isRoundabout,
   type RoadClass,
 } from '../classification/roads';
+import type {Direction} from './access';
 import type {IndexTable} from './IndexTable';
-import type {RoadWay} from './roadWays';
+import {countCarDirections, needsFourWheelDrive, type RoadWay} from './roadWays';
 import {getCarSpeedKmh, getFerrySpeedKmh, parseLimitKmh} from './speeds';
 
 const MAX_DESTINATION_COUNT = 2;
@@ -27,7 +28,7 @@ const RANK_BY_CLASS: Partial<Record<RoadClass, RoadRank>> = {
 /** A way as travelled in one direction through one kind of area. */
 interface Traversal {
   way: RoadWay;
-  direction: 'forward' | 'backward';
+  direction: Direction;
   isUrban: boolean;
   /** Of the whole way. Only a ferry needs it. */
   getLengthM(): number;
@@ -45,18 +46,18 @@ function getSurfaceFlag({way, isUrban}: Traversal): number {
   if (surface === 'paved' || roadClass === 'motorway') {
     return RoadFlag.Paved;
   }
-  const isRuralRoad = !isUrban && roadClass !== 'ferry' && carAccess !== 'forbidden';
+  const isRuralRoad = !isUrban && roadClass !== 'ferry' && countCarDirections(carAccess) > 0;
   return isRuralRoad && getRank(way) > RoadRank.Trunk ? RoadFlag.UnmappedSurface : 0;
 }
 
 function getFlags(traversal: Traversal): number {
   const {way, direction} = traversal;
-  const {tags, carAccess, walkAccess} = way;
-  const oneway = getOnewayDirection(tags);
-  const isWrongWay = oneway === (direction === 'forward' ? -1 : 1);
+  const {tags, walkAccess} = way;
+  const carAccess = way.carAccess[direction];
+  const isTwoWay = countCarDirections(way.carAccess) === 2;
   const isFerry = way.roadClass === 'ferry';
   return (
-    (carAccess === 'forbidden' || isWrongWay ? 0 : RoadFlag.Car) |
+    (carAccess === 'forbidden' ? 0 : RoadFlag.Car) |
     (walkAccess === 'forbidden' ? 0 : RoadFlag.Walk) |
     (carAccess === 'restricted' ? RoadFlag.CarRestricted : 0) |
     (walkAccess === 'restricted' ? RoadFlag.WalkRestricted : 0) |
@@ -64,7 +65,7 @@ function getFlags(traversal: Traversal): number {
     (isFerry ? RoadFlag.Ferry : 0) |
     (way.isLink ? RoadFlag.Link : 0) |
     (isRoundabout(tags) ? RoadFlag.Roundabout : 0) |
-    (oneway === 0 && getRank(way) <= RoadRank.Tertiary ? RoadFlag.TwoWayAvenue : 0) |
+    (isTwoWay && getRank(way) <= RoadRank.Tertiary ? RoadFlag.TwoWayAvenue : 0) |
     getSurfaceFlag(traversal)
   );
 }
@@ -110,10 +111,12 @@ export function describeRoad(traversal: Traversal, texts: IndexTable<string>): R
   const flags = getFlags(traversal);
   const limitKmh = parseLimitKmh(tags[`maxspeed:${direction}`] ?? tags.maxspeed);
   const isOneway = getOnewayDirection(tags) !== 0;
+  const isRough =
+    needsFourWheelDrive(tags) || /^grade[45]$/.test(tags.tracktype ?? '') || tags.ford === 'yes';
   const speedKmh =
     roadClass === 'ferry'
       ? getFerrySpeedKmh(traversal.getLengthM(), tags.duration)
-      : getCarSpeedKmh({roadClass, flags, limitKmh, isUrban, isOneway});
+      : getCarSpeedKmh({roadClass, flags, limitKmh, isUrban, isOneway, isRough});
   return {
     flags,
     rank: getRank(way),

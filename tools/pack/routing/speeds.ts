@@ -19,6 +19,7 @@ const WALKWAY_SPEED_KMH = 10;
 const SEMI_MOTORWAY_SPEED_KMH = 102;
 const MAX_LINK_SPEED_KMH = 45;
 const MAX_ROUNDABOUT_SPEED_KMH = 30;
+const MAX_ROUGH_SPEED_KMH = 12;
 /** A road with a higher limit than any avenue flows freely, also through a town. */
 const MIN_FREE_FLOW_LIMIT_KMH = 80;
 const LIMIT_FACTOR = 0.9;
@@ -45,6 +46,7 @@ interface SpeedFactors {
   limitKmh: number;
   isUrban: boolean;
   isOneway: boolean;
+  isRough: boolean;
 }
 
 /** Returns 0 for a `maxspeed` that is missing or implausible. */
@@ -65,13 +67,14 @@ function getClassSpeedKmh({roadClass, limitKmh, isUrban, isOneway}: SpeedFactors
 }
 
 export function getCarSpeedKmh(factors: SpeedFactors): number {
-  const {flags, limitKmh} = factors;
+  const {flags, limitKmh, isRough} = factors;
   return Math.min(
     getClassSpeedKmh(factors) *
       (flags & RoadFlag.Unpaved ? UNPAVED_FACTOR : 1) *
       (flags & RoadFlag.UnmappedSurface ? UNMAPPED_SURFACE_FACTOR : 1),
     flags & RoadFlag.Link ? MAX_LINK_SPEED_KMH : Infinity,
     flags & RoadFlag.Roundabout ? MAX_ROUNDABOUT_SPEED_KMH : Infinity,
+    isRough ? MAX_ROUGH_SPEED_KMH : Infinity,
     limitKmh * LIMIT_FACTOR || Infinity,
   );
 }

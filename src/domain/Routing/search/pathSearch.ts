@@ -100,7 +100,7 @@ class PathSearch {
     const page = this.graph.getGraphPage(edge.id >> EDGE_INDEX_BITS);
     const angleDeg = getAngleDifferenceDeg(headingDeg ?? bearingDeg, bearingDeg);
     const isBehind = Math.abs(angleDeg) > MAX_DEPARTURE_ANGLE_DEG;
-    const turnCost = isBehind ? this.profile.uTurnCost : 0;
+    const turnCost = isBehind ? this.profile.getUTurnCost(edge.road) : 0;
     this.relaxEdge(null, page, edge.id & EDGE_INDEX_MASK, edge.road, offsetDm, 0, turnCost);
   }
 
@@ -120,7 +120,7 @@ class PathSearch {
   }
 
   private expandLabel(label: Label): void {
-    const {accessFlag, nodeCosts, uTurnCost, getTurnCost} = this.profile;
+    const {accessFlag, nodeCosts, getUTurnCost, getTurnCost} = this.profile;
     const page = this.graph.getGraphPage(label.node >> NODE_INDEX_BITS);
     const nodeIndex = label.node & NODE_INDEX_MASK;
     const cost = label.cost + nodeCosts[page.nodeKinds[nodeIndex] as NodeKind];
@@ -136,7 +136,7 @@ class PathSearch {
       }
       let turnCost = 0;
       if (edgeIndex === twinIndex) {
-        turnCost = uTurnCost;
+        turnCost = getUTurnCost(road);
       } else if (endIndex - firstIndex > 2) {
         const sweep = page.bearings[edgeIndex] - page.bearings[twinIndex];
         const angleDeg = ((sweep * DEGREES_PER_BEARING_UNIT + 360) % 360) - 180;

@@ -24,9 +24,11 @@ const SAME_POINT_TOLERANCE_M = 1;
 /** Keeps a moving car on its own carriageway when GPS error puts it nearer to another road. */
 const WRONG_HEADING_PENALTY_M = 20;
 const MAX_HEADING_ERROR_DEG = 50;
-/** A house beside a motorway or a ferry route is reached from a street. */
-const NONSTOP_PENALTY_M = 150;
+/** A house beside a motorway is reached from a street. */
+const MOTORWAY_PENALTY_M = 150;
 const MAX_ON_ROAD_DISTANCE_M = 8;
+/** Only a traveller who is under way can be further than this from the end of a ferry route. */
+const MAX_BERTH_OFFSET_DM = 100;
 
 /** A point of a directed edge, where a path can start or end. */
 export interface Anchor {
@@ -93,14 +95,24 @@ function findAnchors(graph: GraphReader, edge: Edge, pin: LatLon, maxDistanceM: 
 }
 
 /** The anchor's distance from the pin, raised where the traveller is unlikely to be. */
-function getScoreM({edge, position, bearingDeg}: Anchor, {pin, headingDeg}: SnapQuery): number {
+function getScoreM(
+  {edge, offsetDm, position, bearingDeg}: Anchor,
+  {pin, headingDeg}: SnapQuery,
+): number {
   const distanceM = getDistanceM(pin, position);
-  if (headingDeg === null) {
-    const isNonstop = edge.road.rank === RoadRank.Motorway || hasFlag(edge.road, RoadFlag.Ferry);
-    return distanceM + (isNonstop && distanceM > MAX_ON_ROAD_DISTANCE_M ? NONSTOP_PENALTY_M : 0);
+  if (headingDeg !== null) {
+    const errorDeg = Math.abs(getAngleDifferenceDeg(headingDeg, bearingDeg));
+    return distanceM + (errorDeg > MAX_HEADING_ERROR_DEG ? WRONG_HEADING_PENALTY_M : 0);
   }
-  const errorDeg = Math.abs(getAngleDifferenceDeg(headingDeg, bearingDeg));
-  return distanceM + (errorDeg > MAX_HEADING_ERROR_DEG ? WRONG_HEADING_PENALTY_M : 0);
+  if (
+    hasFlag(edge.road, RoadFlag.Ferry) &&
+    Math.min(offsetDm, edge.lengthDm - offsetDm) > MAX_BERTH_OFFSET_DM
+  ) {
+    return Infinity;
+  }
+  const isBesideMotorway =
+    edge.road.rank === RoadRank.Motorway && distanceM > MAX_ON_ROAD_DISTANCE_M;
+  return distanceM + (isBesideMotorway ? MOTORWAY_PENALTY_M : 0);
 }
 
 /** Yields the IDs of the blocks within `getMaxDistanceM()` of `pin`, nearest first. */

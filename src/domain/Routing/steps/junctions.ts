@@ -3,7 +3,7 @@ import type {LaneDirection, Side, Step} from '@types';
 import {getAngleDifferenceDeg} from '@utils/geo';
 
 import type {Edge, GraphReader} from '../graph/GraphReader';
-import type {Profile} from '../profile';
+import {isCarriagewayUTurn, type Profile} from '../profile';
 
 const MAX_STRAIGHT_ANGLE_DEG = 35;
 const MAX_SLIGHT_ANGLE_DEG = 55;
@@ -98,10 +98,10 @@ function describeRamp(from: Road, taken: Branch, others: Branch[]): Action {
 
 /** Returns null where the road only bends, crosses another or merges into one. */
 export function describeJunction(from: Edge, to: Edge, others: Branch[]): Action | null {
-  if (to.id === from.twinId) {
+  const taken = {road: to.road, angleDeg: getTurnAngleDeg(from, to)};
+  if (to.id === from.twinId || isCarriagewayUTurn(from.road, to.road, taken.angleDeg)) {
     return {maneuver: 'u_turn'};
   }
-  const taken = {road: to.road, angleDeg: getTurnAngleDeg(from, to)};
   const maneuver = classifyAngle(taken.angleDeg);
   const entersLink = hasFlag(to.road, RoadFlag.Link) && !hasFlag(from.road, RoadFlag.Link);
   if (entersLink && to.road.rank <= RoadRank.Trunk && others.length > 0) {

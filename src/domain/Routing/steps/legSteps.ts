@@ -107,6 +107,6 @@ export function* createLegSteps(
   steps[0].departBearingDeg =
     edge.id === path.start.edge.id ? path.start.bearingDeg : edge.startBearingDeg;
   const firstTurn = path.edges.find(({edgeId}) => edgeId === edge.id);
-  steps[0].maneuver = firstTurn?.turnCost === U_TURN_DELAY ? 'u_turn' : 'straight';
+  steps[0].maneuver = firstTurn && firstTurn.turnCost >= U_TURN_DELAY ? 'u_turn' : 'straight';
   return [...steps, createArrivalStep(trace, leg)];
 }
