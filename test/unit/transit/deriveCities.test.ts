@@ -1,11 +1,15 @@
+import {tmpdir} from 'node:os';
+
 import {TransitIndex} from '@infra/transit/TransitIndex';
 import {getDistanceM} from '@utils/geo';
 
+import {writeTransitFilesTask} from '../../../tools/pack/transit/buildTransit';
 import {
   createNode,
   createRelation,
   createRoute,
   createStop,
+  createTestOsm,
   createWay,
   deriveTestCities,
   deriveTopology,
@@ -86,6 +90,12 @@ describe('stops', () => {
     route.members.push({type: 'node', ref: 1e9, role: 'stop'}, {type: 'way', ref: 1e9, role: ''});
 
     expect(getRouteNames(route)[0]).toBe('Oeste,Este');
+  });
+
+  it('orders the stops of an unordered version 1 relation', () => {
+    const route = createRoute('A', [west, east, center], {'public_transport:version': '1'});
+
+    expect(getRouteNames(route)[0]).toBe('Oeste,Centro,Este');
   });
 
   it('adds the return of a route that is mapped in one direction', () => {
@@ -223,14 +233,34 @@ describe('tracks', () => {
 });
 
 describe('cities', () => {
-  it('names a network after the capital rather than a larger suburb', () => {
+  it('names a network after the capital rather than a larger department seat', () => {
     const [city] = deriveTestCities(
       createTrain('X'),
-      createNode(0, 0, {place: 'city', name: 'Plottier', population: '300000'}),
+      createNode(0, 0, {
+        place: 'city',
+        name: 'Plottier',
+        population: '300000',
+        capital: 'yes',
+        admin_level: '5',
+      }),
       createNode(0, 900, {place: 'city', name: 'Neuquén', population: '100000', capital: '4'}),
     );
 
     expect(city).toMatchObject({id: 'neuquen', name: 'Neuquén'});
+  });
+
+  it('skips a city with nothing to draw, with a warning', () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const group = createRelation({public_transport: 'stop_area_group'}, [
+      createStopArea('Oeste', [west]),
+      createStopArea('Este', [east]),
+    ]);
+    const osm = createTestOsm(createTrain('X'), group);
+
+    const {transitCities} = writeTransitFilesTask.run({osm, outputDirectory: tmpdir()});
+
+    expect(transitCities).toEqual([]);
+    expect(warn).toHaveBeenCalledWith(expect.stringContaining('city "oeste"'));
   });
 
   it('separates networks that are far apart', () => {

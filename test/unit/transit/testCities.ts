@@ -28,7 +28,7 @@ export function createRelation(tags, children) {
 
 export function createRoute(ref, members, tags = {}) {
   return createRelation(
-    {type: 'route', route: 'subway', ...(ref && {ref}), ...tags},
+    {type: 'route', route: 'subway', 'public_transport:version': '2', ...(ref && {ref}), ...tags},
     members.map(member => ({role: member.type === 'node' ? 'stop' : '', ...member})),
   );
 }
@@ -37,9 +37,13 @@ function flattenElement(element) {
   return [...element.children.flatMap(flattenElement), element];
 }
 
-/** Runs the builder on `elements` and everything that they refer to. */
+/** Includes everything that `elements` refer to. */
+export function createTestOsm(...elements) {
+  return createOsmData(elements.flatMap(flattenElement));
+}
+
 export function deriveTestCities(...elements) {
-  return deriveCities(new OsmReader(createOsmData(elements.flatMap(flattenElement))));
+  return deriveCities(new OsmReader(createTestOsm(...elements)));
 }
 
 export function deriveTopology(...elements) {

@@ -1,6 +1,8 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
+import {z} from 'zod';
+
 import {getTransitFilePath, type PackManifest} from '@infra/packManifest';
 import {transitNetworkSchema} from '@infra/transit/networkSchema';
 import {TransitIndex} from '@infra/transit/TransitIndex';
@@ -37,11 +39,18 @@ function getMapStations({topology}: DerivedCity): TransitMapStation[] {
   });
 }
 
-function writeCityFile(outputDirectory: string, {id, name, topology}: DerivedCity): void {
+/** Returns false for an invalid network, so that bad tagging in one city does not stop a build. */
+function writeCityFile(outputDirectory: string, {id, name, topology}: DerivedCity): boolean {
   const network = {id, name, ...topology, schematics: createSchematics(id, topology)};
+  const {data, error} = transitNetworkSchema.safeParse(network);
+  if (error) {
+    console.warn(`Skipped the transit network of city "${id}": ${z.prettifyError(error)}`);
+    return false;
+  }
   const filePath = path.join(outputDirectory, getTransitFilePath(id));
   mkdirSync(path.dirname(filePath), {recursive: true});
-  writeFileSync(filePath, JSON.stringify(transitNetworkSchema.parse(network)));
+  writeFileSync(filePath, JSON.stringify(data));
+  return true;
 }
 
 function writeTransitFiles({
@@ -49,9 +58,9 @@ function writeTransitFiles({
   outputDirectory,
 }: Pick<StageContext, 'osm' | 'outputDirectory'>): TransitStageResult {
   const cities = deriveCities(new OsmReader(osm));
-  cities.forEach(city => writeCityFile(outputDirectory, city));
+  const writtenCities = cities.filter(city => writeCityFile(outputDirectory, city));
   return {
-    transitCities: cities.map(({id, name}) => ({id, name})),
+    transitCities: writtenCities.map(({id, name}) => ({id, name})),
     mapData: {lines: cities.flatMap(getMapLines), stations: cities.flatMap(getMapStations)},
   };
 }

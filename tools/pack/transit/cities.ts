@@ -1,7 +1,12 @@
 import type {LatLon} from '@types';
 import {getDistanceM} from '@utils/geo';
 
-import {getDisplayName, getPopulation} from '../classification/places';
+import {
+  getCapitalLevel,
+  getDisplayName,
+  getPopulation,
+  PROVINCE_ADMIN_LEVEL,
+} from '../classification/places';
 import type {OsmReader} from '../osm/OsmReader';
 import type {OsmNode} from '../osm/types';
 import {getOrCreate} from '../search/collections';
@@ -18,24 +23,24 @@ export interface CityRoutes {
 /** A route serves the places, and joins the routes, within this distance of one of its stops. */
 const SERVICE_RADIUS_M = 5_000;
 const SETTLEMENT_VALUES = new Set<string | undefined>(['city', 'town', 'village']);
-const CAPITAL_RANKS = new Map<string | undefined, number>([
-  ['yes', 2],
-  ['2', 2],
-  ['4', 1],
-]);
 
 function isServed(position: LatLon, route: OsmRoute): boolean {
   return route.stops.some(stop => getDistanceM(stop, position) < SERVICE_RADIUS_M);
 }
 
+/** True for the capital of the country or of a province, and false for a department's seat. */
+function isCapital({tags}: OsmNode): boolean {
+  const level = getCapitalLevel(tags);
+  return level === undefined ? tags.capital === 'yes' : level <= PROVINCE_ADMIN_LEVEL;
+}
+
 /** A capital outranks a larger suburb, as Mendoza does Godoy Cruz. */
 function readSettlementsByImportance(reader: OsmReader): OsmNode[] {
-  const getCapitalRank = ({tags}: OsmNode) => CAPITAL_RANKS.get(tags.capital) ?? 0;
   return [...reader.iterateNodes(['place'])]
     .filter(({tags}) => SETTLEMENT_VALUES.has(tags.place) && getDisplayName(tags))
     .sort(
       (first, second) =>
-        getCapitalRank(second) - getCapitalRank(first) ||
+        Number(isCapital(second)) - Number(isCapital(first)) ||
         getPopulation(second.tags) - getPopulation(first.tags),
     );
 }

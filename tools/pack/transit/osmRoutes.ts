@@ -3,6 +3,7 @@ import {getDistanceM} from '@utils/geo';
 
 import type {OsmReader} from '../osm/OsmReader';
 import type {OsmRelation, OsmTags} from '../osm/types';
+import {orderLegacyStops} from './stopOrder';
 import {type Stop, StopReader} from './StopReader';
 
 /** A route relation with a regular urban or suburban passenger service. */
@@ -20,7 +21,7 @@ const LOCAL_SERVICE = /commuter|urban/;
 const EXCLUDED_SERVICE = /long_distance|national|night|high_speed|touris|freight/;
 const EXCLUDED_NAME = /hist[oó]ric|tur[ií]stic/i;
 const INACTIVE_STATES = ['disused', 'abandoned', 'construction', 'proposed'];
-/** Between the termini. It separates regional trains around a city from intercity ones. */
+/** Between any two stops. It separates regional trains around a city from intercity ones. */
 const MAX_REGIONAL_SPAN_M = 120_000;
 
 function hasRegularService(tags: OsmTags): boolean {
@@ -34,8 +35,10 @@ function hasRegularService(tags: OsmTags): boolean {
 }
 
 function isLocalRoute({tags, stops}: OsmRoute): boolean {
-  const spanM = getDistanceM(stops[0], stops[stops.length - 1]);
-  return LOCAL_SERVICE.test(tags.service ?? '') || spanM <= MAX_REGIONAL_SPAN_M;
+  const isShort = stops.every(stop =>
+    stops.every(other => getDistanceM(stop, other) <= MAX_REGIONAL_SPAN_M),
+  );
+  return LOCAL_SERVICE.test(tags.service ?? '') || isShort;
 }
 
 function readMastersByRouteId(reader: OsmReader): Map<number, OsmRelation> {
@@ -44,6 +47,11 @@ function readMastersByRouteId(reader: OsmReader): Map<number, OsmRelation> {
       master.members.filter(({type}) => type === 'relation').map(({ref}) => [ref, master] as const),
     ),
   );
+}
+
+function readOrderedStops(stopReader: StopReader, relation: OsmRelation): Stop[] {
+  const stops = stopReader.readStops(relation);
+  return relation.tags['public_transport:version'] === '2' ? stops : orderLegacyStops(stops);
 }
 
 export function readOsmRoutes(reader: OsmReader): OsmRoute[] {
@@ -68,7 +76,7 @@ export function readOsmRoutes(reader: OsmReader): OsmRoute[] {
         tags: relation.tags,
         master: mastersByRouteId.get(relation.id),
         mode: isSubway(relation.tags) ? 'subway' : 'rail',
-        stops: stopReader.readStops(relation),
+        stops: readOrderedStops(stopReader, relation),
         trackWayIds: relation.members
           .filter(({type, role}) => type === 'way' && !/stop|station|platform/.test(role))
           .map(({ref}) => ref),
