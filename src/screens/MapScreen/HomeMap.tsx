@@ -1,8 +1,13 @@
 import {useMemo} from 'react';
 
 import {MapCanvas, type MapCanvasProps} from '@components';
+import {findBookmarkAt} from '@domain/Bookmark/bookmarkService';
 import {createMarkerOverlay} from '@domain/MapStyle/overlays/markerOverlay';
-import {createBookmarkOverlay, createPinOverlay} from '@domain/MapStyle/overlays/placeOverlays';
+import {
+  createBookmarkOverlay,
+  createPinOverlay,
+  hideBookmark,
+} from '@domain/MapStyle/overlays/placeOverlays';
 import {useLocationOverlay} from '@hooks/useLocationOverlay';
 import type {Bookmark, Place} from '@types';
 
@@ -28,7 +33,15 @@ export function HomeMap({
 }: HomeMapProps) {
   const camera = useCameraTarget(cameraMode, viewportStore);
   const locationOverlay = useLocationOverlay();
-  const bookmarkOverlay = useMemo(() => createBookmarkOverlay(bookmarks ?? []), [bookmarks]);
+  const selectedBookmarkId = useMemo(
+    () => (place && bookmarks ? findBookmarkAt(bookmarks, place)?.id : undefined),
+    [bookmarks, place],
+  );
+  const allBookmarksOverlay = useMemo(() => createBookmarkOverlay(bookmarks ?? []), [bookmarks]);
+  const bookmarkOverlay = useMemo(
+    () => hideBookmark(allBookmarksOverlay, selectedBookmarkId),
+    [allBookmarksOverlay, selectedBookmarkId],
+  );
   const pinOverlay = useMemo(() => createPinOverlay(pinnedPlaces), [pinnedPlaces]);
   const placeOverlay = useMemo(
     () =>

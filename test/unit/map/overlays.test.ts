@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {dayFlavor} from '@domain/MapStyle/dayFlavor';
 import {createMarkerOverlay} from '@domain/MapStyle/overlays/markerOverlay';
 import {createTrackOverlay} from '@domain/MapStyle/overlays/pathOverlays';
+import {createBookmarkOverlay, hideBookmark} from '@domain/MapStyle/overlays/placeOverlays';
 import {createRouteLine} from '@domain/MapStyle/overlays/routeOverlays';
 import {CAPITAL_POSITION, offsetPosition} from '@utils/geo';
 import {getCumulativeDistancesM} from '@utils/polyline';
@@ -82,6 +83,14 @@ describe('markers', () => {
 
     expect(bubble.label).toBe('Aeropuerto Internacional Mi…');
   });
+});
+
+it('hides only the marker of the selected bookmark', () => {
+  const overlay = createBookmarkOverlay(['b1', 'b2'].map(id => ({...CAPITAL_POSITION, id})));
+
+  const drawn = getDrawnFeatures(hideBookmark(overlay, 'b1'));
+
+  expect(drawn.map(({properties}) => properties.bookmarkId)).toEqual(['b2']);
 });
 
 it('draws no line for a track segment of one point', () => {

@@ -170,6 +170,7 @@ export function createPlaceLayers(
   flavor: MapFlavor,
   language: Language,
 ): SymbolLayerSpecification[] {
+  const localityLayers = LOCALITY_RANKS.map(rank => createLocalityLayer(rank, flavor));
   const areaPaint = createTextPaint(flavor.subplace_label, flavor.subplace_label_halo);
   return [
     {
@@ -202,7 +203,7 @@ export function createPlaceLayers(
       layout: createAreaLayout({4: 9, 7: 13}),
       paint: createTextPaint(flavor.state_label, flavor.earth),
     },
-    ...LOCALITY_RANKS.map(rank => createLocalityLayer(rank, flavor)),
+    ...localityLayers.slice(0, -1),
     {
       ...PLACE_SYMBOL,
       id: 'places_country',
@@ -216,5 +217,7 @@ export function createPlaceLayers(
       layout: {...createAreaLayout({2: 10, 6: 15}), 'text-field': getTranslatedName(language)},
       paint: createTextPaint(flavor.country_label, flavor.earth),
     },
+    // The largest cities outrank countries, or "Uruguay" would displace Buenos Aires.
+    ...localityLayers.slice(-1),
   ];
 }

@@ -1,3 +1,4 @@
+import type {FilterSpecification} from '@maplibre/maplibre-gl-style-spec';
 import type {Feature} from 'geojson';
 
 import {darkColors, lightColors} from '@theme/colors';
@@ -43,6 +44,15 @@ export function createBookmarkOverlay(bookmarks: readonly Bookmark[]): Overlay {
         ),
       },
     ],
+  };
+}
+
+/** Hides one marker with a filter, so that the bookmarks are not sent to the renderer again. */
+export function hideBookmark(overlay: Overlay, bookmarkId = ''): Overlay {
+  const filter: FilterSpecification = ['!=', ['get', 'bookmarkId'], bookmarkId];
+  return {
+    ...overlay,
+    createLayers: flavor => overlay.createLayers(flavor).map(layer => ({...layer, filter})),
   };
 }
 
