@@ -7,6 +7,7 @@ const USHUAIA = {name: 'Ushuaia', lat: -54.8019, lon: -68.303};
 const RESERVA = {name: 'Reserva Ecológica', lat: -34.607, lon: -58.3535};
 const SAO_PAULO = {name: 'São Paulo', lat: -23.55, lon: -46.63};
 const PALERMO = {lat: -34.5887, lon: -58.4298};
+const AVENIDA_CORRIENTES = {lat: -34.60435, lon: -58.3916};
 const RIO_GALLEGOS = {lat: -51.6226, lon: -69.2181};
 const LANDSCAPE = {width: 844, height: 390};
 /** By day, guidance follows the light and the dark theme of the capture. */
@@ -72,26 +73,18 @@ async function scrubPreview(app: AppPage) {
   await app.getControl('slider', app.t('planner.preview.position')).click();
 }
 
-/** Travels until the next manoeuvre is within 150 m and, if `needsLanes`, has mapped lanes. */
-function approachTurn(needsLanes: boolean): SceneStep {
-  return app =>
-    app.page.waitForFunction(
-      isLaneRequired => {
-        window.standIns.simulateTravel(4);
-        const {indexedRoute, currentStep, offsetM} =
-          window.appContainer.navigationStore.getState().session!;
-        const step = indexedRoute.route.steps[currentStep + 1];
-        return (
-          indexedRoute.stepOffsetsM[step.index] - offsetM < 150 && (!isLaneRequired || step.lanes)
-        );
-      },
-      needsLanes,
-      {polling: 10},
-    );
+/** Travels until the next manoeuvre is about 150 m ahead. */
+function approachTurn(app: AppPage) {
+  return app.page.evaluate(() => {
+    const {indexedRoute, currentStep, offsetM, motion} =
+      window.appContainer.navigationStore.getState().session!;
+    const distanceM = indexedRoute.stepOffsetsM[currentStep + 1] - offsetM - 150;
+    window.standIns.simulateTravel(distanceM / motion!.speedMps!);
+  });
 }
 
 const planCityRoute = [planTo(TEATRO_COLON), waitForRoute];
-const driveInCity = [...planCityRoute, startGuidance, travelFor(60), approachTurn(false)];
+const driveInCity = [...planCityRoute, startGuidance, travelFor(60), approachTurn];
 const leaveRoute: SceneStep[] = [app => app.leaveRoute(), travelFor(12)];
 
 export const navigationScenes: Scene[] = [
@@ -138,7 +131,9 @@ export const navigationScenes: Scene[] = [
   createScene('planner-location-off', [planTo(TEATRO_COLON)], {conditions: {permission: 'denied'}}),
 
   createScene('navigation-guiding', driveInCity),
-  createScene('navigation-lanes', [...driveInCity, approachTurn(true)]),
+  createScene('navigation-lanes', [...planCityRoute, startGuidance, travelFor(10), approachTurn], {
+    conditions: {position: AVENIDA_CORRIENTES},
+  }),
   createScene('navigation-landscape', driveInCity, {viewport: LANDSCAPE}),
   createScene(
     'navigation-free-walk',

@@ -15,6 +15,7 @@ import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {getPlaceTitle} from '@i18n/placeText';
 import type {MapInsets} from '@services';
 import type {ColorScheme} from '@types';
+import {getBounds} from '@utils/geo';
 
 import type {CameraMode} from './useNavigationScreen';
 
@@ -57,14 +58,10 @@ function useGuidanceCamera(
 
   return useMemo((): CameraTarget | undefined => {
     if (!isSessionActive(session)) {
-      const center = predictPose(session, 0).position;
-      return {
-        center,
-        zoom: SUMMARY_ZOOM,
-        bearingDeg: 0,
-        pitchDeg: 0,
-        durationMs: CAMERA_DURATION_MS,
-      };
+      const {position} = predictPose(session, 0);
+      const positions =
+        session.state === 'arrived' ? [position, session.indexedRoute.route.to] : [position];
+      return {bounds: getBounds(positions), maxZoom: SUMMARY_ZOOM, durationMs: CAMERA_DURATION_MS};
     }
     const padding = {top: Math.max(0, height - bottom - 2 * PUCK_CLEARANCE)};
     return cameraMode === 'follow' ? {...getFollowCamera(session), padding} : overviewCamera;
