@@ -21,7 +21,6 @@ import {useMapLayers} from './useMapLayers';
 /** With a 24-wide icon, this gives a 48-wide touch target. */
 const PRESS_RADIUS = 12;
 const NO_INSETS: MapInsets = {top: 0, right: 0, bottom: 0, left: 0};
-const CREDIT_ALIGNMENTS = {left: 'flex-start', center: 'center', right: 'flex-end'} as const;
 
 type MapCallbacks = Pick<
   MapViewProps,
@@ -39,7 +38,6 @@ export interface MapCanvasProps extends MapCallbacks {
   isGuidance?: boolean;
   /** Draws the navigation puck at the camera's centre. */
   hasCenterPuck?: boolean;
-  creditAlign?: keyof typeof CREDIT_ALIGNMENTS;
   /** Shown above the credit. */
   scaleBar?: ReactNode;
 }
@@ -52,7 +50,6 @@ export function MapCanvas({
   colorScheme: colorSchemeOverride,
   isGuidance = false,
   hasCenterPuck,
-  creditAlign = 'left',
   scaleBar,
   onUserGesture,
   ...callbacks
@@ -103,7 +100,7 @@ export function MapCanvas({
           gap="xs"
           paddingHorizontal="lg"
           paddingBottom="md"
-          alignItems={CREDIT_ALIGNMENTS[creditAlign]}
+          alignItems="flex-start"
           pointerEvents="none">
           {scaleBar}
           <MapCredit />

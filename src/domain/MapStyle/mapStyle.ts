@@ -59,7 +59,7 @@ function createLayers(options: MapStyleOptions): LayerSpecification[] {
   const hasStreets = visibility.streets || isGuidance;
   const hasTransit = visibility.transit && !isGuidance;
   const pois = createPoiLayers(flavor, {isGuidance, hasTransit});
-  const roadNames = createRoadNameLayers(flavor);
+  const roadNames = createRoadNameLayers(flavor, isGuidance);
   return [
     createGroundLayers(flavor),
     createBoundaryLayers(flavor),

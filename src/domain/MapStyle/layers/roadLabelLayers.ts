@@ -10,6 +10,9 @@ import {selectTileLayer} from './tileLayer';
 
 const ROAD_SYMBOL = {type: 'symbol', ...selectTileLayer('roads')} as const;
 
+/** Wide enough to form a solid plate, which keeps a name legible on the route line. */
+const GUIDANCE_HALO_WIDTH = 2.3;
+
 const SHORT_NAME: ExpressionSpecification = [
   'case',
   IS_NAMED_AVENUE,
@@ -59,7 +62,12 @@ export function createHouseNumberLayer(flavor: MapFlavor): SymbolLayerSpecificat
 
 export function createRoadNameLayers(
   flavor: MapFlavor,
+  isGuidance: boolean,
 ): Record<'minor' | 'major', SymbolLayerSpecification> {
+  const createPaint = (color: string, haloColor: string) =>
+    isGuidance
+      ? {...createTextPaint(flavor.city_label, haloColor), 'text-halo-width': GUIDANCE_HALO_WIDTH}
+      : createTextPaint(color, haloColor);
   return {
     minor: {
       ...ROAD_SYMBOL,
@@ -68,11 +76,11 @@ export function createRoadNameLayers(
       filter: ['any', hasKind('path', 'ferry'), hasRoadClass('street', 'secondary')],
       layout: {
         ...NAME_LAYOUT,
-        'text-font': [MAP_FONTS.regular],
+        'text-font': [isGuidance ? MAP_FONTS.bold : MAP_FONTS.regular],
         'text-size': interpolateByZoom({14: 10, 16: 11.5, 18: 13.5}),
         'text-padding': interpolateByZoom({14: 8, 15: 2}),
       },
-      paint: createTextPaint(flavor.roads_label_minor, flavor.roads_label_minor_halo),
+      paint: createPaint(flavor.roads_label_minor, flavor.roads_label_minor_halo),
     },
     major: {
       ...ROAD_SYMBOL,
@@ -85,7 +93,7 @@ export function createRoadNameLayers(
         'text-size': interpolateByZoom({12: 10, 15: 11.5, 18: 14}),
         'text-padding': 5,
       },
-      paint: createTextPaint(flavor.roads_label_major, flavor.roads_label_major_halo),
+      paint: createPaint(flavor.roads_label_major, flavor.roads_label_major_halo),
     },
   };
 }
