@@ -1,6 +1,7 @@
 import {Unzip, type UnzipFile, UnzipInflate} from 'fflate';
 
-import type {Computation} from '../Routing/computation';
+import type {Computation} from '@utils/computation';
+
 import {ImportError, MAX_IMPORT_BYTES} from './importErrors';
 
 const CHUNK_BYTES = 65_536;

@@ -2,10 +2,10 @@ import {lightFormat} from 'date-fns/lightFormat';
 
 import type {PickedFile, SharedFile, StorageService} from '@services';
 import type {Bookmark, Track} from '@types';
+import {type Computation, runInSlices} from '@utils/computation';
 import {foldText} from '@utils/text';
 
 import {type BookmarkDraft, createBookmarkService} from '../Bookmark/bookmarkService';
-import {type Computation, runInSlices} from '../Routing/computation';
 import {createTrackService, type TrackDraft} from '../Track/trackService';
 import {ImportError, MAX_IMPORT_BYTES} from './importErrors';
 import {planBookmarks, type PlannedEntry, planTracks} from './importPlan';

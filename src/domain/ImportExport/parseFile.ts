@@ -1,4 +1,5 @@
-import type {Computation} from '../Routing/computation';
+import type {Computation} from '@utils/computation';
+
 import {decodeDocument} from './decodeDocument';
 import {extractDocuments} from './extractDocuments';
 import {createGpxHandler} from './gpxHandler';

@@ -2,9 +2,9 @@ import {v4 as createUuid} from 'uuid';
 
 import type {Language, LatLon, Route, RouteLeg, Step} from '@types';
 import {CodedError} from '@utils/CodedError';
+import type {Computation} from '@utils/computation';
 import {getCumulativeDistancesM} from '@utils/polyline';
 
-import type {Computation} from './computation';
 import type {GraphReader} from './graph/GraphReader';
 import {createProfile, type Profile} from './profile';
 import {collectFacts, collectSpeedLimits} from './routeFacts';

@@ -1,9 +1,9 @@
 import {CellSetId, containsPosition} from '@infra/routing/cellSet';
 import {NodeKind, RoadFlag} from '@infra/routing/road';
 import type {RouteFacts, RouteFeature, SpeedLimit, TravelMode} from '@types';
+import type {Computation} from '@utils/computation';
 import {getDistanceM, interpolatePosition} from '@utils/geo';
 
-import type {Computation} from './computation';
 import type {GraphReader} from './graph/GraphReader';
 import {getRoadLabel, type RouteTrace, type Segment, sumDistancesM} from './segments';
 

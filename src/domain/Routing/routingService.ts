@@ -1,7 +1,7 @@
 import type {OpenPack} from '@infra/openPack';
 import type {Route} from '@types';
+import {runInSlices} from '@utils/computation';
 
-import {runInSlices} from './computation';
 import {GraphReader} from './graph/GraphReader';
 import {planRoute} from './planRoute';
 import type {RouteRequest} from './routingTypes';

@@ -1,8 +1,8 @@
 import {NodeKind, type Road} from '@infra/routing/road';
 import {DECIMETERS_PER_METER} from '@infra/routing/routingFormat';
 import type {LatLon, RoadLabel} from '@types';
+import type {Computation} from '@utils/computation';
 
-import type {Computation} from './computation';
 import type {Edge, GraphReader} from './graph/GraphReader';
 import {type Profile, SECOND, U_TURN_DELAY} from './profile';
 import type {Leg} from './search/legSearch';

@@ -85,7 +85,7 @@ export const HIERARCHY_COLUMNS = [
  */
 export const CAR_PROFILE_COUNT = 8;
 
-export function decodePosition(x: number, y: number): LatLon {
+export function decodeRoutingPosition(x: number, y: number): LatLon {
   return {lat: (y - Y_OFFSET) / UNITS_PER_DEGREE, lon: (x - X_OFFSET) / UNITS_PER_DEGREE};
 }
 

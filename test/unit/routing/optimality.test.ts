@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import FlatQueue from 'flatqueue';
 
-import {runInSlices} from '@domain/Routing/computation';
 import {GraphReader} from '@domain/Routing/graph/GraphReader';
 import {AVOID_COMBINATIONS, createProfile} from '@domain/Routing/profile';
 import {createRoutingService} from '@domain/Routing/routingService';
@@ -10,6 +9,7 @@ import {findPath} from '@domain/Routing/search/pathSearch';
 import {snapToRoad} from '@domain/Routing/search/snapping';
 import {hasFlag, RoadFlag} from '@infra/routing/road';
 import {NODE_INDEX_BITS, NODES_PER_PAGE} from '@infra/routing/routingFormat';
+import {runInSlices} from '@utils/computation';
 import {getAngleDifferenceDeg, projectOntoSegment} from '@utils/geo';
 import {getCumulativeDistancesM} from '@utils/polyline';
 

@@ -1,4 +1,4 @@
-import {runInSlices} from '@domain/Routing/computation';
+import {runInSlices} from '@utils/computation';
 import {offsetPosition} from '@utils/geo';
 
 import {buildTestGraph, findNodePath, findTestRoute} from '../../support/testGraph';
@@ -81,13 +81,15 @@ describe('failures', () => {
 });
 
 it('lets a timer cancel a computation that is under way', async () => {
-  function* computeForever() {
+  function* createInfiniteComputation() {
     while (true) {
       yield;
     }
   }
 
-  await expect(runInSlices(computeForever(), AbortSignal.timeout(20))).rejects.toMatchObject({
+  await expect(
+    runInSlices(createInfiniteComputation(), AbortSignal.timeout(20)),
+  ).rejects.toMatchObject({
     code: 'cancelled',
   });
 });

@@ -1,6 +1,6 @@
 import {encodeColumnPage} from '@infra/routing/columnPage';
 import {
-  decodePosition,
+  decodeRoutingPosition,
   EDGE_INDEX_BITS,
   EDGE_INDEX_MASK,
   EDGES_PER_SHAPE_GROUP,
@@ -151,7 +151,7 @@ export function* iterateBlocks(graph: RoadGraph): Generator<Bounds & {id: number
       .filter(edge => edge < graph.twins[edge])
       .flatMap(edge => getStoredLine(graph, edge));
     if (points.length > 0) {
-      yield {id, ...getBounds(points.map(({x, y}) => decodePosition(x, y)))};
+      yield {id, ...getBounds(points.map(({x, y}) => decodeRoutingPosition(x, y)))};
     }
   }
 }

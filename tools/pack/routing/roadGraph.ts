@@ -3,7 +3,7 @@ import simplify from 'simplify-js';
 import type {Road} from '@infra/routing/road';
 import {
   DECIMETERS_PER_METER,
-  decodePosition,
+  decodeRoutingPosition,
   DEGREES_PER_BEARING_UNIT,
 } from '@infra/routing/routingFormat';
 import type {LatLon} from '@types';
@@ -145,7 +145,9 @@ class RoadGraphBuilder {
       this.shapes.endRow();
       this.graph.shapeRows[edge] = ++this.shapeCount;
     }
-    const lengthM = getCumulativeDistancesM(points.map(({x, y}) => decodePosition(x, y))).at(-1)!;
+    const lengthM = getCumulativeDistancesM(points.map(({x, y}) => decodeRoutingPosition(x, y))).at(
+      -1,
+    )!;
     return Math.ceil(lengthM * DECIMETERS_PER_METER);
   }
 }

@@ -2,7 +2,7 @@ import type {CellSet, CellSetId} from '@infra/routing/cellSet';
 import type {NodeKind, Road} from '@infra/routing/road';
 import {
   type BlobTable,
-  decodePosition,
+  decodeRoutingPosition,
   decodeZigzag,
   DEGREES_PER_BEARING_UNIT,
   EDGE_INDEX_BITS,
@@ -85,7 +85,7 @@ export class GraphReader {
   getNodePosition(node: number): LatLon {
     const {origin, nodeXs, nodeYs} = this.getGraphPage(node >> NODE_INDEX_BITS);
     const index = node & NODE_INDEX_MASK;
-    return decodePosition(origin[0] + nodeXs[index], origin[1] + nodeYs[index]);
+    return decodeRoutingPosition(origin[0] + nodeXs[index], origin[1] + nodeYs[index]);
   }
 
   /** Returns the IDs of the edges that leave `nodeCount` consecutive nodes of one page. */
@@ -152,13 +152,13 @@ export class GraphReader {
     const {pointCounts, deltaXs, deltaYs} = shapePage;
     let x = origin[0] + nodeXs[tail & NODE_INDEX_MASK];
     let y = origin[1] + nodeYs[tail & NODE_INDEX_MASK];
-    const shape = [decodePosition(x, y)];
+    const shape = [decodeRoutingPosition(x, y)];
     const firstIndex = getFirstPoint(shapePage, edgeIndex);
     const endIndex = firstIndex + pointCounts[edgeIndex];
     for (let index = firstIndex; index < endIndex; index++) {
       x += decodeZigzag(deltaXs[index]);
       y += decodeZigzag(deltaYs[index]);
-      shape.push(decodePosition(x, y));
+      shape.push(decodeRoutingPosition(x, y));
     }
     shape.push(this.getNodePosition(head));
     return shape;

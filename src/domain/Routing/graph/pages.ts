@@ -8,6 +8,7 @@ import {
   NODES_PER_PAGE,
   SHAPE_COLUMNS,
 } from '@infra/routing/routingFormat';
+import {getOrCreate} from '@utils/collections';
 
 /** Sequences of edge IDs that a car must not follow to their end. */
 export type ForbiddenPaths = readonly (readonly number[])[];
@@ -27,10 +28,10 @@ export interface HierarchyPage extends ColumnPage<typeof HIERARCHY_COLUMNS> {
 export type ShapePage = ColumnPage<typeof SHAPE_COLUMNS>;
 
 function decodeRestrictions(restrictions: Column): Map<number, ForbiddenPaths> {
-  const forbiddenPaths = new Map<number, ForbiddenPaths>();
+  const forbiddenPaths = new Map<number, number[][]>();
   for (let offset = 0; offset < restrictions.length; offset += 1 + restrictions[offset]) {
     const [edgeId, ...path] = restrictions.subarray(offset + 1, offset + 1 + restrictions[offset]);
-    forbiddenPaths.set(edgeId, [...(forbiddenPaths.get(edgeId) ?? []), path]);
+    getOrCreate(forbiddenPaths, edgeId, () => []).push(path);
   }
   return forbiddenPaths;
 }

@@ -2,8 +2,8 @@ import {CellSetId, containsPosition} from '@infra/routing/cellSet';
 import {hasFlag} from '@infra/routing/road';
 import type {LatLon} from '@types';
 import {CodedError} from '@utils/CodedError';
+import type {Computation} from '@utils/computation';
 
-import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
 import type {Profile} from '../profile';
 import {createGreatCircleBound, createHierarchyBound} from './lowerBounds';

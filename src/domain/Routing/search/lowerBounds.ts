@@ -6,9 +6,9 @@ import {
   NODE_INDEX_MASK,
   NODES_PER_PAGE,
 } from '@infra/routing/routingFormat';
+import type {Computation} from '@utils/computation';
 import {getDistanceM} from '@utils/geo';
 
-import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
 import {getHead, type HierarchyPage} from '../graph/pages';
 import type {Profile} from '../profile';

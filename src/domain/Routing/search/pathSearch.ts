@@ -8,9 +8,9 @@ import {
   NODE_INDEX_BITS,
   NODE_INDEX_MASK,
 } from '@infra/routing/routingFormat';
+import type {Computation} from '@utils/computation';
 import {getAngleDifferenceDeg} from '@utils/geo';
 
-import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
 import {type ForbiddenPaths, getHead, getRoad, type GraphPage} from '../graph/pages';
 import type {Profile} from '../profile';
@@ -172,14 +172,14 @@ class PathSearch {
 
     const state = this.isCar && !endsAtTarget ? edgeId : node;
     const stateKey = forbiddenPaths ? `${state}:${forbiddenPaths.join(';')}` : state;
-    const rival = bestLabels.get(stateKey);
-    if (rival !== undefined) {
-      if (rival.cost <= cost) {
+    const existingLabel = bestLabels.get(stateKey);
+    if (existingLabel !== undefined) {
+      if (existingLabel.cost <= cost) {
         return;
       }
-      rival.isSuperseded = true;
+      existingLabel.isSuperseded = true;
     }
-    const lowerBound = endsAtTarget ? 0 : rival?.lowerBound ?? this.getLowerBound(node);
+    const lowerBound = endsAtTarget ? 0 : existingLabel?.lowerBound ?? this.getLowerBound(node);
     if (lowerBound < UNREACHABLE) {
       const twinSlot = page.twinSlots[edgeIndex];
       const label = {

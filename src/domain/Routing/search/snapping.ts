@@ -1,6 +1,7 @@
 import {hasFlag, RoadFlag, RoadRank} from '@infra/routing/road';
 import {DECIMETERS_PER_METER, NODES_PER_BLOCK} from '@infra/routing/routingFormat';
 import type {LatLon} from '@types';
+import type {Computation} from '@utils/computation';
 import {
   getAngleDifferenceDeg,
   getBearingDeg,
@@ -14,7 +15,6 @@ import {
 import {clampNumber} from '@utils/number';
 import {getCumulativeDistancesM} from '@utils/polyline';
 
-import type {Computation} from '../computation';
 import type {Edge, GraphReader} from '../graph/GraphReader';
 
 const INITIAL_RADIUS_M = 100;

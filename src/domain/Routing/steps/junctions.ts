@@ -1,5 +1,6 @@
 import {hasFlag, isSameRoad, type Road, RoadFlag, RoadRank} from '@infra/routing/road';
 import type {LaneDirection, Side, Step} from '@types';
+import {findMinimum} from '@utils/findMinimum';
 import {getAngleDifferenceDeg} from '@utils/geo';
 
 import type {Edge, GraphReader} from '../graph/GraphReader';
@@ -60,7 +61,7 @@ export function hasLabel({nameId, refId}: Road): boolean {
 }
 
 /** Whether a traveller on `from` who is told nothing might follow `other` instead of `taken`. */
-function isRival(from: Road, taken: Branch, other: Branch): boolean {
+function isAmbiguousBranch(from: Road, taken: Branch, other: Branch): boolean {
   const extraAngleDeg = Math.abs(other.angleDeg) - Math.abs(taken.angleDeg);
   const staysOnRoad = isSameRoad(from, taken.road);
   const otherStaysOnRoad = isSameRoad(from, other.road);
@@ -81,9 +82,7 @@ function isRival(from: Road, taken: Branch, other: Branch): boolean {
 
 /** The side of the straightest of `others` that `taken` lies on. */
 function getSide(taken: Branch, others: Branch[]): Side {
-  const straightest = others.reduce((first, second) =>
-    Math.abs(second.angleDeg) < Math.abs(first.angleDeg) ? second : first,
-  );
+  const straightest = findMinimum(others, ({angleDeg}) => Math.abs(angleDeg))!;
   return taken.angleDeg < straightest.angleDeg ? 'left' : 'right';
 }
 
@@ -107,13 +106,13 @@ export function describeJunction(from: Edge, to: Edge, others: Branch[]): Action
   if (entersLink && to.road.rank <= RoadRank.Trunk && others.length > 0) {
     return describeRamp(from.road, taken, others);
   }
-  const rivals = others.filter(other => isRival(from.road, taken, other));
+  const ambiguousBranches = others.filter(other => isAmbiguousBranch(from.road, taken, other));
   if (maneuver === 'straight') {
-    const fork = rivals.length > 0 && getSide(taken, rivals);
+    const fork = ambiguousBranches.length > 0 && getSide(taken, ambiguousBranches);
     return fork ? {fork, maneuver: `slight_${fork}`} : null;
   }
   const changesRoad =
     !isSameRoad(from.road, to.road) &&
     (hasLabel(to.road) || (others.length > 0 && hasLabel(from.road)));
-  return changesRoad || rivals.length > 0 ? {maneuver} : null;
+  return changesRoad || ambiguousBranches.length > 0 ? {maneuver} : null;
 }

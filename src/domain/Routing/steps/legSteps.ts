@@ -1,8 +1,8 @@
 import {hasFlag, isSameRoad, RoadFlag} from '@infra/routing/road';
 import type {Side, Step} from '@types';
+import type {Computation} from '@utils/computation';
 import {getAngleDifferenceDeg, getBearingDeg} from '@utils/geo';
 
-import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
 import {type Profile, U_TURN_DELAY} from '../profile';
 import {hasToll} from '../routeFacts';

@@ -1,6 +1,6 @@
 import {hasFlag, isSameRoad, RoadFlag, RoadRank} from '@infra/routing/road';
+import type {Computation} from '@utils/computation';
 
-import type {Computation} from '../computation';
 import type {GraphReader} from '../graph/GraphReader';
 import type {Profile} from '../profile';
 import {findBorderCrossings} from '../routeFacts';

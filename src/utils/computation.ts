@@ -1,6 +1,6 @@
 import {type FrameCallbackType, unstable_LowPriority, unstable_scheduleCallback} from 'scheduler';
 
-import {CodedError} from '@utils/CodedError';
+import {CodedError} from './CodedError';
 
 const SLICE_DURATION_MS = 4;
 
