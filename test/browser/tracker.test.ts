@@ -4,7 +4,7 @@ import {saveSimulatedTrack} from '../../tools/common/saveSimulatedTrack';
 import {expectVisibleText, openBrowserApp} from '../support/openBrowserApp';
 import {createGpx, TIMED_TRACK} from '../support/trackFixtures';
 
-const withTracks = (...names: string[]): AppPageOptions => ({
+const createTrackSeedOptions = (...names: string[]): AppPageOptions => ({
   seedStorage: ({history}) => names.forEach(name => saveSimulatedTrack(history, {name})),
 });
 
@@ -30,7 +30,7 @@ it('check 7: a 200 m run is saved with its distance and average speed', async ()
 });
 
 it('check 8: Start opens the upgrade screen for a free user with 3 tracks', async () => {
-  const app = await openTracker(withTracks('Uno', 'Dos', 'Tres'));
+  const app = await openTracker(createTrackSeedOptions('Uno', 'Dos', 'Tres'));
 
   await app.pressButton('Start');
 
@@ -47,7 +47,7 @@ it('check 11: without location permission, the Tracker offers Settings and recor
 });
 
 it('deletes a track with a swipe', async () => {
-  const app = await openTracker(withTracks('Costanera'));
+  const app = await openTracker(createTrackSeedOptions('Costanera'));
   await app.pressButton('Tracks');
   const {x, y} = (await app.page.getByText('2.40 km').boundingBox())!;
 

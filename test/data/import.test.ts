@@ -29,7 +29,7 @@ const VARIANTS: Record<string, (text: string) => string | Uint8Array> = {
 };
 
 /** Leaves out IDs and creation times. */
-async function importComparable(content: string | Uint8Array, fileName: string) {
+async function importNormalizedContent(content: string | Uint8Array, fileName: string) {
   const {bookmarks, tracks, ...counts} = await importContent(content, fileName);
   return {
     ...counts,
@@ -51,16 +51,16 @@ describe.each(readdirSync(getDataPath('gpx-kml')))('%s', fileName => {
   });
 
   it.each(Object.keys(VARIANTS))('gives the same result with %s', async variant => {
-    expect(await importComparable(VARIANTS[variant](text), fileName)).toEqual(
-      await importComparable(text, fileName),
+    expect(await importNormalizedContent(VARIANTS[variant](text), fileName)).toEqual(
+      await importNormalizedContent(text, fileName),
     );
   });
 
   it('gives the same result with an upper-case extension', async () => {
     const upperCaseName = fileName.replace(/\w+$/, extension => extension.toUpperCase());
 
-    expect(await importComparable(text, upperCaseName)).toEqual(
-      await importComparable(text, fileName),
+    expect(await importNormalizedContent(text, upperCaseName)).toEqual(
+      await importNormalizedContent(text, fileName),
     );
   });
 

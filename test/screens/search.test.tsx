@@ -16,7 +16,7 @@ function seedBookmark({profile}) {
   });
 }
 
-async function searchFor(query, options) {
+async function renderSearchResults(query, options) {
   const app = await renderApp(options);
   await pressButton('Search Argentina');
   await fillField(FIELD_LABEL, query);
@@ -24,7 +24,7 @@ async function searchFor(query, options) {
 }
 
 async function submitQuery(query) {
-  const app = await searchFor(query);
+  const app = await renderSearchResults(query);
   await act(async () => fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing'));
   await pressButton('Clear text');
   return app;
@@ -32,7 +32,7 @@ async function submitQuery(query) {
 
 describe('results', () => {
   it('orders the groups by their best result', async () => {
-    await searchFor('mendoza');
+    await renderSearchResults('mendoza');
 
     const headings = await screen.findAllByRole('heading', {name: /^(Places|Addresses)$/});
 
@@ -40,37 +40,37 @@ describe('results', () => {
   });
 
   it('shows the matched part of a name in bold', async () => {
-    await searchFor('torto');
+    await renderSearchResults('torto');
 
     expect(await screen.findByText('Torto')).toHaveStyle({fontFamily: BOLD_FONT_FAMILY});
   });
 
   it('shows the distance from the user', async () => {
-    await searchFor('tortoni');
+    await renderSearchResults('tortoni');
 
     expect(await screen.findByRole('button', {name: /Café Tortoni/})).toHaveTextContent(/\d+ m$/);
   });
 
   it('marks a street as approximate when the number is not mapped', async () => {
-    await searchFor('corrientes 99999, caba');
+    await renderSearchResults('corrientes 99999, caba');
 
     expect(await screen.findByText(/Avenue · Approximate/)).toBeOnTheScreen();
   });
 
   it('includes bookmarks', async () => {
-    await searchFor('abuela', {seedStorage: seedBookmark});
+    await renderSearchResults('abuela', {seedStorage: seedBookmark});
 
     expect(await screen.findByText('Lo de la abuela')).toBeOnTheScreen();
   });
 
   it('says so when nothing matches', async () => {
-    await searchFor('xyzzy');
+    await renderSearchResults('xyzzy');
 
     expect(await screen.findByText('No results in Argentina')).toBeOnTheScreen();
   });
 
   it('keeps the newer results when an older reply arrives late', async () => {
-    const app = await searchFor('');
+    const app = await renderSearchResults('');
     const {searchService} = app.container.mapPackStore.getState().pack;
     const slowPlaces = searchService.searchPlaces({
       query: 'ushuaia',
@@ -95,7 +95,7 @@ describe('results', () => {
   });
 
   it('offers a retry when the index cannot be read', async () => {
-    const app = await searchFor('');
+    const app = await renderSearchResults('');
     const {searchService} = app.container.mapPackStore.getState().pack;
     const failure = jest.spyOn(searchService, 'searchPlaces').mockImplementation(() => {
       throw new Error('disk I/O error');
@@ -110,7 +110,7 @@ describe('results', () => {
   });
 
   it('searches for the text of a geo: link that arrives while it is open', async () => {
-    const app = await searchFor('ushuaia');
+    const app = await renderSearchResults('ushuaia');
 
     await app.receiveUrl('geo:0,0?q=tortoni');
 
@@ -118,7 +118,7 @@ describe('results', () => {
   });
 
   it('opens the Place sheet for a result', async () => {
-    await searchFor('tortoni');
+    await renderSearchResults('tortoni');
 
     await pressButton(/Café Tortoni/);
 
@@ -128,7 +128,7 @@ describe('results', () => {
 
 describe('under two characters', () => {
   it('lists a result that was opened before a restart', async () => {
-    const app = await searchFor('tortoni');
+    const app = await renderSearchResults('tortoni');
     await pressButton(/Café Tortoni/);
 
     await app.restartApp();
@@ -156,7 +156,7 @@ describe('under two characters', () => {
   });
 
   it('searches for a category from its shortcut', async () => {
-    await searchFor('');
+    await renderSearchResults('');
 
     await pressButton('Pharmacy');
 
@@ -166,7 +166,7 @@ describe('under two characters', () => {
 
 describe('as the picker of the Route planner', () => {
   async function openPicker(fieldName) {
-    await searchFor('tortoni', {seedStorage: seedBookmark});
+    await renderSearchResults('tortoni', {seedStorage: seedBookmark});
     await pressButton(/Café Tortoni/);
     await pressButton('Route');
     await screen.findByText(/arrive \d/);

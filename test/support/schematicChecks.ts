@@ -5,8 +5,8 @@ import {
   NODE_RADII,
 } from '@infra/transit/schematicMetrics';
 import type {Schematic} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 
-import {getConsecutivePairs} from '../../tools/pack/transit/collections';
 import {distributePoints, getCapacity} from '../../tools/pack/transit/schematic/chainShapes';
 import {createSquare, getAngle} from '../../tools/pack/transit/schematic/geometry';
 

@@ -1,8 +1,8 @@
 import type {LatLon} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 import {offsetPosition} from '@utils/geo';
 import {findSegmentIndex, getCumulativeDistancesM, locateAlongPolyline} from '@utils/polyline';
 
-import {listSegments} from './geometry';
 import type {Road} from './junctions';
 import type {OsmExtract} from './OsmExtract';
 import {listBlockBoundaries} from './path';
@@ -45,7 +45,11 @@ export function addAddressRanges(extract: OsmExtract, street: NumberedStreet): v
       locateHouseNumber(street, houseNumber, ADDRESS_SETBACK_M),
       createAddressTags(street, houseNumber),
     );
-  for (const [start, end] of listSegments([first, ...listBlockBoundaries(first, last), last])) {
+  for (const [start, end] of getConsecutivePairs([
+    first,
+    ...listBlockBoundaries(first, last),
+    last,
+  ])) {
     const firstEven = start + (start % 2);
     extract.addWay([firstEven || 2, end - 2].map(addAddress), {'addr:interpolation': 'even'});
     extract.addWay([firstEven + 1, end - 1].map(addAddress), {'addr:interpolation': 'odd'});

@@ -1,10 +1,9 @@
+import {getConsecutivePairs, groupBy} from '@utils/collections';
 import {getAngleDifferenceDeg, getBearingDeg} from '@utils/geo';
 
 import type {NodeElement} from '../../../tools/pack/osm/types';
-import {listSegments} from './geometry';
 import type {JoinedRoad} from './junctions';
 import {isGradeSeparated} from './junctions';
-import {groupBy} from './table';
 
 /** A directed piece of road, with its block on the right. */
 export interface BlockSide {
@@ -19,12 +18,14 @@ export function findBlocks(roads: JoinedRoad[]): BlockSide[][] {
   const sides = roads
     .filter(road => !isGradeSeparated(road.tags))
     .flatMap(({nodes, tags: {highway = 'residential'}}) =>
-      [...listSegments(nodes), ...listSegments(nodes.toReversed())].map(([start, end]) => ({
-        start,
-        end,
-        highway,
-        bearingDeg: getBearingDeg(start, end),
-      })),
+      [...getConsecutivePairs(nodes), ...getConsecutivePairs(nodes.toReversed())].map(
+        ([start, end]) => ({
+          start,
+          end,
+          highway,
+          bearingDeg: getBearingDeg(start, end),
+        }),
+      ),
     );
   const sidesByStart = groupBy(sides, side => side.start);
   const unvisitedSides = new Set(sides);

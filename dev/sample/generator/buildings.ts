@@ -1,12 +1,13 @@
 import {randomLcg} from 'd3-random';
 
 import type {LatLon} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 import {getDistanceM, interpolatePosition, METERS_PER_DEGREE, RADIANS_PER_DEGREE} from '@utils/geo';
 
 import {getRingAreaM2, isInsideRing} from '../../../tools/pack/osm/polygons';
 import type {BlockSide} from './blocks';
 import type {Area} from './features';
-import {createSpatialIndex, listSegments, toRing} from './geometry';
+import {createSpatialIndex, toRing} from './geometry';
 import type {OsmExtract} from './OsmExtract';
 
 /** Measures a position's signed distance in metres along some direction. */
@@ -79,7 +80,7 @@ function sliceOutline(outline: LatLon[], axis: Axis, random: () => number): LatL
     const evenCutM = minimumM + ((index + 1) / stripCount) * (maximumM - minimumM);
     return evenCutM + (random() - 0.5) * LOT_WIDTH_VARIATION_M;
   });
-  return listSegments([minimumM, ...cutsM, maximumM]).map(([startM, endM]) => {
+  return getConsecutivePairs([minimumM, ...cutsM, maximumM]).map(([startM, endM]) => {
     const remainder =
       startM === minimumM ? outline : clipOutline(outline, axis, startM + SIDE_YARD_M);
     return endM === maximumM

@@ -1,9 +1,10 @@
 import type {LatLon} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 
 import type {OsmTags} from '../../../tools/pack/osm/types';
 import type {NumberedStreet} from './addresses';
 import {locateAddress} from './addresses';
-import {findNearest, listSegments, traceCurveSpan} from './geometry';
+import {findNearest, traceCurveSpan} from './geometry';
 import type {OsmExtract} from './OsmExtract';
 import {toMember} from './OsmExtract';
 import {parseOutline, parsePath} from './path';
@@ -57,7 +58,7 @@ export function addBoundaries(extract: OsmExtract): void {
 export function addLines(extract: OsmExtract): void {
   for (const row of readTable<'name' | 'tags' | 'path'>('lines')) {
     const points = parsePath(row.path);
-    const curve = listSegments(points).flatMap((_, index) =>
+    const curve = getConsecutivePairs(points).flatMap((_, index) =>
       traceCurveSpan(points, index, CURVE_STEP_COUNT).slice(1),
     );
     const nodes = [points[0], ...curve].map(position => extract.addNode(position));

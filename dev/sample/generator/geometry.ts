@@ -1,6 +1,8 @@
 import Flatbush from 'flatbush';
 
 import type {LatLon} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
+import {findMinimum} from '@utils/findMinimum';
 import {
   getBounds,
   getDistanceM,
@@ -16,25 +18,12 @@ export type Segment = [start: LatLon, end: LatLon];
 /** Length of a curve's end tangents, as a fraction of the distance between its ends. */
 const TANGENT_RATIO = 0.25;
 
-export function listSegments<Vertex>(vertices: Vertex[]): [Vertex, Vertex][] {
-  return vertices.slice(1).map((end, index) => [vertices[index], end]);
-}
-
 export function toRing(outline: LatLon[]): Ring {
   return [...outline, outline[0]].map(toLonLat);
 }
 
 export function findNearest<Item extends LatLon>(items: Item[], target: LatLon): Item {
-  let nearest = items[0];
-  let nearestDistanceM = Infinity;
-  for (const item of items) {
-    const distanceM = getDistanceM(item, target);
-    if (distanceM < nearestDistanceM) {
-      nearest = item;
-      nearestDistanceM = distanceM;
-    }
-  }
-  return nearest;
+  return findMinimum(items, item => getDistanceM(item, target))!;
 }
 
 /** Returns a function that finds the items whose bounds are within `marginM` of those of `area`. */
@@ -89,7 +78,7 @@ function moveParallel(origin: LatLon, [from, to]: Segment, distanceM: number): L
 
 /** De Casteljau's algorithm. */
 function evaluateBezier(controlPoints: LatLon[], fraction: number): LatLon {
-  const reduced = listSegments(controlPoints).map(([from, to]) =>
+  const reduced = getConsecutivePairs(controlPoints).map(([from, to]) =>
     interpolatePosition(from, to, fraction),
   );
   return reduced.length === 1 ? reduced[0] : evaluateBezier(reduced, fraction);

@@ -1,12 +1,12 @@
 import type {LatLon} from '@types';
+import {getConsecutivePairs, groupBy} from '@utils/collections';
 import {getDistanceM, projectOntoSegment} from '@utils/geo';
 
 import type {NodeElement, OsmTags} from '../../../tools/pack/osm/types';
 import type {Segment} from './geometry';
-import {createSpatialIndex, intersectLines, listSegments} from './geometry';
+import {createSpatialIndex, intersectLines} from './geometry';
 import type {OsmExtract} from './OsmExtract';
 import type {PathVertex} from './path';
-import {groupBy} from './table';
 
 export interface Road {
   tags: OsmTags;
@@ -33,7 +33,9 @@ export function isGradeSeparated({highway}: OsmTags): boolean {
 
 /** Adds the nodes of `roads` to `extract`, with a shared node wherever two of them meet. */
 export function joinRoads(extract: OsmExtract, roads: Road[]): JoinedRoad[] {
-  const segments = roads.flatMap(road => listSegments(road.path).map(ends => ({road, ends})));
+  const segments = roads.flatMap(road =>
+    getConsecutivePairs(road.path).map(ends => ({road, ends})),
+  );
   const findSegments = createSpatialIndex(segments, segment => segment.ends);
   const vertices = segments.flatMap(segment => {
     const [start, end] = segment.ends;

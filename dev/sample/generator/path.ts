@@ -64,15 +64,15 @@ function listCorners(from: Waypoint, to: Waypoint): PathVertex[] {
   const [startNumber, endNumber] = [from.vertex.houseNumber, to.vertex.houseNumber];
   return listBlockBoundaries(start[axis], end[axis]).map(coordinate => {
     const fraction = (coordinate - start[axis]) / (end[axis] - start[axis]);
-    const interpolate = (low: number, high: number) => low + (high - low) * fraction;
+    const interpolateValue = (low: number, high: number) => low + (high - low) * fraction;
     const isNumbered = startNumber !== undefined && endNumber !== undefined;
     return {
       ...locateGridPoint({
         ...start,
-        x: interpolate(start.x, end.x),
-        y: interpolate(start.y, end.y),
+        x: interpolateValue(start.x, end.x),
+        y: interpolateValue(start.y, end.y),
       }),
-      houseNumber: isNumbered ? interpolate(startNumber, endNumber) : undefined,
+      houseNumber: isNumbered ? interpolateValue(startNumber, endNumber) : undefined,
     };
   });
 }

@@ -1,8 +1,9 @@
 import type {LatLon} from '@types';
+import {groupBy} from '@utils/collections';
 import {interpolatePosition} from '@utils/geo';
 import {findSegmentIndex} from '@utils/polyline';
 
-import {groupBy, readTable} from './table';
+import {readTable} from './table';
 
 /** A location in a street grid, whose coordinates are house numbers. */
 export interface GridPoint {

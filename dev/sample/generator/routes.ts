@@ -1,8 +1,9 @@
 import type {LatLon} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 import {getDistanceM} from '@utils/geo';
 
 import type {OsmTags} from '../../../tools/pack/osm/types';
-import {findNearest, listSegments, traceCurveSpan} from './geometry';
+import {findNearest, traceCurveSpan} from './geometry';
 import type {Road} from './junctions';
 import {isPosition, parsePosition} from './position';
 import {parseTags, readTable} from './table';
@@ -32,7 +33,7 @@ export function readRoutes(towns: Town[], grids: TownGrid[]): Route[] {
   return readTable<keyof RouteRow>('routes').map(row => {
     const stops = parseStops(row.stops, towns);
     const tags = createRouteTags(row);
-    const legs = listSegments(stops).map(([start, end], index): RouteLeg => {
+    const legs = getConsecutivePairs(stops).map(([start, end], index): RouteLeg => {
       const points = stops.toSpliced(index, 2, findEntrance(start, end), findEntrance(end, start));
       const stepCount = Math.ceil(getDistanceM(start, end) / VERTEX_SPACING_M);
       return {tags, stops: [start, end], path: traceCurveSpan(points, index, stepCount)};

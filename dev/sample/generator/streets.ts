@@ -1,8 +1,9 @@
 import type {LatLon} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 import {getAngleDifferenceDeg, getBearingDeg, projectOntoSegment} from '@utils/geo';
 
 import type {OsmTags} from '../../../tools/pack/osm/types';
-import {findNearest, intersectLines, listSegments} from './geometry';
+import {findNearest, intersectLines} from './geometry';
 import type {Road} from './junctions';
 import type {PathVertex} from './path';
 import {parsePath} from './path';
@@ -60,7 +61,7 @@ function parseExtendedPath(text: string, streets: Road[]): PathVertex[] {
 function extendToStreet([start, next]: LatLon[], streetName: string, streets: Road[]): LatLon {
   const crossings = streets
     .filter(street => street.tags.name === streetName)
-    .flatMap(street => listSegments(street.path))
+    .flatMap(street => getConsecutivePairs(street.path))
     .flatMap(segment => {
       const crossing = intersectLines(segment, [start, next]);
       return crossing && projectOntoSegment(crossing, ...segment).distanceM < 1 ? [crossing] : [];

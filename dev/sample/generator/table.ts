@@ -27,13 +27,3 @@ export function parseTags({name, tags}: {name?: string; tags: string}): OsmTags 
   const entries = tags ? tags.split(', ').map(tag => tag.split('=')) : [];
   return {...(name && {name}), ...Object.fromEntries(entries)};
 }
-
-export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
-    group.push(item);
-    groups.set(getKey(item), group);
-  }
-  return groups;
-}

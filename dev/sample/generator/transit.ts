@@ -1,3 +1,5 @@
+import {groupBy} from '@utils/collections';
+
 import type {
   NodeElement,
   OsmMember,
@@ -8,7 +10,7 @@ import type {
 import type {OsmExtract} from './OsmExtract';
 import {toMember} from './OsmExtract';
 import {parsePosition} from './position';
-import {groupBy, readTable} from './table';
+import {readTable} from './table';
 
 type Line = Record<'ref' | 'name' | 'route' | 'network' | 'colour', string>;
 type StationRow = Record<'line' | 'name' | 'position' | 'interchange' | 'towards', string>;

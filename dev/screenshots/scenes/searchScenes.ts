@@ -43,7 +43,7 @@ function seedStorage({profile, history}: StorageService): void {
 
 const openSearch = (app: AppPage) => app.pressButton(app.t('map.search'));
 
-async function searchFor(app: AppPage, query: string): Promise<void> {
+async function enterSearchQuery(app: AppPage, query: string): Promise<void> {
   await openSearch(app);
   await app.fillField(app.t('search.placeholder'), query);
   const headings = [
@@ -54,7 +54,7 @@ async function searchFor(app: AppPage, query: string): Promise<void> {
 }
 
 function createResultScene(name: string, query: string): Scene {
-  return {name, setup: {seedStorage}, reachState: app => searchFor(app, query)};
+  return {name, setup: {seedStorage}, reachState: app => enterSearchQuery(app, query)};
 }
 
 export const searchScenes: Scene[] = [

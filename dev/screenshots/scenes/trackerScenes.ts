@@ -13,7 +13,7 @@ const TRIP_GPX = `<gpx>
   </rte>
 </gpx>`;
 
-const withTracks = {seedStorage: seedTracks};
+const trackSeedOptions = {seedStorage: seedTracks};
 const withInterruptedRun = {
   seedStorage: seedInterruptedRun,
   conditions: {position: simulateCurrentRun().nextFixes[0], magneticHeadingDeg: 135},
@@ -58,7 +58,7 @@ export const trackerScenes: Scene[] = [
     setup: {conditions: {permission: 'denied'}},
     reachState: openTracker,
   },
-  {name: 'tracker-free-limit', setup: withTracks, reachState: openTracker},
+  {name: 'tracker-free-limit', setup: trackSeedOptions, reachState: openTracker},
   {
     name: 'tracker-battery-notice',
     async reachState(app) {
@@ -105,19 +105,19 @@ export const trackerScenes: Scene[] = [
     },
   },
   {name: 'tracks-empty', reachState: openTracks},
-  {name: 'tracks-list', setup: withTracks, reachState: openTracks},
+  {name: 'tracks-list', setup: trackSeedOptions, reachState: openTracks},
   {
     name: 'tracks-undo',
-    setup: withTracks,
+    setup: trackSeedOptions,
     async reachState(app) {
       await openTrackDetail(app);
       await app.pressButton(app.t('tracker.detail.delete'));
     },
   },
-  {name: 'track-detail', setup: withTracks, reachState: openTrackDetail},
+  {name: 'track-detail', setup: trackSeedOptions, reachState: openTrackDetail},
   {
     name: 'track-detail-map',
-    setup: withTracks,
+    setup: trackSeedOptions,
     async reachState(app) {
       await openTrackDetail(app);
       await app.pressButton(app.t('tracker.detail.expandMap'));
@@ -125,7 +125,7 @@ export const trackerScenes: Scene[] = [
   },
   {
     name: 'track-detail-rename',
-    setup: withTracks,
+    setup: trackSeedOptions,
     async reachState(app) {
       await openTrackDetail(app);
       await app.pressButton(app.t('tracker.detail.rename'));
@@ -139,7 +139,7 @@ export const trackerScenes: Scene[] = [
       await app.pressButton(/Casco histórico/);
     },
   },
-  {name: 'import-export', setup: withTracks, reachState: openImportExport},
+  {name: 'import-export', setup: trackSeedOptions, reachState: openImportExport},
   {
     name: 'import-progress',
     async reachState(app) {

@@ -1,6 +1,6 @@
 import {getAreaTag} from '@infra/search/indexTags';
 import type {QueryToken} from '@infra/search/matchName';
-import {decodePosition} from '@infra/search/searchFormat';
+import {decodeSearchPosition} from '@infra/search/searchFormat';
 import {getPhraseKey} from '@infra/search/tokenizer';
 import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM} from '@utils/geo';
@@ -8,7 +8,7 @@ import {getDistanceM} from '@utils/geo';
 import {matchAny} from './index/matchExpression';
 import type {SearchIndex} from './index/searchIndex';
 import {BLOCK_WORDS, CORNER_WORDS, isStreetName} from './interpretations/streets';
-import {trimEnd} from './parseQuery';
+import {trimTrailingTokens} from './parseQuery';
 import {getDistancePenalty} from './ranking';
 import type {SearchScope} from './searchTypes';
 
@@ -55,19 +55,23 @@ function findAreas(index: SearchIndex, tokens: readonly QueryToken[], startIndex
 function createAreaScope(scope: SearchScope, areas: readonly AreaRow[]): SearchScope {
   const {biasPosition} = scope;
   const getGapM = (area: AreaRow) =>
-    Math.max(0, getDistanceM(biasPosition, decodePosition(area.lat, area.lon)) - area.radius_m);
+    Math.max(
+      0,
+      getDistanceM(biasPosition, decodeSearchPosition(area.lat, area.lon)) - area.radius_m,
+    );
   const area = findMinimum(
     areas,
     candidate => getDistancePenalty(getGapM(candidate)) - candidate.importance,
   );
   return {
     ...scope,
-    biasPosition: area && getGapM(area) > 0 ? decodePosition(area.lat, area.lon) : biasPosition,
+    biasPosition:
+      area && getGapM(area) > 0 ? decodeSearchPosition(area.lat, area.lon) : biasPosition,
     filters: [matchAny(areas.map(({area_id: id}) => getAreaTag(id)))],
   };
 }
 
-function isInsideAny(area: AreaRow, parents: readonly AreaRow[]): boolean {
+function isInsideAnyArea(area: AreaRow, parents: readonly AreaRow[]): boolean {
   const ids = [area.area_id, ...(JSON.parse(area.parent_ids) as number[])];
   return parents.some(parent => ids.includes(parent.area_id));
 }
@@ -84,7 +88,7 @@ export function splitAreaSuffixes(
     start < tokens.length;
     start++
   ) {
-    const remainingTokens = trimEnd(tokens.slice(0, start), PREPOSITIONS);
+    const remainingTokens = trimTrailingTokens(tokens.slice(0, start), PREPOSITIONS);
     const isCrossStreet =
       CORNER_WORDS.has(tokens[start].text) ||
       [CORNER_WORDS, BLOCK_WORDS].some(words => words.has(tokens[start - 1].text));
@@ -94,8 +98,10 @@ export function splitAreaSuffixes(
     if (isCrossStreet || isRepeated || !isStreetName(remainingTokens)) {
       continue;
     }
-    const {areas: namesakes, isExplicit} = findAreas(scope.index, tokens, start);
-    const areas = namesakes.filter(area => outerAreas.every(parents => isInsideAny(area, parents)));
+    const {areas: sameNameCandidates, isExplicit} = findAreas(scope.index, tokens, start);
+    const areas = sameNameCandidates.filter(area =>
+      outerAreas.every(parents => isInsideAnyArea(area, parents)),
+    );
     if (areas.length > 0) {
       splits.push({tokens: remainingTokens, scope: createAreaScope(scope, areas), isExplicit});
       if (outerAreas.length + 1 < MAX_AREA_COUNT) {

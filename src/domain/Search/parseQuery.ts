@@ -40,7 +40,7 @@ export function parseQuery(query: string): QueryToken[] {
 }
 
 /** Returns `tokens` without the trailing ones whose text is in `words`. */
-export function trimEnd(
+export function trimTrailingTokens(
   tokens: readonly QueryToken[],
   words: ReadonlySet<string>,
 ): readonly QueryToken[] {

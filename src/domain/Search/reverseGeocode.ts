@@ -3,7 +3,7 @@ import type {LatLon} from '@types';
 import {findMinimum} from '@utils/findMinimum';
 import {formatCoordinates} from '@utils/geo';
 
-import {findImportantIds, findNearestIds, GRID_LEVELS, matchAround} from './index/candidates';
+import {findImportantIds, findNearestIds, GRID_LEVELS, matchNearbyCells} from './index/candidates';
 import {findNearestHouseNumber} from './index/houseNumbers';
 import {matchAny, matchFacets} from './index/matchExpression';
 import type {PlaceRecord, SearchIndex} from './index/searchIndex';
@@ -46,7 +46,7 @@ export function describeCoordinates(
 export function reverseGeocode(index: SearchIndex, position: LatLon): PlaceRecord {
   const streetIds = findImportantIds(
     index,
-    matchAround(STREET_TAG, position, GRID_LEVELS.block),
+    matchNearbyCells(STREET_TAG, position, GRID_LEVELS.block),
     MAX_SCANNED_STREETS,
   );
   const projections = projectOntoStreets(index, streetIds, position)

@@ -5,6 +5,7 @@ import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {startOfMonth} from 'date-fns/startOfMonth';
 
 import type {Track} from '@types';
+import {groupBy} from '@utils/collections';
 
 const DAYS_PER_WEEK = 7;
 
@@ -38,14 +39,7 @@ export function groupTracksByPeriod(tracks: Track[], nowMs: number): Map<TrackPe
     return dateMs < thisWeekMs ? 'lastWeek' : 'thisWeek';
   }
 
-  const groups = new Map<TrackPeriod, Track[]>();
-  for (const track of tracks) {
-    const period = getPeriod(getTrackDateMs(track));
-    const group = groups.get(period) ?? [];
-    group.push(track);
-    groups.set(period, group);
-  }
-  return groups;
+  return groupBy(tracks, track => getPeriod(getTrackDateMs(track)));
 }
 
 function sumField(tracks: Track[], field: 'distanceM' | 'movingTimeS'): number {

@@ -54,11 +54,11 @@ export const SEARCH_SCHEMA = `
 /** The JSON in `entries.details`. */
 export type EntryDetails = Pick<Place, 'address' | 'openingHours' | 'phone' | 'website' | 'lines'>;
 
-export function encodePosition({lat, lon}: LatLon): [lat: number, lon: number] {
+export function encodeSearchPosition({lat, lon}: LatLon): [lat: number, lon: number] {
   return [Math.round(lat * UNITS_PER_DEGREE), Math.round(lon * UNITS_PER_DEGREE)];
 }
 
-export function decodePosition(lat: number, lon: number): LatLon {
+export function decodeSearchPosition(lat: number, lon: number): LatLon {
   return {lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE};
 }
 
@@ -68,7 +68,9 @@ export function encodeLines(lines: readonly LatLon[][]): string {
   return JSON.stringify(
     lines.map(line =>
       line.flatMap(position => {
-        const current = encodePosition(position).map(value => Math.round(value / LINE_RESOLUTION));
+        const current = encodeSearchPosition(position).map(value =>
+          Math.round(value / LINE_RESOLUTION),
+        );
         const offsets = current.map((value, axis) => value - previous[axis]);
         previous = current;
         return offsets;
@@ -85,7 +87,7 @@ export function decodeLines(text: string): LatLon[][] {
     for (let index = 0; index < offsets.length; index += 2) {
       lat += offsets[index] * LINE_RESOLUTION;
       lon += offsets[index + 1] * LINE_RESOLUTION;
-      line.push(decodePosition(lat, lon));
+      line.push(decodeSearchPosition(lat, lon));
     }
     return line;
   });

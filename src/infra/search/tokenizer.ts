@@ -1,5 +1,6 @@
 import {LRUCache} from 'lru-cache';
 
+import {getOrCreate} from '@utils/collections';
 import {foldText} from '@utils/text';
 
 import {
@@ -36,7 +37,7 @@ const TOKEN_PATTERN = /\d+(?:[°ºª]|(?:er|[rdtmvn][oa])\b)|\d{1,2}\.\d{3}(?!\d
 const wordsByVariant = new Map<string, string[]>();
 for (const [word, variants] of Object.entries(VARIANTS_BY_WORD)) {
   for (const variant of variants.split(' ')) {
-    wordsByVariant.set(variant, [...(wordsByVariant.get(variant) ?? []), word]);
+    getOrCreate(wordsByVariant, variant, () => []).push(word);
   }
 }
 

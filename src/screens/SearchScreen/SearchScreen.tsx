@@ -35,19 +35,19 @@ export function SearchScreen(props: StackScreenProps<'Search'>) {
           {waypointActions ? (
             <WaypointOptions {...waypointActions} />
           ) : (
-            <CategoryShortcuts onSearch={screen.searchFor} />
+            <CategoryShortcuts onSearch={screen.applySuggestion} />
           )}
           {recentSearches.length > 0 && (
             <RecentSearchList
               searches={recentSearches}
-              onSearch={screen.searchFor}
+              onSearch={screen.applySuggestion}
               onClear={screen.clearRecentSearches}
               {...listProps}
             />
           )}
           {waypointActions && <WaypointBookmarks {...listProps} />}
           {!waypointActions && recentSearches.length === 0 && (
-            <SearchExamples onSearch={screen.searchFor} />
+            <SearchExamples onSearch={screen.applySuggestion} />
           )}
         </ScreenScrollView>
       )}

@@ -50,7 +50,7 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
     [addRecentSearch, navigation, t, waypointIndex],
   );
 
-  function searchFor(suggestion: string): void {
+  function applySuggestion(suggestion: string): void {
     setText(suggestion);
     Keyboard.dismiss();
   }
@@ -76,7 +76,7 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
     text,
     setText,
     submitText,
-    searchFor,
+    applySuggestion,
     hasQuery: text.trim().length >= MIN_QUERY_LENGTH,
     biasPosition: params?.biasPosition ?? firstPosition ?? CAPITAL_POSITION,
     userPosition,

@@ -10,8 +10,8 @@ import {
   ScreenScrollView,
   Skeleton,
 } from '@components';
-import {MapCornerButton} from '@components/TrackMapLayout/MapCornerButton';
-import {TrackMapLayout} from '@components/TrackMapLayout/TrackMapLayout';
+import {MapCornerButton} from '@components/MapLayout/MapCornerButton';
+import {MapLayout} from '@components/MapLayout/MapLayout';
 import {TrackStats} from '@components/TrackStats/TrackStats';
 import type {MapInsets} from '@services';
 
@@ -77,7 +77,7 @@ export function TrackDetailScreen(props: StackScreenProps<'TrackDetail'>) {
   }
 
   return (
-    <TrackMapLayout
+    <MapLayout
       maxPanelHeight="62%"
       renderMap={renderMap}
       topControls={
@@ -123,6 +123,6 @@ export function TrackDetailScreen(props: StackScreenProps<'TrackDetail'>) {
           onCancel={screen.cancelRenaming}
         />
       )}
-    </TrackMapLayout>
+    </MapLayout>
   );
 }

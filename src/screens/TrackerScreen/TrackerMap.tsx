@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {MapCanvas} from '@components';
-import {MapCornerButton} from '@components/TrackMapLayout/MapCornerButton';
+import {MapCornerButton} from '@components/MapLayout/MapCornerButton';
 import {createLocationOverlay} from '@domain/MapStyle/overlays/positionOverlays';
 import type {Recording} from '@domain/Track/recording';
 import {useHeading} from '@hooks/useHeading';

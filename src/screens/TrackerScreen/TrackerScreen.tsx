@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {Banner, Box, Button, Dialog, LocationRequiredBanner, Row} from '@components';
-import {TrackMapLayout} from '@components/TrackMapLayout/TrackMapLayout';
+import {MapLayout} from '@components/MapLayout/MapLayout';
 
 import type {TabScreenProps} from '../screenParams';
 import {ActivityPicker} from './ActivityPicker';
@@ -19,7 +19,7 @@ export function TrackerScreen(props: TabScreenProps<'Tracker'>) {
   const state = recording?.header.state;
 
   return (
-    <TrackMapLayout
+    <MapLayout
       maxPanelHeight="75%"
       renderMap={insets => <TrackerMap recording={recording} fix={screen.fix} insets={insets} />}
       topControls={
@@ -100,6 +100,6 @@ export function TrackerScreen(props: TabScreenProps<'Tracker'>) {
           ]}
         />
       )}
-    </TrackMapLayout>
+    </MapLayout>
   );
 }

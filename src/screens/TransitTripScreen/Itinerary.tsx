@@ -15,14 +15,14 @@ import {WalkRow} from './WalkRow';
 export function Itinerary({result, segments}: {result: TripResult; segments: TripSegment[]}) {
   const {t} = useTranslation();
 
-  function renderPassage(from: Station, to: Station) {
+  function renderWalkRow(from: Station, to: Station) {
     const text = t('transit.trip.walk', getStationPairText(result.index, from, to));
     return from !== to && <WalkRow text={text} />;
   }
 
   return (
     <Box paddingTop="sm">
-      {renderPassage(result.from, segments[0].from)}
+      {renderWalkRow(result.from, segments[0].from)}
       {segments.map((segment, segmentIndex) => (
         <Fragment key={segment.from.id}>
           {segmentIndex > 0 && (
@@ -34,7 +34,7 @@ export function Itinerary({result, segments}: {result: TripResult; segments: Tri
           <RideRows segment={segment} />
         </Fragment>
       ))}
-      {renderPassage(segments[segments.length - 1].to, result.to)}
+      {renderWalkRow(segments[segments.length - 1].to, result.to)}
     </Box>
   );
 }

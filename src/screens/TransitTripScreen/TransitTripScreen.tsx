@@ -4,8 +4,8 @@ import {
   Divider,
   IconButton,
   MapCanvas,
+  MapLayout,
   ScreenScrollView,
-  TrackMapLayout,
   TransitFallback,
 } from '@components';
 
@@ -25,7 +25,7 @@ export function TransitTripScreen(props: StackScreenProps<'TransitTrip'>) {
   const {plan, map} = result;
 
   return (
-    <TrackMapLayout
+    <MapLayout
       maxPanelHeight="62%"
       renderMap={insets => <MapCanvas {...map} insets={insets} />}
       topControls={
@@ -54,6 +54,6 @@ export function TransitTripScreen(props: StackScreenProps<'TransitTrip'>) {
           />
         </ScreenScrollView>
       )}
-    </TrackMapLayout>
+    </MapLayout>
   );
 }

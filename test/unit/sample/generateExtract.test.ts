@@ -1,3 +1,4 @@
+import {getConsecutivePairs} from '@utils/collections';
 import {CAPITAL_POSITION, getDistanceM} from '@utils/geo';
 
 import {generateExtract} from '../../../dev/sample/generator/generateExtract';
@@ -15,7 +16,7 @@ describe('roads', () => {
   const arcs = ways
     .filter(({tags}) => classifyRoad(tags) && !/pedestrian|footway|path/.test(tags.highway))
     .flatMap(({refs, tags}) => {
-      const forwardArcs = refs.slice(1).map((id, index) => [refs[index], id]);
+      const forwardArcs = getConsecutivePairs(refs);
       return getOnewayDirection(tags) ? forwardArcs : [...forwardArcs, ...reverseArcs(forwardArcs)];
     });
 

@@ -1,5 +1,6 @@
 import type {Profile} from '@domain/Routing/profile';
 import type {NodeKind} from '@infra/routing/road';
+import {getOrCreate} from '@utils/collections';
 
 import type {EdgePath} from './restrictions';
 import {getNodeEdges, type RoadGraph} from './roadGraph';
@@ -57,7 +58,7 @@ function floodEdges(
 export function markMainNetwork(graph: RoadGraph, profile: Profile, forbiddenPaths: EdgePath[]) {
   const forbiddenExits = new Map<number, number[]>();
   for (const [edge, exit] of forbiddenPaths.filter(path => path.length === 2)) {
-    forbiddenExits.set(edge, [...(forbiddenExits.get(edge) ?? []), exit]);
+    getOrCreate(forbiddenExits, edge, () => []).push(exit);
   }
   const usableEdges = graph.heads
     .map((_, edge) => edge)

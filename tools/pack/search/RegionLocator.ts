@@ -1,11 +1,11 @@
 import Flatbush from 'flatbush';
 
 import type {LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM, offsetPosition} from '@utils/geo';
 
 import {isInhabited, isSettlement} from './areas';
-import {getOrCreate} from './collections';
 import {PolygonIndex} from './PolygonIndex';
 import {getCellKey} from './StreetGrid';
 import type {Area, Feature, Region} from './types';

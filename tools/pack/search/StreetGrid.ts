@@ -1,8 +1,8 @@
 import {getCell} from '@infra/search/indexTags';
 import type {LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
 import {getDistanceM, interpolatePosition} from '@utils/geo';
 
-import {getOrCreate} from './collections';
 import type {Street} from './types';
 
 /** Well under the size of the finest cell, so that a street skips no cell that it runs through. */

@@ -1,9 +1,9 @@
 import {createNameMatcher} from '@infra/search/matchName';
 import {tokenizeText} from '@infra/search/tokenizer';
 import type {LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 
-import {getOrCreate} from './collections';
 import {getStreetImportance} from './importance';
 import {getCellKey, type StreetGrid} from './StreetGrid';
 import {classifyStreetName, getStreetKey} from './streets';

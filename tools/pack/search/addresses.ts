@@ -1,4 +1,4 @@
-import {encodePosition} from '@infra/search/searchFormat';
+import {encodeSearchPosition} from '@infra/search/searchFormat';
 import type {LatLon} from '@types';
 import {interpolatePosition} from '@utils/geo';
 import {getCumulativeDistancesM} from '@utils/polyline';
@@ -101,8 +101,8 @@ export function assignAddresses(
     const [low, high] = start.houseNumber <= end.houseNumber ? [start, end] : [end, start];
     const midpoint = interpolatePosition(low, high, 0.5);
     const region = locator.locatePosition(midpoint);
-    const [lat, lon] = encodePosition(low);
-    const [highLat, highLon] = encodePosition(high);
+    const [lat, lon] = encodeSearchPosition(low);
+    const [highLat, highLon] = encodeSearchPosition(high);
     const street = resolver.resolveStreet(streetName, midpoint, region);
     street.addressRanges.push([
       low.houseNumber,

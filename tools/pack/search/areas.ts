@@ -1,4 +1,5 @@
 import {getTextKey} from '@infra/search/tokenizer';
+import {getOrCreate} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 import {getBounds, getDistanceM} from '@utils/geo';
 
@@ -13,7 +14,6 @@ import type {OsmReader} from '../osm/OsmReader';
 import type {OsmTags} from '../osm/types';
 import {ALIASES_BY_PLACE_NAME, FEDERAL_CAPITAL_ALIASES} from './aliases';
 import {readAltNames, selectAltNames} from './altNames';
-import {getOrCreate} from './collections';
 import {iterateFeatures} from './features';
 import {PolygonIndex} from './PolygonIndex';
 import type {Area, Feature} from './types';

@@ -6,7 +6,7 @@ import {
   getFacetTag,
   STREET_TAG,
 } from '@infra/search/indexTags';
-import {ALT_NAME_SEPARATOR, encodePosition} from '@infra/search/searchFormat';
+import {ALT_NAME_SEPARATOR, encodeSearchPosition} from '@infra/search/searchFormat';
 import {tokenizeText} from '@infra/search/tokenizer';
 import type {SqlParameter} from '@services';
 
@@ -60,7 +60,7 @@ export function getEntryRow(entry: Entry): SqlParameter[] {
     entry.altNames.join(ALT_NAME_SEPARATOR) || null,
     entry.category,
     entry.importance,
-    ...encodePosition(entry.position),
+    ...encodeSearchPosition(entry.position),
     Math.round(entry.radiusM),
     entry.region.id,
     entry.details ? JSON.stringify(entry.details) : null,

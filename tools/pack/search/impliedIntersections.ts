@@ -65,13 +65,17 @@ function extendStreet(street: Street): Extension[] {
 }
 
 /** Positive to the left of the extension, and in proportion to the distance from it. */
-function getSide({start, end}: Extension, {lat, lon}: LatLon): number {
+function getCrossProduct({start, end}: Extension, {lat, lon}: LatLon): number {
   return (end.lon - start.lon) * (lat - start.lat) - (end.lat - start.lat) * (lon - start.lon);
 }
 
 function intersectExtensions(first: Extension, second: Extension): LatLon | undefined {
-  const [startSide, endSide] = [getSide(second, first.start), getSide(second, first.end)];
-  return startSide * endSide < 0 && getSide(first, second.start) * getSide(first, second.end) < 0
+  const [startSide, endSide] = [
+    getCrossProduct(second, first.start),
+    getCrossProduct(second, first.end),
+  ];
+  return startSide * endSide < 0 &&
+    getCrossProduct(first, second.start) * getCrossProduct(first, second.end) < 0
     ? interpolatePosition(first.start, first.end, startSide / (startSide - endSide))
     : undefined;
 }

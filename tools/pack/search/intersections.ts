@@ -1,8 +1,8 @@
 import type {LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
 import {getDistanceM, interpolatePosition} from '@utils/geo';
 
 import type {OsmReader} from '../osm/OsmReader';
-import {getOrCreate} from './collections';
 import {createImpliedCrossingFinder} from './impliedIntersections';
 import type {Street} from './types';
 

@@ -1,10 +1,10 @@
-import {encodePosition} from '@infra/search/searchFormat';
+import {encodeSearchPosition} from '@infra/search/searchFormat';
 import {getPhraseKey, getTextKey, tokenizeText} from '@infra/search/tokenizer';
 import type {SqlParameter} from '@services';
+import {getOrCreate} from '@utils/collections';
 
 import {BRANDS_BY_CATEGORY} from './aliases';
 import {isInhabited} from './areas';
-import {getOrCreate} from './collections';
 import {getAreaImportance} from './importance';
 import type {RegionLocator} from './RegionLocator';
 import type {Area, Entry} from './types';
@@ -37,7 +37,7 @@ export function* iterateAreaNameRows(
         key,
         area.id,
         Math.round(getAreaImportance(area)),
-        ...encodePosition(area.position),
+        ...encodeSearchPosition(area.position),
         Math.round(area.radiusM),
         JSON.stringify(parentIds),
       ];

@@ -3,6 +3,7 @@ import type {EntryDetails} from '@infra/search/searchFormat';
 import {getTextKey} from '@infra/search/tokenizer';
 import type {Category, PoiCategory} from '@types';
 import {getPoiGroup} from '@utils/category';
+import {getOrCreate} from '@utils/collections';
 import {getDistanceM} from '@utils/geo';
 
 import {getDisplayName} from '../classification/places';
@@ -10,7 +11,6 @@ import {classifyPoi, POI_KEYS} from '../classification/pois';
 import type {OsmReader} from '../osm/OsmReader';
 import type {OsmTags} from '../osm/types';
 import {readAltNames, selectAltNames} from './altNames';
-import {getOrCreate} from './collections';
 import {iterateFeatures} from './features';
 import {getPoiImportance} from './importance';
 import type {RegionLocator} from './RegionLocator';
@@ -138,21 +138,21 @@ export function mergeDuplicate(entry: Entry, duplicate: Entry): void {
 }
 
 /** Keeps the most important of each set of duplicates, such as a node and its building. */
-function removeDuplicates(pois: Entry[]): Entry[] {
+function deduplicatePois(pois: Entry[]): Entry[] {
   const poisByKey = new Map<string, Entry[]>();
   for (const poi of pois.sort((first, second) => second.importance - first.importance)) {
     const localityId = poi.category in DUPLICATE_DISTANCES_M ? '' : poi.region.locality?.id;
     const name = getTextKey(poi.name) || poi.name || poi.category;
-    const namesakes = getOrCreate(
+    const sameNameCandidates = getOrCreate(
       poisByKey,
       `${getPoiGroup(poi.category)}/${localityId}/${name}`,
       () => [],
     );
-    const original = namesakes.find(namesake => isDuplicate(namesake, poi));
+    const original = sameNameCandidates.find(candidate => isDuplicate(candidate, poi));
     if (original) {
       mergeDuplicate(original, poi);
     } else {
-      namesakes.push(poi);
+      sameNameCandidates.push(poi);
     }
   }
   return [...poisByKey.values()].flat();
@@ -166,5 +166,5 @@ export function collectPois(reader: OsmReader, locator: RegionLocator): Entry[] 
       pois.push(createPoi(category, feature, locator));
     }
   }
-  return removeDuplicates(pois);
+  return deduplicatePois(pois);
 }

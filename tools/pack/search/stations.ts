@@ -41,9 +41,9 @@ function findServedStation(stations: readonly Entry[], poi: Entry): Entry | unde
     station => getDistanceToPoiM(station) < SAME_NAME_DISTANCE_M,
   );
   // A station's own name may add a qualifier, as in "Callao (B)".
-  const namesakes = nearbyStations.filter(({name}) => poiKey.includes(getTextKey(name)));
+  const sameNameCandidates = nearbyStations.filter(({name}) => poiKey.includes(getTextKey(name)));
   return (
-    findMinimum(namesakes, getDistanceToPoiM) ??
+    findMinimum(sameNameCandidates, getDistanceToPoiM) ??
     findMinimum(nearbyStations, getDistanceToPoiM, ANY_NAME_DISTANCE_M)
   );
 }

@@ -4,6 +4,7 @@ import {projectOntoLines} from '@infra/search/projectOntoLines';
 import {NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
 import {getTextKey} from '@infra/search/tokenizer';
 import type {AddressCategory, LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 import {getBounds, getDistanceM, METERS_PER_DEGREE} from '@utils/geo';
 
@@ -12,7 +13,6 @@ import {classifyRoad, getRouteRefs, type RoadClass} from '../classification/road
 import type {OsmReader} from '../osm/OsmReader';
 import type {OsmTags} from '../osm/types';
 import {readAltNames, selectAltNames} from './altNames';
-import {getOrCreate} from './collections';
 import {measureLine} from './features';
 import {getStreetImportance} from './importance';
 import type {RegionLocator} from './RegionLocator';

@@ -1,14 +1,14 @@
 import type {Database} from 'better-sqlite3';
 
-import {encodeLines, encodePosition, SEARCH_SCHEMA} from '@infra/search/searchFormat';
+import {encodeLines, encodeSearchPosition, SEARCH_SCHEMA} from '@infra/search/searchFormat';
 import type {SqlParameter} from '@services';
+import {getOrCreate} from '@utils/collections';
 
 import type {OsmReader} from '../osm/OsmReader';
 import type {ReportProgress} from '../tasks/task';
 import type {TransitMapData} from '../tiles/transitMapData';
 import {assignAddresses, removeRangeEnds} from './addresses';
 import {collectAreas} from './areas';
-import {getOrCreate} from './collections';
 import {
   createPlaceEntries,
   getEntryRow,
@@ -111,7 +111,7 @@ export function writeSearchIndex(
       ({street, crossStreet, position}) => [
         street.id,
         crossStreet.id,
-        ...encodePosition(position),
+        ...encodeSearchPosition(position),
         getOwnRegionId(locator.locatePosition(position), street),
       ],
     );
@@ -123,7 +123,7 @@ export function writeSearchIndex(
         road.name,
         distanceM,
         road.id,
-        ...encodePosition(position),
+        ...encodeSearchPosition(position),
         locator.locatePosition(position).id,
       ],
     );

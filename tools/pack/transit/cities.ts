@@ -1,4 +1,6 @@
 import type {LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
+import {groupLinkedItems} from '@utils/collections';
 import {getDistanceM} from '@utils/geo';
 
 import {
@@ -9,8 +11,6 @@ import {
 } from '../classification/places';
 import type {OsmReader} from '../osm/OsmReader';
 import type {OsmNode} from '../osm/types';
-import {getOrCreate} from '../search/collections';
-import {groupLinkedItems} from './collections';
 import {createSlug} from './ids';
 import type {OsmRoute} from './osmRoutes';
 

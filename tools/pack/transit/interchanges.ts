@@ -1,7 +1,7 @@
 import type {Station, TransitLine} from '@types';
+import {getConsecutivePairs, groupLinkedItems} from '@utils/collections';
 import {getDistanceM} from '@utils/geo';
 
-import {getConsecutivePairs, groupLinkedItems} from './collections';
 import {getStationNameKey, type OsmStation} from './stations';
 
 /** The longest passage between differently named Subte stations is about 230 m. */

@@ -18,7 +18,7 @@ function toTransitRoute({stations, via}: StopSequence): TransitRoute {
 }
 
 /** True when some sequence leads from the terminus of `stations` back to another of them. */
-function hasReturn({stations}: StopSequence, sequences: StopSequence[]): boolean {
+function hasReverseSequence({stations}: StopSequence, sequences: StopSequence[]): boolean {
   const terminus = stations[stations.length - 1];
   return sequences.some(other => {
     const index = other.stations.indexOf(terminus);
@@ -40,7 +40,7 @@ export function createLineRoutes(
     }))
     .filter(({stations}) => stations.length >= 2);
   const returnSequences = sequences
-    .filter(sequence => !hasReturn(sequence, sequences))
+    .filter(sequence => !hasReverseSequence(sequence, sequences))
     .map(({stations, via}) => ({stations: stations.toReversed(), via}));
   const routes = [...sequences, ...returnSequences].map(toTransitRoute);
   return [...new Map(routes.map(route => [route.stationIds.join(), route])).values()];

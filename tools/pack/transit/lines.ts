@@ -2,10 +2,10 @@ import {colord, extend} from 'colord';
 import namesPlugin from 'colord/plugins/names';
 
 import type {TransitLine} from '@types';
+import {groupLinkedItems, removeDuplicates} from '@utils/collections';
 import {getShortLineName} from '@utils/transitNames';
 
 import type {CityRoutes} from './cities';
-import {groupLinkedItems, removeDuplicates} from './collections';
 import {createIdGenerator, createSlug} from './ids';
 import type {OsmRoute} from './osmRoutes';
 

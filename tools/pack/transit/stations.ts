@@ -1,9 +1,9 @@
 import {getTextKey} from '@infra/search/tokenizer';
 import type {Station} from '@types';
+import {groupLinkedItems, removeDuplicates} from '@utils/collections';
 import {getDistanceM} from '@utils/geo';
 import {getShortStationName} from '@utils/transitNames';
 
-import {groupLinkedItems, removeDuplicates} from './collections';
 import {createIdGenerator} from './ids';
 import type {OsmLine} from './lines';
 import {getCenterPosition} from './positions';

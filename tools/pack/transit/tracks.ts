@@ -1,13 +1,13 @@
 import simplify from 'simplify-js';
 
 import type {LatLon, Station, TransitTrack} from '@types';
+import {getOrCreate} from '@utils/collections';
+import {getConsecutivePairs} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM, METERS_PER_DEGREE} from '@utils/geo';
 import {getCumulativeDistancesM} from '@utils/polyline';
 
 import type {OsmReader} from '../osm/OsmReader';
-import {getOrCreate} from '../search/collections';
-import {getConsecutivePairs} from './collections';
 import type {OsmRoute} from './osmRoutes';
 import {roundPosition} from './positions';
 import type {Stop} from './StopReader';

@@ -83,7 +83,7 @@ export type RouteLine = ReturnType<typeof createRouteLine>;
 /** The overlays of one route, whose `polyline` has two or more points. Create it once per route. */
 export function createRouteLine(polyline: readonly LatLon[]) {
   const distancesM = getCumulativeDistancesM(polyline);
-  const locate = (offsetM: number) => locateAlongPolyline(polyline, distancesM, offsetM);
+  const locateOffset = (offsetM: number) => locateAlongPolyline(polyline, distancesM, offsetM);
   let chunks: Overlay['data'] | undefined;
 
   const overlay: Overlay = {
@@ -103,7 +103,7 @@ export function createRouteLine(polyline: readonly LatLon[]) {
    */
   function getDrivenOverlays(drivenM: number): Overlay[] {
     chunks ??= createCollection(createChunks(polyline));
-    const {position, segmentIndex} = locate(drivenM);
+    const {position, segmentIndex} = locateOffset(drivenM);
     const chunkIndex = Math.floor(segmentIndex / SEGMENTS_PER_CHUNK);
     const tail = [...polyline.slice(chunkIndex * SEGMENTS_PER_CHUNK, segmentIndex + 1), position];
     return [
@@ -114,8 +114,8 @@ export function createRouteLine(polyline: readonly LatLon[]) {
 
   /** A white arrow along the route, through the manoeuvre that is `offsetM` from its start. */
   function getManeuverOverlay(offsetM: number): Overlay {
-    const start = locate(offsetM - ARROW_ARM_M);
-    const end = locate(offsetM + ARROW_ARM_M);
+    const start = locateOffset(offsetM - ARROW_ARM_M);
+    const end = locateOffset(offsetM + ARROW_ARM_M);
     const corners = polyline.slice(start.segmentIndex + 1, end.segmentIndex + 1);
     return createArrowOverlay([start.position, ...corners, end.position], end.bearingDeg);
   }

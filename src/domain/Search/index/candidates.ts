@@ -1,5 +1,5 @@
 import {CELL_RADII_M, getCoveringCellTags} from '@infra/search/indexTags';
-import {decodePosition, encodePosition} from '@infra/search/searchFormat';
+import {decodeSearchPosition, encodeSearchPosition} from '@infra/search/searchFormat';
 import type {LatLon} from '@types';
 import {getDistanceM, RADIANS_PER_DEGREE} from '@utils/geo';
 
@@ -29,12 +29,12 @@ interface NearestOptions {
 }
 
 export function getDistanceParameters(position: LatLon): number[] {
-  const [lat, lon] = encodePosition(position);
+  const [lat, lon] = encodeSearchPosition(position);
   return [lat, lat, lon, lon, Math.cos(position.lat * RADIANS_PER_DEGREE) ** 2];
 }
 
 /** Restricts `expression` to the cells around `position`. Above the top level, it is unchanged. */
-export function matchAround(expression: string, position: LatLon, level: number): string {
+export function matchNearbyCells(expression: string, position: LatLon, level: number): string {
   return level < CELL_RADII_M.length
     ? matchAll([expression, matchAny(getCoveringCellTags(position, level))])
     : expression;
@@ -69,11 +69,14 @@ export function findNearestIds(
     const radiusM = Math.min(CELL_RADII_M[level] ?? Infinity, maxDistanceM);
     const matches = selectNearestRows(
       index,
-      matchAround(expression, position, level),
+      matchNearbyCells(expression, position, level),
       options,
       MAX_SCANNED_ROWS,
     )
-      .map(({id, lat, lon}) => ({id, distanceM: getDistanceM(position, decodePosition(lat, lon))}))
+      .map(({id, lat, lon}) => ({
+        id,
+        distanceM: getDistanceM(position, decodeSearchPosition(lat, lon)),
+      }))
       .filter(({distanceM}) => distanceM <= radiusM);
     if (matches.length >= limit || radiusM === maxDistanceM) {
       return matches.sort((first, second) => first.distanceM - second.distanceM).map(({id}) => id);
@@ -91,7 +94,7 @@ export function findLocalIds(index: SearchIndex, expression: string, position: L
     GRID_LEVELS.town,
     GRID_LEVELS.district,
   ]) {
-    const localExpression = matchAround(expression, position, level);
+    const localExpression = matchNearbyCells(expression, position, level);
     const importantIds = findImportantIds(index, localExpression);
     ids.push(...importantIds);
     if (importantIds.length < CANDIDATES_PER_SOURCE) {

@@ -1,4 +1,4 @@
-import {decodePosition} from '@infra/search/searchFormat';
+import {decodeSearchPosition} from '@infra/search/searchFormat';
 import type {LatLon} from '@types';
 import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM, interpolatePosition, projectOntoSegment} from '@utils/geo';
@@ -42,13 +42,13 @@ interface HouseLocation {
 
 function getRangeEnds(range: RangeRow): [LatLon, LatLon] {
   return [
-    decodePosition(range.lat, range.lon),
-    decodePosition(range.lat + range.lat_delta, range.lon + range.lon_delta),
+    decodeSearchPosition(range.lat, range.lon),
+    decodeSearchPosition(range.lat + range.lat_delta, range.lon + range.lon_delta),
   ];
 }
 
 /** Returns the point of `range` that is closest in number to `houseNumber`. */
-function approachNumber(range: RangeRow, houseNumber: number) {
+function locateNearestNumber(range: RangeRow, houseNumber: number) {
   const {span} = range;
   const nearestNumber = clampNumber(houseNumber, range.from_number, range.from_number + span);
   return {
@@ -76,7 +76,7 @@ export function locateHouseNumber(
       street.id,
       houseNumber,
     ])
-    .map(range => approachNumber(range, houseNumber))
+    .map(range => locateNearestNumber(range, houseNumber))
     .sort((first, second) => first.span - second.span);
   const findClosest = (candidates: typeof points) =>
     findMinimum(

@@ -1,6 +1,10 @@
 import {LRUCache} from 'lru-cache';
 
-import {ALT_NAME_SEPARATOR, decodePosition, type EntryDetails} from '@infra/search/searchFormat';
+import {
+  ALT_NAME_SEPARATOR,
+  decodeSearchPosition,
+  type EntryDetails,
+} from '@infra/search/searchFormat';
 import {type Token, tokenizeText} from '@infra/search/tokenizer';
 import type {PackDatabase, SqlParameter} from '@services';
 import {type Category, type LatLon, type Place, PLACE_CATEGORIES, type PlaceKind} from '@types';
@@ -67,7 +71,7 @@ function parseEntry(row: EntryRow): Entry {
     kind,
     category: row.category,
     importance: row.importance,
-    position: decodePosition(row.lat, row.lon),
+    position: decodeSearchPosition(row.lat, row.lon),
     radiusM: row.radius_m,
     regionId: row.region_id,
     details: row.details,

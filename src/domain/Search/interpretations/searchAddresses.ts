@@ -3,7 +3,7 @@ import {parseCardinal} from '@infra/search/tokenizer';
 
 import {locateHouseNumber} from '../index/houseNumbers';
 import type {Entry, PlaceRecord, SearchIndex} from '../index/searchIndex';
-import {trimEnd} from '../parseQuery';
+import {trimTrailingTokens} from '../parseQuery';
 import type {Interpretation} from '../searchTypes';
 import {CORNER_WORDS, findStreets, scoreStreetPoint} from './streets';
 
@@ -43,7 +43,7 @@ function getStreetTokens(
   const isCrossStreet =
     CORNER_WORDS.has(tokens[numberIndex - 1].text) && tokens[numberIndex - 2]?.role === 'number';
   return isAddressDetail(followingTokens) && !isCrossStreet
-    ? trimEnd(tokens.slice(0, numberIndex), NUMBER_MARKERS)
+    ? trimTrailingTokens(tokens.slice(0, numberIndex), NUMBER_MARKERS)
     : [];
 }
 

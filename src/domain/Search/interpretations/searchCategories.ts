@@ -5,7 +5,7 @@ import {getDistanceM} from '@utils/geo';
 import {CATEGORY_PHRASES, QUALIFIER_PHRASES} from '../categoryPhrases';
 import {findNearestIds} from '../index/candidates';
 import {matchAll, matchFacets} from '../index/matchExpression';
-import {trimEnd} from '../parseQuery';
+import {trimTrailingTokens} from '../parseQuery';
 import {getDistancePenalty, TIER_SCORES} from '../ranking';
 import type {Interpretation, ScoredResult, SearchScope} from '../searchTypes';
 import {MAX_CATEGORY_RESULTS} from '../selectResults';
@@ -69,7 +69,7 @@ function searchNearest(
 
 /** "farmacia", "nafta cerca", and "farmac" while it is being typed. */
 export const searchCategory: Interpretation = (scope, tokens) => {
-  const phraseTokens = trimEnd(tokens, PROXIMITY_WORDS);
+  const phraseTokens = trimTrailingTokens(tokens, PROXIMITY_WORDS);
   const key = getStemKey(phraseTokens);
   const isPartial = phraseTokens.at(-1)?.isPartial && key.length >= MIN_PARTIAL_PHRASE_LENGTH;
   const phrase =

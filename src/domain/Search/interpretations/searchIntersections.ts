@@ -1,6 +1,6 @@
 import {getContainingCellTag, getCoveringCellTags, STREET_TAG} from '@infra/search/indexTags';
 import {createNameMatcher, type QueryToken} from '@infra/search/matchName';
-import {decodePosition} from '@infra/search/searchFormat';
+import {decodeSearchPosition} from '@infra/search/searchFormat';
 import {getDistanceM, interpolatePosition} from '@utils/geo';
 
 import {
@@ -12,7 +12,7 @@ import {
 } from '../index/candidates';
 import {matchAll, matchAny} from '../index/matchExpression';
 import type {PlaceRecord} from '../index/searchIndex';
-import {trimEnd} from '../parseQuery';
+import {trimTrailingTokens} from '../parseQuery';
 import type {Interpretation, ScoredResult, SearchScope} from '../searchTypes';
 import {removeHouseNumber} from './searchAddresses';
 import {addFilter, matchRequiredTokens} from './searchNames';
@@ -52,7 +52,9 @@ type Tokens = readonly QueryToken[];
 function splitAtWords(tokens: Tokens, words: ReadonlySet<string>): [Tokens, Tokens][] {
   return tokens
     .flatMap(({text}, index): [Tokens, Tokens][] =>
-      words.has(text) ? [[trimEnd(tokens.slice(0, index), words), tokens.slice(index + 1)]] : [],
+      words.has(text)
+        ? [[trimTrailingTokens(tokens.slice(0, index), words), tokens.slice(index + 1)]]
+        : [],
     )
     .filter(names => names.every(isStreetName))
     .slice(0, MAX_SPLIT_COUNT);
@@ -104,7 +106,7 @@ function findCrossings(scope: SearchScope, names: [Tokens, Tokens]) {
         name: joinStreetNames(street.name, crossStreet.name),
         kind: 'address',
         category: 'intersection',
-        position: decodePosition(row.lat, row.lon),
+        position: decodeSearchPosition(row.lat, row.lon),
         regionId: row.region_id ?? (street.id > crossStreet.id ? street : crossStreet).regionId,
       };
       const nameScore = scoreStreet(street, matchFirst) + scoreStreet(crossStreet, matchSecond);

@@ -1,4 +1,4 @@
-import {decodePosition, NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
+import {decodeSearchPosition, NATIONAL_ROUTE_PREFIX} from '@infra/search/searchFormat';
 import {parseCardinal} from '@infra/search/tokenizer';
 
 import type {Entry, PlaceRecord, SearchIndex} from '../index/searchIndex';
@@ -37,7 +37,7 @@ function locateKilometre(index: SearchIndex, road: Entry, distanceM: number): Pl
   }
   const post = {
     kind: 'address',
-    position: decodePosition(row.lat, row.lon),
+    position: decodeSearchPosition(row.lat, row.lon),
     regionId: row.region_id,
   } as const;
   return gapM <= MAX_EXACT_GAP_M

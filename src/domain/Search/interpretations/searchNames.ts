@@ -5,7 +5,7 @@ import {
   findImportantIds,
   findLocalIds,
   GRID_LEVELS,
-  matchAround,
+  matchNearbyCells,
 } from '../index/candidates';
 import {matchAll, matchTokens} from '../index/matchExpression';
 import type {Entry} from '../index/searchIndex';
@@ -35,7 +35,10 @@ export function findCandidates(scope: SearchScope, tokens: readonly QueryToken[]
       const fullExpression = matchAll([matchTokens(index, tokens), ...filters]);
       ids.push(
         ...findImportantIds(index, fullExpression),
-        ...findImportantIds(index, matchAround(fullExpression, biasPosition, GRID_LEVELS.town)),
+        ...findImportantIds(
+          index,
+          matchNearbyCells(fullExpression, biasPosition, GRID_LEVELS.town),
+        ),
       );
     }
   }

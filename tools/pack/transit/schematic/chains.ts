@@ -1,9 +1,9 @@
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {SchematicPoint, Station, TransitLine} from '@types';
+import {getOrCreate} from '@utils/collections';
+import {getConsecutivePairs} from '@utils/collections';
 import {getDistanceM, METERS_PER_DEGREE, projectOntoSegment, RADIANS_PER_DEGREE} from '@utils/geo';
 
-import {getOrCreate} from '../../search/collections';
-import {getConsecutivePairs} from '../collections';
 import {countCrossings} from './geometry';
 
 /** One station, or the stations of one interchange. */

@@ -14,10 +14,10 @@ import type {
   TransitMode,
   TransitTopology,
 } from '@types';
+import {removeDuplicates} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 import {getShortStationName} from '@utils/transitNames';
 
-import {removeDuplicates} from '../collections';
 import {createGraph, type GraphNode, isJunction, splitIntoChains} from './chains';
 import {distributePoints, getCapacity} from './chainShapes';
 import {type Drawing, type DrawingMatch, matchDrawing} from './drawing';

@@ -1,8 +1,8 @@
 import {getCanonicalTerm, tokenizeText} from '@infra/search/tokenizer';
 import type {SchematicBadge, SchematicPoint as Point, Station} from '@types';
+import {removeDuplicates} from '@utils/collections';
 import {getShortStationName} from '@utils/transitNames';
 
-import {removeDuplicates} from '../collections';
 import type {Chain, GraphNode} from './chains';
 import type {LabelSide} from './labelCandidates';
 
@@ -33,7 +33,7 @@ function getNameTerms(name: string): string[] {
     .map(getCanonicalTerm);
 }
 
-function isAt([x, y]: DrawnVertex, point: Point | undefined): boolean {
+function isVertexAtPoint([x, y]: DrawnVertex, point: Point | undefined): boolean {
   return x === point?.x && y === point.y;
 }
 
@@ -52,7 +52,7 @@ export function matchDrawing(graph: GraphNode[], drawing: Drawing | undefined): 
   for (const node of graph) {
     const vertices = node.stations.map(findVertex);
     const vertex = vertices.find(candidate => candidate?.[3]) ?? vertices.find(Boolean);
-    if (vertex && ![...nodes.values()].some(({point}) => isAt(vertex, point))) {
+    if (vertex && ![...nodes.values()].some(({point}) => isVertexAtPoint(vertex, point))) {
       const [x, y, , side] = vertex;
       const labels = node.stations.map(
         ({name}, index) => vertices[index]?.[2] ?? getShortStationName(name),
@@ -65,7 +65,7 @@ export function matchDrawing(graph: GraphNode[], drawing: Drawing | undefined): 
   function findPolyline({start, end, lineIds}: Chain): Point[] | undefined {
     const vertices = getVertices(lineIds[0]);
     const [from, to] = [start, end].map(node =>
-      vertices.findIndex(vertex => isAt(vertex, nodes.get(node)?.point)),
+      vertices.findIndex(vertex => isVertexAtPoint(vertex, nodes.get(node)?.point)),
     );
     if (from === -1 || to === -1) {
       return undefined;

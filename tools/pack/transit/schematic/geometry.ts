@@ -19,7 +19,7 @@ export function getAngle(from: Point, to: Point): number {
 }
 
 /** Returns a value in [0, π]. */
-export function getAngleDifference(first: number, second: number): number {
+export function getAbsoluteAngleDifferenceRad(first: number, second: number): number {
   const difference = Math.abs(first - second);
   return Math.min(difference, 2 * Math.PI - difference);
 }
@@ -41,7 +41,7 @@ export function getDistanceToPolyline({x, y}: Point, polyline: readonly Point[])
 }
 
 /** Positive when `point` is to the right of the line from `start` to `end`, and 0 on it. */
-function getSide(start: Point, end: Point, point: Point): number {
+function getCrossProduct(start: Point, end: Point, point: Point): number {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
 
@@ -55,8 +55,9 @@ export function countCrossings(first: readonly Point[], second: readonly Point[]
       const otherStart = second[otherIndex - 1];
       const otherEnd = second[otherIndex];
       const isCrossing =
-        getSide(start, end, otherStart) * getSide(start, end, otherEnd) < 0 &&
-        getSide(otherStart, otherEnd, start) * getSide(otherStart, otherEnd, end) < 0;
+        getCrossProduct(start, end, otherStart) * getCrossProduct(start, end, otherEnd) < 0 &&
+        getCrossProduct(otherStart, otherEnd, start) * getCrossProduct(otherStart, otherEnd, end) <
+          0;
       count += isCrossing ? 1 : 0;
     }
   }

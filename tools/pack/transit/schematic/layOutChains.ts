@@ -2,9 +2,9 @@ import {randomLcg} from 'd3-random';
 
 import {getPointDistance} from '@infra/transit/schematicMetrics';
 import type {SchematicPoint as Point} from '@types';
+import {getOrCreate} from '@utils/collections';
+import {removeDuplicates} from '@utils/collections';
 
-import {getOrCreate} from '../../search/collections';
-import {removeDuplicates} from '../collections';
 import type {Chain, GraphNode} from './chains';
 import {createShape, SHAPE_COUNT, SLOT_LENGTHS} from './chainShapes';
 import {CostedLayout} from './CostedLayout';

@@ -1,13 +1,13 @@
 import {areBoxesOverlapping, getPointDistance} from '@infra/transit/schematicMetrics';
 import type {SchematicBox, SchematicPoint as Point} from '@types';
+import {getConsecutivePairs} from '@utils/collections';
 
-import {getConsecutivePairs} from '../collections';
 import {type Chain, type GraphNode, hasEnd} from './chains';
 import {distributePoints, getBadgeLineIds, getCapacity} from './chainShapes';
 import {
   countCrossings,
+  getAbsoluteAngleDifferenceRad,
   getAngle,
-  getAngleDifference,
   getDistanceToPolyline,
   getPolylineBox,
 } from './geometry';
@@ -57,11 +57,11 @@ function getLengthCost(capacity: number, requiredCapacity: number): number {
 function getDirectionCost({start, innerNodes, end}: Chain, polyline: Point[]): number {
   const middleNode = innerNodes.at(Math.floor(innerNodes.length / 2));
   const [middle] = distributePoints(polyline, 1);
-  const firstError = getAngleDifference(
+  const firstError = getAbsoluteAngleDifferenceRad(
     getAngle(polyline[0], middle),
     getAngle(start.groundPoint, (middleNode ?? end).groundPoint),
   );
-  const secondError = getAngleDifference(
+  const secondError = getAbsoluteAngleDifferenceRad(
     getAngle(middle, polyline[polyline.length - 1]),
     getAngle((middleNode ?? start).groundPoint, end.groundPoint),
   );
@@ -127,13 +127,13 @@ function getTurnCost(first: PlacedChain, second: PlacedChain, node: GraphNode): 
   }
   const firstAngles = getExitAngles(first, node);
   const secondAngles = getExitAngles(second, node);
-  const diagramAngle = getAngleDifference(firstAngles.diagram, secondAngles.diagram);
+  const diagramAngle = getAbsoluteAngleDifferenceRad(firstAngles.diagram, secondAngles.diagram);
   if (diagramAngle === 0) {
     return WEIGHTS.coveredJunction;
   }
   const isThroughLine =
     first.chain.lineIds.some(lineId => second.chain.lineIds.includes(lineId)) &&
-    getAngleDifference(firstAngles.ground, secondAngles.ground) > Math.PI / 2;
+    getAbsoluteAngleDifferenceRad(firstAngles.ground, secondAngles.ground) > Math.PI / 2;
   return isThroughLine ? WEIGHTS.turnAtJunction * (Math.PI - diagramAngle) ** 2 : 0;
 }
 

@@ -10,7 +10,7 @@ import {Box} from '../Box/Box';
 import {Row} from '../Row/Row';
 import {SheetPanel} from '../Sheet/SheetPanel';
 
-interface TrackMapLayoutProps extends PropsWithChildren {
+interface MapLayoutProps extends PropsWithChildren {
   /** `insets` are the safe area and the panel. */
   renderMap(insets: MapInsets): ReactNode;
   topControls: ReactNode;
@@ -18,12 +18,7 @@ interface TrackMapLayoutProps extends PropsWithChildren {
 }
 
 /** A map with controls along its top, and a panel below it or, in landscape, at its left. */
-export function TrackMapLayout({
-  renderMap,
-  topControls,
-  maxPanelHeight,
-  children,
-}: TrackMapLayoutProps) {
+export function MapLayout({renderMap, topControls, maxPanelHeight, children}: MapLayoutProps) {
   const safeArea = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const sideWidth = useSidePanelWidth();
