@@ -42,7 +42,6 @@ const ZOOM_LIMITS_BY_CATEGORY: Partial<Record<PoiCategory, ZoomLimits>> = {
   bus_station: [12, 15],
   hospital: [12, 15],
   zoo: [12, 15],
-  winery: [12, 16],
   park: [12, 17],
   museum: [13, 16],
   stadium: [13, 15],
@@ -53,6 +52,7 @@ const ZOOM_LIMITS_BY_CATEGORY: Partial<Record<PoiCategory, ZoomLimits>> = {
   monument: [13, 16],
   theatre: [13, 16],
   place_of_worship: [14, 17],
+  winery: [14, 16],
   mall: [14, 16],
   townhall: [14, 16],
   police: [14, 16],
@@ -98,7 +98,8 @@ function getElevationM({category, tags}: Poi): number | undefined {
 /** Counts the signs that a POI is well known. Each makes it appear one zoom earlier. */
 function getNotability({category, tags}: Poi): number {
   return [
-    tags.wikipedia ?? tags.wikidata,
+    // Nearly every station has an encyclopedia entry.
+    category !== 'station' && (tags.wikipedia ?? tags.wikidata),
     tags.heritage ?? tags.landmark,
     tags.tourism === 'attraction' && category !== 'attraction',
     Object.keys(tags).filter(key => key.startsWith('name:')).length >= MIN_TRANSLATION_COUNT,
