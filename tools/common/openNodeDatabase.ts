@@ -21,9 +21,9 @@ export function openNodeDatabase(source: string | Buffer): PackDatabase {
       const blob = statements
         .memo(sql)
         .pluck()
-        .get(...parameters) as Buffer | undefined;
-      // A Buffer may be a slice of a pooled ArrayBuffer; the copy starts at offset 0.
-      return blob ? new Uint8Array(blob).buffer : null;
+        .get(...parameters) as Buffer<ArrayBuffer> | undefined;
+      // better-sqlite3 allocates each BLOB its own ArrayBuffer, outside Node's pool.
+      return blob?.buffer ?? null;
     },
     close: () => database.close(),
   };
