@@ -19,6 +19,7 @@ export * from './IconButton/IconButton';
 export * from './IconTile/IconTile';
 export * from './LineBadge/LineBadge';
 export * from './LineBadgeRow/LineBadgeRow';
+export * from './ListFallback/ListFallback';
 export * from './ListRow/ListRow';
 export * from './LocationRequiredBanner/LocationRequiredBanner';
 export * from './Logo/Logo';

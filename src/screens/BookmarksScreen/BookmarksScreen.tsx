@@ -1,15 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
-import {
-  Box,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  ListSkeleton,
-  Screen,
-  SearchField,
-} from '@components';
+import {Box, EmptyState, IconButton, ListFallback, Screen, SearchField} from '@components';
 import {useScrollProps} from '@hooks/useScrollProps';
 
 import type {TabScreenProps} from '../screenParams';
@@ -22,13 +14,7 @@ export function BookmarksScreen(props: TabScreenProps<'Bookmarks'>) {
   const screen = useBookmarksScreen(props);
   const scrollProps = useScrollProps();
 
-  function renderEmptyList() {
-    if (screen.status === 'pending') {
-      return <ListSkeleton />;
-    }
-    if (screen.status === 'error') {
-      return <ErrorState onRetry={screen.reloadBookmarks} />;
-    }
+  function renderEmptyState() {
     if (screen.hasBookmarks) {
       return (
         <EmptyState
@@ -71,7 +57,11 @@ export function BookmarksScreen(props: TabScreenProps<'Bookmarks'>) {
       <FlatList
         {...scrollProps}
         data={screen.matchingBookmarks}
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={
+          <ListFallback status={screen.status} onRetry={screen.reloadBookmarks}>
+            {renderEmptyState()}
+          </ListFallback>
+        }
         renderItem={({item: bookmark}) => (
           <BookmarkCard
             bookmark={bookmark}

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 
-import {Box, EmptyState, ErrorState, ListSkeleton, SearchField, Text} from '@components';
+import {Box, EmptyState, ListFallback, SearchField, Text} from '@components';
 import {findGuideAt} from '@domain/Article/articleService';
 import {useArticles} from '@domain/Article/useCases/useArticles';
 import {useScrollProps} from '@hooks/useScrollProps';
@@ -23,17 +23,15 @@ export function ArticleList({type, userPosition, onOpenArticle}: ArticleListProp
   const {data: articles = [], status, refetch} = useArticles(type, filterText);
   const localGuide = userPosition && !filterText ? findGuideAt(articles, userPosition) : undefined;
 
-  const emptyContent = {
-    pending: <ListSkeleton />,
-    error: <ErrorState onRetry={refetch} />,
-    success: (
+  const emptyContent = (
+    <ListFallback status={status} onRetry={refetch}>
       <EmptyState
         icon="search-off"
         title={t('explore.noMatchTitle')}
         message={t('explore.noMatchMessage')}
       />
-    ),
-  };
+    </ListFallback>
+  );
 
   return (
     <FlatList
@@ -41,7 +39,7 @@ export function ArticleList({type, userPosition, onOpenArticle}: ArticleListProp
       data={articles.filter(article => article !== localGuide)}
       numColumns={2}
       initialNumToRender={4}
-      ListEmptyComponent={emptyContent[status]}
+      ListEmptyComponent={emptyContent}
       ListHeaderComponent={
         <Box gap="md" marginBottom="md">
           <SearchField

@@ -6,9 +6,8 @@ import {
   Chip,
   ChipRow,
   EmptyState,
-  ErrorState,
   Icon,
-  ListSkeleton,
+  ListFallback,
   PlaceRow,
   PoiGroupIcon,
   PressableBox,
@@ -46,17 +45,15 @@ export function PoiList({userPosition, onOpenPlace, onShowOnMap}: PoiListProps) 
   const scrollProps = useScrollProps();
   const {places, ...list} = usePoiList(userPosition);
 
-  const emptyContent = {
-    pending: <ListSkeleton />,
-    error: <ErrorState onRetry={list.reloadPlaces} />,
-    success: (
+  const emptyContent = (
+    <ListFallback status={list.status} onRetry={list.reloadPlaces}>
       <EmptyState
         icon="explore-off"
         title={t('explore.pois.emptyTitle')}
         message={t('explore.pois.emptyMessage')}
       />
-    ),
-  };
+    </ListFallback>
+  );
 
   return (
     <>
@@ -98,7 +95,7 @@ export function PoiList({userPosition, onOpenPlace, onShowOnMap}: PoiListProps) 
         testID="poi-list"
         data={places}
         onEndReached={list.loadNextPage}
-        ListEmptyComponent={emptyContent[list.status]}
+        ListEmptyComponent={emptyContent}
         renderItem={({item: place, index}) => (
           <CardListItem index={index} itemCount={places.length}>
             <PlaceRow

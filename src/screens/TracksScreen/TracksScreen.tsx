@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {SectionList} from 'react-native';
 
-import {EmptyState, ErrorState, IconButton, ListSkeleton, Screen, SectionLabel} from '@components';
+import {EmptyState, IconButton, ListFallback, Screen, SectionLabel} from '@components';
 import type {TrackPeriod} from '@domain/Track/trackCalendar';
 import {useFormatter} from '@hooks/useFormatter';
 import {useScrollProps} from '@hooks/useScrollProps';
@@ -26,24 +26,6 @@ export function TracksScreen(props: StackScreenProps<'Tracks'>) {
     return month[0].toUpperCase() + month.slice(1);
   }
 
-  function renderEmptyList() {
-    switch (screen.status) {
-      case 'pending':
-        return <ListSkeleton />;
-      case 'error':
-        return <ErrorState onRetry={screen.reloadTracks} />;
-      case 'success':
-        return (
-          <EmptyState
-            illustration={<TracksIllustration />}
-            title={t('tracker.list.emptyTitle')}
-            message={t('tracker.list.emptyMessage')}
-            action={{label: t('tracker.title'), icon: 'play-arrow', onPress: screen.openTracker}}
-          />
-        );
-    }
-  }
-
   return (
     <Screen
       title={t('tracker.list.title')}
@@ -61,7 +43,16 @@ export function TracksScreen(props: StackScreenProps<'Tracks'>) {
         sections={screen.sections}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={screen.week && <WeekCard week={screen.week} />}
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={
+          <ListFallback status={screen.status} onRetry={screen.reloadTracks}>
+            <EmptyState
+              illustration={<TracksIllustration />}
+              title={t('tracker.list.emptyTitle')}
+              message={t('tracker.list.emptyMessage')}
+              action={{label: t('tracker.title'), icon: 'play-arrow', onPress: screen.openTracker}}
+            />
+          </ListFallback>
+        }
         keyExtractor={track => track.id}
         renderSectionHeader={({section}) => (
           <SectionLabel>{formatPeriod(section.period)}</SectionLabel>
