@@ -3,11 +3,9 @@ import {createStore} from 'zustand/vanilla';
 import type {LocationService} from '@services';
 import type {Route} from '@types';
 
-import {createMemoryStorage} from '../standIns/memoryStorage';
+import {createMemoryStorage} from '../../tools/common/memoryStorage';
 import {createSimulatedDevice} from '../standIns/simulatedDevice';
-import {createTravelSimulator} from '../standIns/travelSimulator';
-
-const FIX_INTERVAL_MS = 1000;
+import {createTravelSimulator, FIX_INTERVAL_MS} from '../standIns/travelSimulator';
 
 export type SimulatedDrive = ReturnType<typeof createSimulatedDrive>;
 

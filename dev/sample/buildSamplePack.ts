@@ -2,9 +2,10 @@
 import {mkdirSync, mkdtempSync, renameSync, rmSync} from 'node:fs';
 import path from 'node:path';
 
+import {REPOSITORY_ROOT} from '../../tools/common/repositoryRoot';
 import {writeOsmPbf} from '../../tools/common/writeOsmPbf';
 import {buildPack} from '../../tools/pack/buildPack';
-import {ROOT_DIRECTORY, SAMPLE_PACK_DIRECTORY} from './ensureSamplePack';
+import {SAMPLE_PACK_DIRECTORY} from './ensureSamplePack';
 import {generateExtract} from './generator/generateExtract';
 import {generateLand} from './generator/land';
 import {isPackCurrent, writeSourceStamp} from './sourceStamp';
@@ -20,7 +21,7 @@ const DATA_PATHS = ['content', 'dev/sample/tables', 'package-lock.json', 'tools/
 
 function listSourcePaths(): string[] {
   const modulePaths = Object.keys(require.cache)
-    .map(modulePath => path.relative(ROOT_DIRECTORY, modulePath))
+    .map(modulePath => path.relative(REPOSITORY_ROOT, modulePath))
     .filter(modulePath => !modulePath.includes('node_modules'));
   return [...DATA_PATHS, ...modulePaths];
 }
@@ -39,9 +40,9 @@ async function buildSamplePack(): Promise<void> {
       channel: 'sample',
       sources: SOURCES,
     });
-    writeSourceStamp(outputDirectory, ROOT_DIRECTORY, listSourcePaths());
+    writeSourceStamp(outputDirectory, REPOSITORY_ROOT, listSourcePaths());
     // A concurrent build may have finished first, and its pack may be in use.
-    if (!isPackCurrent(SAMPLE_PACK_DIRECTORY, ROOT_DIRECTORY)) {
+    if (!isPackCurrent(SAMPLE_PACK_DIRECTORY, REPOSITORY_ROOT)) {
       rmSync(SAMPLE_PACK_DIRECTORY, {recursive: true, force: true});
       renameSync(outputDirectory, SAMPLE_PACK_DIRECTORY);
     }

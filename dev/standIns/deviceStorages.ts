@@ -3,7 +3,7 @@ import type {KeyValueStorage, SecureStorage, StorageService} from '@services';
 import {createSettingsStore} from '@store/settings.store';
 import type {Settings} from '@types';
 
-import {createMemoryStorage} from './memoryStorage';
+import {createMemoryStorage} from '../../tools/common/memoryStorage';
 import {createSimulatedDevice, type DeviceConditions} from './simulatedDevice';
 
 /** Everything that a simulated phone keeps across restarts. */

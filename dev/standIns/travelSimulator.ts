@@ -1,11 +1,12 @@
 import type {Fix, LatLon, Route} from '@types';
 import {offsetPosition} from '@utils/geo';
 import {getCumulativeDistancesM, locateAlongPolyline} from '@utils/polyline';
+import {KMH_PER_MPS} from '@utils/speed';
 
-const FIX_INTERVAL_MS = 1000;
+export const FIX_INTERVAL_MS = 1000;
 const FIX_ACCURACY_M = 5;
-const WALK_SPEED_MPS = 5 / 3.6;
-const MIN_DRIVE_SPEED_MPS = 40 / 3.6;
+const WALK_SPEED_MPS = 5 / KMH_PER_MPS;
+const MIN_DRIVE_SPEED_MPS = 40 / KMH_PER_MPS;
 const DEVIATION_SPEED_MPS = 10;
 
 interface RouteProgress {
@@ -19,8 +20,6 @@ interface RouteProgress {
 function getRouteSpeedMps({mode, distanceM, durationS}: Route): number {
   return mode === 'walk' ? WALK_SPEED_MPS : Math.max(MIN_DRIVE_SPEED_MPS, distanceM / durationS);
 }
-
-export type TravelSimulator = ReturnType<typeof createTravelSimulator>;
 
 /** Moves a simulated user one second at a time: along the route if there is one, else north. */
 export function createTravelSimulator(getRoute: () => Route | null) {

@@ -77,6 +77,6 @@ export function parsePackManifest(text: string): PackManifest {
   return manifest.data;
 }
 
-export function getPackSizeBytes(manifest: PackManifest): number {
-  return manifest.files.reduce((total, file) => total + file.sizeBytes, 0);
+export function getPackSizeBytes({files}: Pick<PackManifest, 'files'>): number {
+  return files.reduce((total, file) => total + file.sizeBytes, 0);
 }

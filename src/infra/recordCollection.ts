@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 
 import type {KeyValueStorage} from '@services';
-import {CodedError} from '@utils/CodedError';
+import {CodedError, hasErrorCode} from '@utils/CodedError';
 import {parseJson} from '@utils/json';
 
 interface RecordCollectionOptions<Value> {
@@ -38,7 +38,7 @@ function runWrite(key: string, write: () => void): void {
 }
 
 export function isStorageWriteError(error: unknown): boolean {
-  return error instanceof CodedError && error.code === 'storage_write_failed';
+  return hasErrorCode(error, 'storage_write_failed');
 }
 
 /** Stores one versioned, validated record per key, so that a bad record affects no other. */

@@ -20,7 +20,7 @@ export interface MapPackStoreState {
   progress: InstallProgress | null;
   /** The pack of the current or last failed install. */
   targetManifest: PackManifest | null;
-  failure: {code: PackErrorCode; retryOperation(): Promise<void>} | null;
+  failure: {code: PackErrorCode; cause: unknown; retryOperation(): Promise<void>} | null;
   /** Opens the installed pack, and installs the bundled one when that is needed or newer. */
   loadPack(): Promise<void>;
   fetchRemoteManifest(): Promise<PackManifest>;
@@ -63,7 +63,7 @@ export function createMapPackStore(
         await operation();
       } catch (error) {
         const retryOperation = () => enqueueOperation(operation);
-        store.setState({failure: {code: getPackErrorCode(error), retryOperation}});
+        store.setState({failure: {code: getPackErrorCode(error), cause: error, retryOperation}});
       }
       store.setState({activity: 'idle', progress: null});
     });

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
-import {createRecordCollection} from '@infra/recordCollection';
+import {createRecordCollection, isStorageWriteError} from '@infra/recordCollection';
 import type {KeyValueStorage} from '@services';
 import {AVOID_OPTIONS, type Settings} from '@types';
 
@@ -42,6 +42,9 @@ export function createSettingsStore(
       try {
         records.saveRecord(SETTINGS_ID, settings);
       } catch (error) {
+        if (!isStorageWriteError(error)) {
+          throw error;
+        }
         onWriteError(error);
       }
     },

@@ -8,3 +8,7 @@ export class CodedError<Code extends string = string> extends Error {
     this.code = code;
   }
 }
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof CodedError && error.code === code;
+}

@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import {
   getLabelBox,
   openTransit,
@@ -6,15 +8,33 @@ import {
 } from '../../dev/browser/transitActions';
 import {expectVisibleText, openBrowserApp} from '../support/openBrowserApp';
 
-const ANIMATION_TIMEOUT_MS = 1000;
+const ANIMATION_TIMEOUT_MS = 20_000;
+const POLL_INTERVAL_MS = 150;
+const LABEL_TEXT = 'Congreso';
+
+/** Returns the label's box once it differs from `initialBox` and is equal in two polls. */
+async function waitForSettledBox(app, initialBox) {
+  const deadlineMs = Date.now() + ANIMATION_TIMEOUT_MS;
+  let previousBox = initialBox;
+  while (Date.now() < deadlineMs) {
+    await app.page.waitForTimeout(POLL_INTERVAL_MS);
+    // On a busy machine, the interval may pass without an animation frame.
+    await app.page.evaluate('new Promise(requestAnimationFrame)');
+    const box = await getLabelBox(app, LABEL_TEXT);
+    if (!isDeepStrictEqual(box, initialBox) && isDeepStrictEqual(box, previousBox)) {
+      return box;
+    }
+    previousBox = box;
+  }
+  throw new Error(`Label "${LABEL_TEXT}" did not move and settle in ${ANIMATION_TIMEOUT_MS} ms`);
+}
 
 /** Returns the box of a label before and after `moveCamera`. */
 async function measureLabel(app, moveCamera) {
   await openTransit(app);
-  const before = await getLabelBox(app, 'Congreso');
+  const before = await getLabelBox(app, LABEL_TEXT);
   await moveCamera(app.page);
-  await app.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-  return {before, after: await getLabelBox(app, 'Congreso')};
+  return {before, after: await waitForSettledBox(app, before)};
 }
 
 it('plans an offline trip between two lines, with one transfer and an estimated time', async () => {

@@ -3,7 +3,7 @@ import * as library from 'react-native-permissions';
 import {createAndroidPermissions} from '@native/androidPermissions';
 import {iosPermissions} from '@native/iosPermissions';
 
-import {createMemoryStorage} from '../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from '../../tools/common/memoryStorage';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 

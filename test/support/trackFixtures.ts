@@ -1,25 +1,8 @@
 import {createImportExportService} from '@domain/ImportExport/importExportService';
 import {createTrackService} from '@domain/Track/trackService';
-import type {KeyValueStorage, PickedFile, StorageService} from '@services';
+import type {PickedFile, StorageService} from '@services';
 
-import {createMemoryStorage} from '../../dev/standIns/memoryStorage';
-
-/** Rejects each write for which `isRejected`, given the number of earlier attempts, is true. */
-export function rejectWrites(
-  storage: KeyValueStorage,
-  isRejected: (writeIndex: number) => boolean,
-): KeyValueStorage {
-  let writeCount = 0;
-  return {
-    ...storage,
-    setString(key, value) {
-      if (isRejected(writeCount++)) {
-        throw new Error(`Write of key "${key}" rejected`);
-      }
-      storage.setString(key, value);
-    },
-  };
-}
+import {createMemoryStorage} from '../../tools/common/memoryStorage';
 
 export function createPickedFile(content: string | Uint8Array, name = 'trip.gpx'): PickedFile {
   const bytes = new Uint8Array(Buffer.from(content));

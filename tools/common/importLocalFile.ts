@@ -4,7 +4,7 @@ import path from 'node:path';
 import {ImportError} from '@domain/ImportExport/importErrors';
 import {createImportExportService} from '@domain/ImportExport/importExportService';
 
-import {createMemoryStorage} from '../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from './memoryStorage';
 
 /** Imports a file from disk into an empty library. */
 export async function importLocalFile(filePath: string) {

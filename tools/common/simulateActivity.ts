@@ -3,6 +3,8 @@ import {randomLcg, randomNormal} from 'd3-random';
 import type {Fix, LatLon} from '@types';
 import {CAPITAL_POSITION, offsetPosition} from '@utils/geo';
 
+import {offsetEastNorth} from './positions';
+
 const NOISE_DEVIATION_M = 3;
 const NOISE_AUTOCORRELATION = 0.9;
 const SPEED_NOISE_DEVIATION_MPS = 0.2;
@@ -26,10 +28,6 @@ interface ActivityOptions {
   noiseSeed?: number;
 }
 
-export function shiftPosition(origin: LatLon, eastM: number, northM: number): LatLon {
-  return offsetPosition(offsetPosition(origin, 90, eastM), 0, northM);
-}
-
 const locateOnStraightLine: Course = distanceM => offsetPosition(CAPITAL_POSITION, 0, distanceM);
 
 /** A 400 m running track. */
@@ -38,7 +36,7 @@ export const locateOnOval: Course = distanceM => {
   const halfLapM = distanceM % 200;
   const angle = Math.max(0, halfLapM - OVAL_STRAIGHT_M) / OVAL_RADIUS_M;
   const straightM = Math.min(halfLapM, OVAL_STRAIGHT_M) - OVAL_STRAIGHT_M / 2;
-  return shiftPosition(
+  return offsetEastNorth(
     CAPITAL_POSITION,
     side * (straightM + OVAL_RADIUS_M * Math.sin(angle)),
     side * OVAL_RADIUS_M * Math.cos(angle),
@@ -56,7 +54,7 @@ function addNoise(fixes: Fix[], seed: number): Fix[] {
     const speedErrorMps = SPEED_NOISE_DEVIATION_MPS * drawNormal();
     return {
       ...fix,
-      ...shiftPosition(fix, eastM, northM),
+      ...offsetEastNorth(fix, eastM, northM),
       speedMps: fix.speedMps === null ? null : Math.abs(fix.speedMps + speedErrorMps),
     };
   });

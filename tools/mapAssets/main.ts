@@ -1,12 +1,13 @@
 import {copyFile, rm} from 'node:fs/promises';
 import path from 'node:path';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {createCategorySprites} from './categorySprites';
 import {createSymbolSprites} from './symbolSprites';
 import {writeGlyphs} from './writeGlyphs';
 import {writeSprites} from './writeSprites';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../src/assets/map');
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'src/assets/map');
 
 async function buildMapAssets(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});

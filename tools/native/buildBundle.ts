@@ -2,8 +2,8 @@ import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {type Platform, runReactNativeScript} from './reactNativeCli';
-import {REPOSITORY_ROOT} from './repositoryRoot';
 
 const HERMESC_PATHS: Record<string, string> = {
   darwin: 'osx-bin/hermesc',

@@ -2,12 +2,12 @@
 import {rmSync} from 'node:fs';
 import path from 'node:path';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {runCommand} from '../common/runCommand';
 import {buildBundle} from './buildBundle';
 import {checkAutolinking, checkCodegen, findNativePackages} from './nativeModules';
 import {type Platform, PLATFORMS} from './reactNativeCli';
 import {findForbiddenModules} from './releaseModules';
-import {REPOSITORY_ROOT} from './repositoryRoot';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, '.cache/native');
 

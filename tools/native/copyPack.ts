@@ -4,9 +4,9 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {runCommand} from '../common/runCommand';
 import {copyBundledPack} from './bundledPack';
-import {REPOSITORY_ROOT} from './repositoryRoot';
 
 /** Uses a child process, so that a release build does not depend on dev/. */
 function buildSamplePack(): string {

@@ -5,8 +5,8 @@ import path from 'node:path';
 import {Resvg} from '@resvg/resvg-js';
 import {PNG} from 'pngjs';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {createLogoVariants} from './logoVariants';
-import {REPOSITORY_ROOT} from './repositoryRoot';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const ANDROID_DENSITY_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};

@@ -2,8 +2,8 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {dependencies} from '../../package.json';
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {type Platform, PLATFORMS, runReactNativeScript} from './reactNativeCli';
-import {REPOSITORY_ROOT} from './repositoryRoot';
 
 interface AutolinkingConfig {
   dependencies: Record<string, {platforms: Record<Platform, object | null>} | undefined>;

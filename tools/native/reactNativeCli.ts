@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 
-import {REPOSITORY_ROOT} from './repositoryRoot';
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];

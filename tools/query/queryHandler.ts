@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {positionSchema} from '@infra/positionSchema';
 import type {ActivePack} from '@store/activePack';
 import type {Fix, Language, Units} from '@types';
 
@@ -11,11 +12,6 @@ export interface QueryContext {
 
 /** Validates `request` with its own schema and returns the fields of the response. */
 export type QueryHandler = (request: unknown, context: QueryContext) => Promise<object>;
-
-export const positionSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
 
 export const fixSchema = positionSchema
   .extend({

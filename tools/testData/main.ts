@@ -1,10 +1,11 @@
 import {spawnSync} from 'node:child_process';
 import path from 'node:path';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {runCommand} from '../common/runCommand';
 import {buildPack} from '../pack/buildPack';
 
-const PACK_DIRECTORY = path.resolve(__dirname, '../../.cache/data-pack');
+const PACK_DIRECTORY = path.join(REPOSITORY_ROOT, '.cache/data-pack');
 
 runCommand(async () => {
   const [dataDirectory, ...jestArguments] = process.argv.slice(2);

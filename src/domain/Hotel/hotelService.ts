@@ -1,6 +1,6 @@
 import type {HotelSource} from '@services';
 import type {HotelOffer, LatLon} from '@types';
-import {CodedError} from '@utils/CodedError';
+import {CodedError, hasErrorCode} from '@utils/CodedError';
 import {getDistanceM} from '@utils/geo';
 
 import type {Stay} from './stay';
@@ -30,7 +30,7 @@ export function searchHotelOffers(
 }
 
 export function isOffersUnavailableError(error: unknown): boolean {
-  return error instanceof CodedError && error.code === 'offers_unavailable';
+  return hasErrorCode(error, 'offers_unavailable');
 }
 
 /** Distance from `center` breaks ties. */

@@ -1,4 +1,4 @@
-import {CodedError} from '@utils/CodedError';
+import {hasErrorCode} from '@utils/CodedError';
 
 const PACK_ERROR_CODES = [
   'damaged_file',
@@ -14,8 +14,5 @@ export type PackErrorCode = (typeof PACK_ERROR_CODES)[number];
 
 /** An error with no pack code comes from the file system or the storage. */
 export function getPackErrorCode(error: unknown): PackErrorCode {
-  return (
-    PACK_ERROR_CODES.find(code => error instanceof CodedError && error.code === code) ??
-    'write_failed'
-  );
+  return PACK_ERROR_CODES.find(code => hasErrorCode(error, code)) ?? 'write_failed';
 }

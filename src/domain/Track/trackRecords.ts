@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {positionSchema} from '@infra/positionSchema';
 import {createRecordCollection} from '@infra/recordCollection';
 import type {KeyValueStorage} from '@services';
 import {ACTIVITIES, type Track} from '@types';
@@ -14,7 +15,7 @@ const trackSchema: z.ZodType<Track> = z.object({
   createdAtMs: z.number(),
   startedAtMs: z.number().nullable(),
   endedAtMs: z.number().nullable(),
-  startPosition: z.object({lat: z.number(), lon: z.number()}),
+  startPosition: positionSchema,
   distanceM: z.number(),
   movingTimeS: z.number(),
   pointCount: z.number(),

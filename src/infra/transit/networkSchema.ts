@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {positionSchema} from '@infra/positionSchema';
 import type {TransitNetwork} from '@types';
 
 const MAX_NAME_LENGTH = 300;
@@ -7,10 +8,6 @@ const MAX_NAME_LENGTH = 300;
 const idSchema = z.string().regex(/^[a-z0-9-]+$/);
 const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 const modeSchema = z.enum(['subway', 'rail']);
-const positionSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
 const pointSchema = z.object({x: z.number(), y: z.number()});
 const boxSchema = pointSchema.extend({
   width: z.number().nonnegative(),

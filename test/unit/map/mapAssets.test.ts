@@ -8,9 +8,10 @@ import {MAP_FONTS} from '@domain/MapStyle/flavor';
 import {getPinSpriteName} from '@domain/MapStyle/sprites';
 import {ADDRESS_CATEGORIES, PLACE_CATEGORIES, POI_CATEGORIES_BY_GROUP} from '@types';
 
+import {REPOSITORY_ROOT} from '../../../tools/common/repositoryRoot';
 import {createStyleWithOverlays} from './styleFixtures';
 
-const ASSET_DIRECTORY = path.resolve(__dirname, '../../../src/assets/map');
+const ASSET_DIRECTORY = path.join(REPOSITORY_ROOT, 'src/assets/map');
 const FONTS = Object.values(MAP_FONTS);
 const POI_CATEGORIES = Object.values(POI_CATEGORIES_BY_GROUP).flat();
 const CATEGORIES = [...POI_CATEGORIES, ...PLACE_CATEGORIES, ...ADDRESS_CATEGORIES, 'bookmark'];

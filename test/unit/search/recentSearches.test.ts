@@ -1,6 +1,6 @@
 import {createRecentSearchService} from '@domain/Search/recentSearchService';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
 
 function listAfterAdding(queries) {
   const service = createRecentSearchService(createMemoryStorage());

@@ -1,9 +1,10 @@
 import Database from 'better-sqlite3';
 
 import {createSearchService} from '@domain/Search/searchService';
-import {getDistanceM, offsetPosition} from '@utils/geo';
+import {getDistanceM} from '@utils/geo';
 
 import {openNodeDatabase} from '../../../tools/common/openNodeDatabase';
+import {offsetEastNorth} from '../../../tools/common/positions';
 import {createOsmData} from '../../../tools/pack/osm/osmData';
 import {OsmReader} from '../../../tools/pack/osm/OsmReader';
 import {writeSearchIndex} from '../../../tools/pack/search/writeSearchIndex';
@@ -12,7 +13,7 @@ const ORIGIN = {lat: -34.6, lon: -58.4};
 
 /** Converts a point of a test map, in metres east and north of its origin. */
 export function toPosition([eastM, northM]) {
-  return offsetPosition(offsetPosition(ORIGIN, 90, eastM), 0, northM);
+  return offsetEastNorth(ORIGIN, eastM, northM);
 }
 
 export function expectNear(place, point, toleranceM = 5) {

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 import {isStorageWriteError} from '@infra/recordCollection';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
-import {interruptStorage} from '../../support/interruptedStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
+import {interruptStorage} from '../../support/failingStorage';
 
 const draft = {name: 'Hotel base', note: '', lat: -34.6, lon: -58.38};
 

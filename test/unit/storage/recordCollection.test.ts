@@ -3,8 +3,8 @@ import {z} from 'zod';
 
 import {createRecordCollection} from '@infra/recordCollection';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
-import {interruptStorage} from '../../support/interruptedStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
+import {interruptStorage} from '../../support/failingStorage';
 
 const options = {name: 'note', schema: z.object({text: z.string()})};
 

@@ -2,7 +2,7 @@ import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 import {createEntitlementService} from '@domain/Entitlement/entitlementService';
 import {createSettingsStore} from '@store/settings.store';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
 import keychain from '../../fixtures/storage-format-1/keychain.json';
 import profile from '../../fixtures/storage-format-1/profile.json';
 

@@ -2,7 +2,7 @@ import {isFeatureLocked} from '@domain/Entitlement/featureLocks';
 import {createEntitlementStore} from '@store/entitlement.store';
 
 import {createFakeKeychain} from '../../../dev/standIns/deviceStorages';
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
 import {createFakeBilling} from '../../support/fakeBilling';
 
 let secureStorage;

@@ -3,9 +3,9 @@ import {setImmediate as flushPromises} from 'node:timers/promises';
 import {createLocationStore} from '@store/location.store';
 
 import {createDeviceServices} from '../../../dev/standIns/deviceServices';
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
 import {createSimulatedDevice} from '../../../dev/standIns/simulatedDevice';
 import {createSimulatedGps} from '../../../dev/standIns/simulatedGps';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
 
 const guidance = {backgroundNotification: {title: 'Guidance', description: ''}};
 const recording = {backgroundNotification: {title: 'Recording', description: ''}};

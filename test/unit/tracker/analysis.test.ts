@@ -8,7 +8,7 @@ import {formatPace, formatTrackDistance} from '@i18n/trackText';
 import type {Track, TrackPoint} from '@types';
 import {CAPITAL_POSITION, offsetPosition} from '@utils/geo';
 
-import {shiftPosition} from '../../../tools/common/simulateActivity';
+import {offsetEastNorth} from '../../../tools/common/positions';
 
 function createPoint(offsetM: number, timeS: number | null, isSegmentStart = false): TrackPoint {
   const timestampMs = timeS === null ? null : timeS * 1000;
@@ -116,7 +116,7 @@ describe('lines', () => {
       [0, 100],
       [0, 200],
       [100, 200],
-    ].map(([eastM, northM]) => shiftPosition(CAPITAL_POSITION, eastM, northM));
+    ].map(([eastM, northM]) => offsetEastNorth(CAPITAL_POSITION, eastM, northM));
 
     expect(createOutlinePath([corner])).toBe('M25 100L25 0L75 0');
   });

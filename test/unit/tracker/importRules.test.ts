@@ -10,13 +10,13 @@ import {
 } from '@domain/ImportExport/importErrors';
 import {formatCoordinates} from '@utils/geo';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
+import {rejectWrites} from '../../support/failingStorage';
 import {
   createGpx,
   createLibrary,
   createWaypoint,
   importContent,
-  rejectWrites,
   TIMED_TRACK,
   UNTIMED_ROUTE,
 } from '../../support/trackFixtures';

@@ -12,7 +12,7 @@ import {createTrackService} from '@domain/Track/trackService';
 import {addPointToTotals, EMPTY_TOTALS} from '@domain/Track/trackTotals';
 import type {KeyValueStorage} from '@services';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
 import {appendFixes} from '../../../tools/common/replayRecording';
 import {saveSimulatedTrack} from '../../../tools/common/saveSimulatedTrack';
 import {simulateActivity, SIMULATION_START_MS} from '../../../tools/common/simulateActivity';

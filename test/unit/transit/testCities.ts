@@ -1,6 +1,7 @@
 import {TransitIndex} from '@infra/transit/TransitIndex';
-import {CAPITAL_POSITION, offsetPosition} from '@utils/geo';
+import {CAPITAL_POSITION} from '@utils/geo';
 
+import {offsetEastNorth} from '../../../tools/common/positions';
 import {createOsmData} from '../../../tools/pack/osm/osmData';
 import {OsmReader} from '../../../tools/pack/osm/OsmReader';
 import {deriveCities} from '../../../tools/pack/transit/deriveCities';
@@ -8,7 +9,7 @@ import {deriveCities} from '../../../tools/pack/transit/deriveCities';
 let nextId = 1;
 
 export function createNode(eastM, northM, tags = {}) {
-  const position = offsetPosition(offsetPosition(CAPITAL_POSITION, 90, eastM), 0, northM);
+  const position = offsetEastNorth(CAPITAL_POSITION, eastM, northM);
   return {type: 'node', id: nextId++, ...position, tags, children: []};
 }
 

@@ -1,7 +1,7 @@
 import {createTransitService, isCacheStale} from '@domain/Transit/transitService';
 
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
 import {UNSEEDED_NETWORK as NETWORK} from '../../../dev/standIns/unseededNetwork';
+import {createMemoryStorage} from '../../../tools/common/memoryStorage';
 
 const CITY = {id: NETWORK.id, name: NETWORK.name};
 const JANUARY = '2026-01-01T00:00:00.000Z';

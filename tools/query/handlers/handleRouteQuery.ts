@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
+import {positionSchema} from '@infra/positionSchema';
 import {AVOID_OPTIONS} from '@types';
 
-import {positionSchema, type QueryHandler} from '../queryHandler';
+import {type QueryHandler} from '../queryHandler';
 
 export const routeRequestSchema = z.object({
   mode: z.enum(['car', 'walk']),

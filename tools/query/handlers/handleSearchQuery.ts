@@ -2,9 +2,10 @@ import {z} from 'zod';
 
 import {createI18n} from '@i18n/createI18n';
 import {getPlaceTitle} from '@i18n/placeText';
+import {positionSchema} from '@infra/positionSchema';
 import {CAPITAL_POSITION} from '@utils/geo';
 
-import {positionSchema, type QueryHandler} from '../queryHandler';
+import {type QueryHandler} from '../queryHandler';
 
 const requestSchema = z.object({
   query: z.string(),

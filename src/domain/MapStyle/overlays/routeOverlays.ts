@@ -78,8 +78,6 @@ function createArrowOverlay(shaft: LatLon[], bearingDeg: number): Overlay {
   };
 }
 
-export type RouteLine = ReturnType<typeof createRouteLine>;
-
 /** The overlays of one route, whose `polyline` has two or more points. Create it once per route. */
 export function createRouteLine(polyline: readonly LatLon[]) {
   const distancesM = getCumulativeDistancesM(polyline);
