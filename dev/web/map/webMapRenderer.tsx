@@ -53,7 +53,11 @@ function WebMapView(props: MapViewProps) {
     watchMapEvents(createdMap, () => propsRef.current);
     createdMap.jumpTo(toCameraOptions(appliedCameraRef.current));
     setMap(createdMap);
-    return () => createdMap.remove();
+    return () => {
+      // Dropping the style can request a frame, which only a later `remove` cancels.
+      createdMap.setStyle(null);
+      createdMap.remove();
+    };
   }, []);
 
   useEffect(() => {
