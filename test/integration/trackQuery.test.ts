@@ -1,17 +1,14 @@
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {writeFileSync} from 'node:fs';
 
 import {simulateActivity} from '../../tools/common/simulateActivity';
 import {answerQuery} from '../../tools/query/answerQuery';
 import {openSamplePack} from '../support/samplePack';
+import {setUpTemporaryDirectory} from '../support/temporaryDirectory';
 import {createGpx, createWaypoint, TIMED_TRACK} from '../support/trackFixtures';
 
 const pack = openSamplePack();
-const directory = mkdtempSync(path.join(tmpdir(), 'import-query-'));
+const resolvePath = setUpTemporaryDirectory();
 const sendQuery = (request: object) => answerQuery(JSON.stringify(request), pack);
-
-afterAll(() => rmSync(directory, {recursive: true}));
 
 it('measures the fixes of a track request', async () => {
   const fixes = simulateActivity({speedMps: 2, durationS: 100}).map(fix => ({
@@ -25,7 +22,7 @@ it('measures the fixes of a track request', async () => {
 });
 
 it('lists the contents of the file of an import request', async () => {
-  const filePath = path.join(directory, 'trip.gpx');
+  const filePath = resolvePath('trip.gpx');
   writeFileSync(filePath, createGpx(`${createWaypoint()}<wpt/>${TIMED_TRACK}`));
 
   expect(await sendQuery({type: 'import', path: filePath})).toMatchObject({
@@ -36,7 +33,7 @@ it('lists the contents of the file of an import request', async () => {
 });
 
 it('answers an import of a missing file with unreadable_file', async () => {
-  const response = await sendQuery({type: 'import', path: path.join(directory, 'missing.gpx')});
+  const response = await sendQuery({type: 'import', path: resolvePath('missing.gpx')});
 
   expect(response).toMatchObject({error: {code: 'unreadable_file'}});
 });

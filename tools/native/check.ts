@@ -2,6 +2,7 @@
 import {rmSync} from 'node:fs';
 import path from 'node:path';
 
+import {formatMegabytes} from '../common/format';
 import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {runCommand} from '../common/runCommand';
 import {buildBundle} from './buildBundle';
@@ -10,10 +11,6 @@ import {type Platform, PLATFORMS} from './reactNativeCli';
 import {findForbiddenModules} from './releaseModules';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, '.cache/native');
-
-function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1e6).toFixed(2)} MB`;
-}
 
 function checkReleaseBundle(platform: Platform): void {
   const bundle = buildBundle(platform, 'index.js', path.join(OUTPUT_DIRECTORY, platform));
@@ -26,8 +23,8 @@ function checkReleaseBundle(platform: Platform): void {
   }
   console.log(
     `Release bundle for ${platform}: ${bundle.modulePaths.length} modules, ` +
-      `${formatMegabytes(bundle.sourceBytes)} of JavaScript, ` +
-      `${formatMegabytes(bundle.bytecodeBytes)} of Hermes bytecode, no development code`,
+      `${formatMegabytes(bundle.sourceBytes, 2)} of JavaScript, ` +
+      `${formatMegabytes(bundle.bytecodeBytes, 2)} of Hermes bytecode, no development code`,
   );
 }
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import {REPOSITORY_ROOT} from '../common/repositoryRoot';
 import {runPackCommand} from './cli/runPackCommand';
 import {InputError} from './inputError';
 
@@ -13,7 +14,7 @@ runPackCommand(process.argv.slice(2), {
     chile: 'https://download.geofabrik.de/south-america/chile-latest.osm.pbf',
     land: 'https://osmdata.openstreetmap.de/download/land-polygons-split-4326.zip',
   },
-  cacheDirectory: path.join(__dirname, '../../.cache/pack-sources'),
+  cacheDirectory: path.join(REPOSITORY_ROOT, '.cache/pack-sources'),
   printLine: console.log,
   signal: abortController.signal,
 }).catch(error => {

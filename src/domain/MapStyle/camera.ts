@@ -7,6 +7,7 @@ import {
   RADIANS_PER_DEGREE,
   toLonLat,
 } from '@utils/geo';
+import {fromMercatorY, toMercatorY} from '@utils/mercator';
 import {clampNumber} from '@utils/number';
 
 export const MIN_ZOOM = 2;
@@ -59,15 +60,6 @@ export interface ViewSize {
 export function getMetersPerPixel(lat: number, zoom: number): number {
   const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
   return parallelLengthM / (WORLD_SIZE_PX * 2 ** zoom);
-}
-
-/** Web Mercator northing, in world widths from the equator. */
-function toMercatorY(lat: number): number {
-  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
-}
-
-function fromMercatorY(y: number): number {
-  return Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS_PER_DEGREE;
 }
 
 function getFitZoom(spanInWorlds: number, availablePx: number): number {

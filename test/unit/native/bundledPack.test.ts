@@ -1,17 +1,19 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 
 import {copyBundledPack} from '../../../tools/native/bundledPack';
 import {writeManifest} from '../../../tools/pack/manifest';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
 
-let rootDirectory;
+const resolvePath = setUpTemporaryDirectory();
 let outputDirectory;
 
 async function createPack(channel, cityId = 'rosario') {
-  const packDirectory = fs.mkdtempSync(path.join(rootDirectory, 'pack-'));
+  const packDirectory = fs.mkdtempSync(resolvePath('pack-'));
   fs.mkdirSync(path.join(packDirectory, 'transit'));
   fs.writeFileSync(path.join(packDirectory, 'tiles.mbtiles'), 'tiles');
+  fs.writeFileSync(path.join(packDirectory, 'search.sqlite'), 'search');
+  fs.writeFileSync(path.join(packDirectory, 'routing.sqlite'), 'routing');
   fs.writeFileSync(path.join(packDirectory, `transit/${cityId}.json`), '{}');
   await writeManifest(packDirectory, {
     channel,
@@ -28,11 +30,8 @@ const copyPack = (packDirectory, {isRelease = false} = {}) =>
   copyBundledPack({packDirectory, outputDirectory, isRelease});
 
 beforeEach(() => {
-  rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'baqueano-bundled-pack-'));
-  outputDirectory = path.join(rootDirectory, 'assets/pack');
+  outputDirectory = path.join(fs.mkdtempSync(resolvePath('app-')), 'assets/pack');
 });
-
-afterEach(() => fs.rmSync(rootDirectory, {recursive: true}));
 
 it('copies a release pack into a release build', async () => {
   const packDirectory = await createPack('release');
@@ -55,7 +54,7 @@ it('refuses a test pack in a release build that follows a debug build', async ()
 });
 
 it('names the command to run when there is no pack', () => {
-  expect(() => copyPack(path.join(rootDirectory, 'missing'))).toThrow('npm run pack:build');
+  expect(() => copyPack(resolvePath('missing'))).toThrow('npm run pack:build');
 });
 
 it('refuses a pack with a truncated file', async () => {

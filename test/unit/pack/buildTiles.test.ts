@@ -9,7 +9,8 @@ import {PbfReader} from 'pbf';
 import {createOsmData} from '../../../tools/pack/osm/osmData';
 import {buildTiles} from '../../../tools/pack/tiles/buildTiles';
 import {getTileRange} from '../../../tools/pack/tiles/tileMath';
-import {createSquare, Extract, setUpTemporaryDirectory} from './fixtures';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
+import {createSquare, Extract} from './fixtures';
 
 const LAND = [[createSquare(-68, -40, 4)], [createSquare(-57, -65, 1)]];
 const ROUTE_START = [-66.5, -38];

@@ -2,7 +2,8 @@ import {mkdtempSync, readdirSync, readFileSync} from 'node:fs';
 
 import {selectCorridorElements} from '../../../tools/pack/download/chileCorridor';
 import {downloadFile} from '../../../tools/pack/download/downloadFile';
-import {createReader, createSquare, Extract, setUpTemporaryDirectory} from './fixtures';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
+import {createReader, createSquare, Extract} from './fixtures';
 import {setUpSourceServer} from './sourceServer';
 
 describe('downloadFile', () => {
@@ -14,40 +15,40 @@ describe('downloadFile', () => {
     options = {cacheDirectory: mkdtempSync(resolvePath('cache-')), reportProgress: jest.fn()};
   });
 
-  function download(file) {
+  function runDownload(file) {
     server.files.set('extract.pbf', file);
     return downloadFile(server.getUrl('extract.pbf'), options);
   }
 
   it('reports its progress', async () => {
-    await download({content: Buffer.alloc(300_000)});
+    await runDownload({content: Buffer.alloc(300_000)});
 
     expect(options.reportProgress).toHaveBeenLastCalledWith('extract.pbf 0.3 MB of 0.3 MB');
   });
 
   it('does not transfer an unchanged file again', async () => {
-    await download({content: 'first'});
-    await download({content: 'first'});
+    await runDownload({content: 'first'});
+    await runDownload({content: 'first'});
 
     expect(server.statusCodes.slice(-2)).toEqual([200, 304]);
   });
 
   it('replaces the cached file with a newer one', async () => {
-    await download({content: 'first'});
+    await runDownload({content: 'first'});
 
-    const filePath = await download({content: 'second', modifiedAt: '2026-02-01'});
+    const filePath = await runDownload({content: 'second', modifiedAt: '2026-02-01'});
 
     expect(readFileSync(filePath, 'utf8')).toBe('second');
   });
 
   it('caches nothing of an interrupted transfer', async () => {
-    await expect(download({content: 'first', isInterrupted: true})).rejects.toThrow('failed');
+    await expect(runDownload({content: 'first', isInterrupted: true})).rejects.toThrow('failed');
 
     expect(readdirSync(options.cacheDirectory)).toEqual([]);
   });
 
   it('names the URL and the status of a refusal', async () => {
-    await expect(download(undefined)).rejects.toThrow(/extract\.pbf failed: HTTP status 404/);
+    await expect(runDownload(undefined)).rejects.toThrow(/extract\.pbf failed: HTTP status 404/);
   });
 });
 

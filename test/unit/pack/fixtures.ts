@@ -1,19 +1,5 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-
 import {createOsmData} from '../../../tools/pack/osm/osmData';
 import {OsmReader} from '../../../tools/pack/osm/OsmReader';
-
-/** Gives the current file or suite a temporary directory. Returns a function that resolves in it. */
-export function setUpTemporaryDirectory() {
-  let directory;
-  beforeAll(() => {
-    directory = mkdtempSync(path.join(tmpdir(), 'baqueano-pack-'));
-  });
-  afterAll(() => rmSync(directory, {recursive: true}));
-  return (...segments) => path.join(directory, ...segments);
-}
 
 /** Collects OSM elements from [lon, lat] coordinates. Equal coordinates share a node. */
 export class Extract {

@@ -2,11 +2,12 @@ import {writeFileSync} from 'node:fs';
 
 import {zipSync} from 'fflate';
 
+import {DETAILED_REGION} from '../../../tools/pack/coverage';
 import {surroundWithWorldLand} from '../../../tools/pack/land/prepareLand';
 import {readLandFile} from '../../../tools/pack/land/readLandFile';
 import {isInsideRing} from '../../../tools/pack/osm/polygons';
-import {DETAILED_REGION} from '../../../tools/pack/tiles/zoomBands';
-import {createSquare, setUpTemporaryDirectory} from './fixtures';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
+import {createSquare} from './fixtures';
 import {createZippedShapefile} from './shapefile';
 
 const RING = createSquare(-60, -40, 4);

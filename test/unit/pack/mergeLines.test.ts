@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import {getConsecutivePairs} from '@utils/collections';
+
 import {mergeLines} from '../../../tools/pack/tiles/mergeLines';
 
 const [WEST, CENTER, EAST, NORTH] = [
@@ -11,10 +13,6 @@ const [WEST, CENTER, EAST, NORTH] = [
 
 const gridPoints = fc.tuple(fc.nat(3), fc.nat(3));
 const gridLines = fc.array(fc.array(gridPoints, {minLength: 2, maxLength: 4}));
-
-function listSegments(lines) {
-  return lines.flatMap(line => line.slice(1).map((point, index) => [line[index], point]));
-}
 
 it('goes straight through a junction', () => {
   const lines = [
@@ -43,7 +41,8 @@ it('follows a corner where there is no other line', () => {
 
 it('keeps every segment exactly once', () => {
   const listUndirectedSegments = lines =>
-    listSegments(lines)
+    lines
+      .flatMap(getConsecutivePairs)
       .map(segment => segment.sort())
       .sort();
 
@@ -60,7 +59,9 @@ it('keeps every segment exactly once', () => {
 it('keeps the direction of every one-way segment', () => {
   fc.assert(
     fc.property(gridLines, lines => {
-      expect(listSegments(mergeLines(lines, true)).sort()).toEqual(listSegments(lines).sort());
+      expect(mergeLines(lines, true).flatMap(getConsecutivePairs).sort()).toEqual(
+        lines.flatMap(getConsecutivePairs).sort(),
+      );
     }),
     {seed: 1},
   );

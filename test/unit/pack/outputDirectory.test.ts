@@ -9,7 +9,7 @@ import {
 import path from 'node:path';
 
 import {replacePackDirectory} from '../../../tools/pack/outputDirectory';
-import {setUpTemporaryDirectory} from './fixtures';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
 
 const createPackFiles = dataVersion => ({
   'manifest.json': JSON.stringify({

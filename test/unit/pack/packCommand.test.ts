@@ -6,7 +6,8 @@ import {parsePackManifest} from '@infra/packManifest';
 import {writeOsmPbf} from '../../../tools/common/writeOsmPbf';
 import {runPackCommand} from '../../../tools/pack/cli/runPackCommand';
 import {InputError} from '../../../tools/pack/inputError';
-import {createSquare, setUpTemporaryDirectory} from './fixtures';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
+import {createSquare} from './fixtures';
 import {createZippedShapefile} from './shapefile';
 import {setUpSourceServer} from './sourceServer';
 

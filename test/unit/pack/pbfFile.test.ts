@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import {writeOsmPbf} from '../../../tools/common/writeOsmPbf';
 import {openPbfFile, readPbfBlocks} from '../../../tools/pack/osm/pbfFile';
-import {setUpTemporaryDirectory} from './fixtures';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
 
 const ELEMENTS = [
   {type: 'node', id: 2 ** 34, lat: -34.6037, lon: -58.3816, tags: {name: 'Ñandú'}},

@@ -1,22 +1,21 @@
 import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {isPackCurrent, writeSourceStamp} from '../../../dev/sample/sourceStamp';
+import {setUpTemporaryDirectory} from '../../support/temporaryDirectory';
 
+const resolvePath = setUpTemporaryDirectory();
 let directory;
 
 const writeSource = (filePath, text) => writeFileSync(path.join(directory, filePath), text);
 
 beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'source-stamp-'));
+  directory = mkdtempSync(resolvePath('sources-'));
   mkdirSync(path.join(directory, 'tables'));
   writeSource('tables/streets.psv', 'Florida');
   writeSource('builder.ts', 'export {}');
   writeSourceStamp(directory, directory, ['tables', 'builder.ts']);
 });
-
-afterEach(() => rmSync(directory, {recursive: true}));
 
 it('keeps a pack current when a file that is not a source changes', () => {
   writeSource('screen.tsx', 'export {}');

@@ -88,7 +88,7 @@ const classifier = createTagClassifier(TAGS_BY_CATEGORY);
 export const POI_KEYS = classifier.keys;
 
 export function classifyPoi(tags: OsmTags): PoiCategory | undefined {
-  const category = classifier.classify(tags);
+  const category = classifier.classifyTags(tags);
   // Argentina's national parks are mapped as protected areas as often as with their own tag.
   return category === 'nature_reserve' && tags.name?.startsWith('Parque Nacional')
     ? 'national_park'

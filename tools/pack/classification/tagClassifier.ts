@@ -4,9 +4,9 @@ import type {OsmTags} from '../osm/types';
 export type TagValues = Record<string, string[]>;
 
 interface TagClassifier<Category> {
-  /** `classify` returns undefined for an element that has none of these keys. */
+  /** `classifyTags` returns undefined for an element that has none of these keys. */
   keys: string[];
-  classify(tags: OsmTags): Category | undefined;
+  classifyTags(tags: OsmTags): Category | undefined;
 }
 
 const INACTIVE_VALUES = new Set(['no', 'vacant']);
@@ -25,7 +25,7 @@ export function createTagClassifier<Category extends string>(
     }
   });
 
-  function classify(tags: OsmTags): Category | undefined {
+  function classifyTags(tags: OsmTags): Category | undefined {
     let firstIndex = categories.length;
     for (const key in tags) {
       const indexByValue = categoryIndexesByKey.get(key);
@@ -38,5 +38,5 @@ export function createTagClassifier<Category extends string>(
     return categories.at(firstIndex);
   }
 
-  return {keys: [...categoryIndexesByKey.keys()], classify};
+  return {keys: [...categoryIndexesByKey.keys()], classifyTags};
 }

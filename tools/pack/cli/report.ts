@@ -1,7 +1,7 @@
-import type {PackManifest} from '@infra/packManifest';
+import {getPackSizeBytes, type PackManifest} from '@infra/packManifest';
 
+import {formatMegabytes} from '../../common/format';
 import {DONE_STATUS} from '../buildPack';
-import {formatMegabytes} from '../tasks/task';
 
 const MIN_PROGRESS_INTERVAL_S = 3;
 
@@ -28,11 +28,10 @@ export function formatBuildSummary(manifest: PackManifest, outputDirectory: stri
   const sizes = [...sizesByName].map(
     ([name, sizeBytes]) => `${name} ${formatMegabytes(sizeBytes)}`,
   );
-  const totalBytes = manifest.files.reduce((sum, file) => sum + file.sizeBytes, 0);
   const {userCPUTime, systemCPUTime, maxRSS} = process.resourceUsage();
   return [
     `Built ${manifest.channel} pack ${manifest.dataVersion} in ${outputDirectory}:`,
-    `${formatMegabytes(totalBytes)} (${sizes.join(', ')});`,
+    `${formatMegabytes(getPackSizeBytes(manifest))} (${sizes.join(', ')});`,
     `wall time ${process.uptime().toFixed(1)} s,`,
     `CPU time ${((userCPUTime + systemCPUTime) / 1e6).toFixed(1)} s,`,
     `peak memory ${formatMegabytes(maxRSS * 1024)}`,

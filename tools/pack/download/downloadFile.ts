@@ -3,8 +3,9 @@ import {mkdir, rename, rm, utimes, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {ReadableStream} from 'node:stream/web';
 
+import {formatMegabytes} from '../../common/format';
 import {formatErrorChain, InputError} from '../inputError';
-import {formatMegabytes, type ReportProgress} from '../tasks/task';
+import {type ReportProgress} from '../tasks/task';
 
 const NOT_MODIFIED_STATUS = 304;
 

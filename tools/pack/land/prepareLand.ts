@@ -1,9 +1,9 @@
 import {writeFile} from 'node:fs/promises';
 
 import {type BoundingBox, clipPolygon, getBoundingBox, intersectsBox, padBox} from '../boundingBox';
+import {DETAILED_REGION} from '../coverage';
 import type {Polygon} from '../osm/types';
 import {defineTask} from '../tasks/task';
-import {DETAILED_REGION} from '../tiles/zoomBands';
 import {readNaturalEarthLand} from './naturalEarth';
 import {readLandFile} from './readLandFile';
 

@@ -1,8 +1,8 @@
 import type {Bounds} from '@types';
 
+import {DETAILED_REGION} from '../coverage';
 import {InputError} from '../inputError';
 import {defineTask, type ReportProgress} from '../tasks/task';
-import {DETAILED_REGION} from '../tiles/zoomBands';
 import {E7_PER_DEGREE, OsmDataBuilder} from './osmData';
 import {OsmReader} from './OsmReader';
 import {type PbfFile, readPbfBlocks} from './pbfFile';

@@ -1,3 +1,5 @@
+import {getOrCreate} from '@utils/collections';
+
 import {containsBox, getBoundingBox} from '../boundingBox';
 import {getRingAreaM2, isInsideRing} from './polygons';
 import type {OsmWay, Polygon, Ring} from './types';
@@ -16,7 +18,7 @@ function joinRings(ways: readonly OsmWay[]): number[][] {
   const waysByEndpoint = new Map<number, Uint32Array[]>();
   for (const way of unusedWays) {
     for (const endpoint of isClosed(way) ? [] : [way[0], way[way.length - 1]]) {
-      waysByEndpoint.set(endpoint, [...(waysByEndpoint.get(endpoint) ?? []), way]);
+      getOrCreate(waysByEndpoint, endpoint, () => []).push(way);
     }
   }
 

@@ -4,9 +4,10 @@ import {inflateSync} from 'node:zlib';
 import {parse} from 'osm-pbf-parser-node';
 import {PbfReader} from 'pbf';
 
+import {formatPercentage} from '../../common/format';
 import {checkInputFile, formatErrorChain, InputError} from '../inputError';
 import {readFileRange} from '../readFileRange';
-import {formatPercentage, type ReportProgress} from '../tasks/task';
+import {type ReportProgress} from '../tasks/task';
 import type {OsmElement} from './types';
 
 const LENGTH_PREFIX_BYTES = 4;

@@ -6,6 +6,7 @@ import {getBounds, getDistanceM} from '@utils/geo';
 import {
   classifyPlace,
   getAdminLevel,
+  getCapitalLevel,
   getDisplayName,
   getPopulation,
   PROVINCE_ADMIN_LEVEL,
@@ -52,11 +53,12 @@ export function estimatePopulation({tags, category}: NamedFeature): number {
 }
 
 /** True for the capital of the country or of a province. */
-export function isCapital({capital, place, admin_level: adminLevel}: OsmTags): boolean {
-  if (capital === 'yes' && !adminLevel) {
-    return place === 'city';
+export function isCapital(tags: OsmTags): boolean {
+  if (tags.capital === 'yes' && !tags.admin_level) {
+    return tags.place === 'city';
   }
-  return Number(capital === 'yes' ? adminLevel : capital) <= PROVINCE_ADMIN_LEVEL;
+  const level = getCapitalLevel(tags);
+  return level !== undefined && level <= PROVINCE_ADMIN_LEVEL;
 }
 
 function classifyArea(tags: OsmTags): Area['category'] | undefined {

@@ -8,7 +8,7 @@ import {OsmReader} from '../osm/OsmReader';
 import type {OsmData} from '../osm/types';
 import type {StageContext} from '../stage';
 import {defineTask, type ReportProgress} from '../tasks/task';
-import type {TransitMapData} from '../tiles/transitMapData';
+import type {TransitMapData} from '../transit/transitMapData';
 import {writeSearchIndex} from './writeSearchIndex';
 
 function writeSearchDatabase(

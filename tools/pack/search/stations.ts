@@ -2,7 +2,7 @@ import {getTextKey} from '@infra/search/tokenizer';
 import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM} from '@utils/geo';
 
-import type {TransitMapData, TransitMapStation} from '../tiles/transitMapData';
+import type {TransitMapData, TransitMapStation} from '../transit/transitMapData';
 import {mergeDuplicate} from './pois';
 import type {RegionLocator} from './RegionLocator';
 import type {Entry} from './types';

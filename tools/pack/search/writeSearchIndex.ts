@@ -6,7 +6,7 @@ import {getOrCreate} from '@utils/collections';
 
 import type {OsmReader} from '../osm/OsmReader';
 import type {ReportProgress} from '../tasks/task';
-import type {TransitMapData} from '../tiles/transitMapData';
+import type {TransitMapData} from '../transit/transitMapData';
 import {assignAddresses, removeRangeEnds} from './addresses';
 import {collectAreas} from './areas';
 import {

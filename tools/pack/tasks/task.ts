@@ -24,11 +24,3 @@ export function defineTask<Input, Output>(
 ): Task<Input, Output> {
   return {modulePath, run};
 }
-
-export function formatPercentage(fraction: number): string {
-  return `${Math.floor(fraction * 100)}%`;
-}
-
-export function formatMegabytes(sizeBytes: number): string {
-  return `${(sizeBytes / 1e6).toFixed(1)} MB`;
-}

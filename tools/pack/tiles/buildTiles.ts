@@ -3,8 +3,8 @@ import {Readable} from 'node:stream';
 
 import {PACK_FILE_NAMES} from '@infra/packManifest';
 
+import {formatPercentage} from '../../common/format';
 import type {StageContext} from '../stage';
-import {formatPercentage} from '../tasks/task';
 import {WORKER_COUNT} from '../tasks/workerPool';
 import {extractFeaturesTask, EXTRACTOR_NAMES, type TileSources} from './extractFeatures';
 import {type Bucket, groupChunks} from './featureBuckets';

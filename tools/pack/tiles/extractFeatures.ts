@@ -1,8 +1,10 @@
 import {type BoundingBox, containsBox, padBox} from '../boundingBox';
 import {classifyPlace} from '../classification/places';
+import {DETAILED_REGION} from '../coverage';
 import {OsmReader} from '../osm/OsmReader';
 import type {OsmData} from '../osm/types';
 import {defineTask} from '../tasks/task';
+import type {TransitMapData} from '../transit/transitMapData';
 import {type BucketChunk, writeBucketChunks} from './featureBuckets';
 import {extractBoundaries} from './layers/boundaries';
 import {extractBuildings} from './layers/buildings';
@@ -14,8 +16,7 @@ import {extractRoads} from './layers/roads';
 import {extractTransit} from './layers/transit';
 import {extractWater} from './layers/water';
 import type {TileFeature} from './tileFeature';
-import type {TransitMapData} from './transitMapData';
-import {createBucketGrids, DETAILED_REGION} from './zoomBands';
+import {createBucketGrids} from './zoomBands';
 
 const OUTLYING_PLACE_MARGIN_DEG = 0.25;
 

@@ -1,3 +1,5 @@
+import {getOrCreate} from '@utils/collections';
+
 type Line = number[][];
 
 /** The cosine of the sharpest turn, 60°, that continues a line where it has a choice. */
@@ -28,7 +30,7 @@ class LineMerger {
     this.isDirected = isDirected;
     for (const line of lines) {
       for (const hash of [hashPoint(line[0]), hashPoint(line[line.length - 1])]) {
-        this.linesByEndpoint.set(hash, [...(this.linesByEndpoint.get(hash) ?? []), line]);
+        getOrCreate(this.linesByEndpoint, hash, () => []).push(line);
       }
     }
   }

@@ -1,4 +1,5 @@
 import {EARTH_RADIUS_M, RADIANS_PER_DEGREE} from '@utils/geo';
+import {fromMercatorY, toMercatorY} from '@utils/mercator';
 import {clampNumber} from '@utils/number';
 
 import type {BoundingBox} from '../boundingBox';
@@ -64,11 +65,11 @@ function getTileIndex(worldFraction: number, zoom: number): number {
 }
 
 function projectLatitude(lat: number): number {
-  return 0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
+  return 0.5 - toMercatorY(lat);
 }
 
 function unprojectLatitude(worldFraction: number): number {
-  return Math.atan(Math.sinh(Math.PI * (1 - 2 * worldFraction))) / RADIANS_PER_DEGREE;
+  return fromMercatorY(0.5 - worldFraction);
 }
 
 export function getTileRange([west, south, east, north]: BoundingBox, zoom: number): TileRange {

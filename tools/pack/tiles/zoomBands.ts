@@ -22,9 +22,6 @@ export const ZOOM_BANDS: readonly ZoomBand[] = [
   {minZoom: MAX_ZOOM, maxZoom: MAX_ZOOM, maxBucketZoom: 10, tolerance: 1, marginDeg: 0},
 ];
 
-/** Continental Argentina, the Malvinas and a strip of each neighbour: mapped at every zoom. */
-export const DETAILED_REGION: BoundingBox = [-75.9, -56.5, -52.5, -20];
-
 /** Every bucket has a fixed cost, so small inputs get buckets as large as this zoom's tiles. */
 const MIN_BUCKET_ZOOM = 7;
 /** An extract of this size fits in memory with the largest buckets. Each zoom allows 4 times more. */

@@ -11,9 +11,9 @@ import {getShortLineName} from '@utils/transitNames';
 import {OsmReader} from '../osm/OsmReader';
 import type {StageContext} from '../stage';
 import {defineTask} from '../tasks/task';
-import type {TransitMapData, TransitMapLine, TransitMapStation} from '../tiles/transitMapData';
 import {deriveCities, type DerivedCity} from './deriveCities';
 import {createSchematics} from './schematic/createSchematics';
+import type {TransitMapData, TransitMapLine, TransitMapStation} from './transitMapData';
 
 interface TransitStageResult {
   transitCities: PackManifest['transitCities'];

@@ -1,7 +1,8 @@
 import {AVOID_COMBINATIONS, createProfile} from '@domain/Routing/profile';
 import {type NodeKind, RoadFlag} from '@infra/routing/road';
 
-import {formatPercentage, type ReportProgress} from '../../tasks/task';
+import {formatPercentage} from '../../../common/format';
+import {type ReportProgress} from '../../tasks/task';
 import {getEdgeRoad, type RoadGraph} from '../roadGraph';
 import {ArcLists} from './ArcLists';
 import {ShortcutFinder} from './ShortcutFinder';

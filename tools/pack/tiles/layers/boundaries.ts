@@ -1,5 +1,7 @@
 import Flatbush from 'flatbush';
 
+import {getConsecutivePairs, getOrCreate} from '@utils/collections';
+
 import {getBoundingBox} from '../../boundingBox';
 import {
   COUNTRY_ADMIN_LEVEL,
@@ -50,7 +52,7 @@ function getAdminLevelsByWayId(reader: OsmReader): Map<number, number> {
     const level = getAdminLevel(tags);
     for (const {type, ref} of members) {
       if (level && type === 'way') {
-        relationLevelsByWayId.set(ref, [...(relationLevelsByWayId.get(ref) ?? []), level]);
+        getOrCreate(relationLevelsByWayId, ref, () => []).push(level);
       }
     }
   }
@@ -68,18 +70,14 @@ function getAdminLevelsByWayId(reader: OsmReader): Map<number, number> {
   return levelsByWayId;
 }
 
-function listSegments(lines: readonly Line[]): Line[] {
-  return lines.flatMap(line => line.slice(1).map((point, index) => [line[index], point]));
-}
-
 /** Keeps the segments that are nearer to Natural Earth's land border than to its coast. */
 function selectLandSegments(lines: readonly Line[], borders: NaturalEarthBorders): Line[] {
-  const landSegments = listSegments(borders.argentinaLandBorder);
-  const outline = [...landSegments, ...listSegments(borders.argentinaCoast)];
+  const landSegments = borders.argentinaLandBorder.flatMap(getConsecutivePairs);
+  const outline = [...landSegments, ...borders.argentinaCoast.flatMap(getConsecutivePairs)];
   const outlineIndex = new Flatbush(outline.length);
   outline.forEach(segment => outlineIndex.add(...getBoundingBox(segment)));
   outlineIndex.finish();
-  return listSegments(lines).filter(([start, end]) => {
+  return lines.flatMap(getConsecutivePairs).filter(([start, end]) => {
     const [nearestIndex] = outlineIndex.neighbors(
       (start[0] + end[0]) / 2,
       (start[1] + end[1]) / 2,

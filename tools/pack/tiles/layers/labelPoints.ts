@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 
 import type {LatLon} from '@types';
+import {getOrCreate} from '@utils/collections';
 import {getDistanceM, RADIANS_PER_DEGREE} from '@utils/geo';
 
 import {getDisplayName} from '../../classification/places';
@@ -17,31 +18,29 @@ export interface LabelPoint<Category> extends LatLon {
 }
 
 /**
- * Returns one point for each node and area that `classify` accepts. An area around a node of the
+ * Returns one point for each node and area that `classifyTags` accepts. An area around a node of the
  * same category and name is the same thing mapped twice, so it only gives that node its size.
  */
 export function collectLabelPoints<Category extends string>(
   reader: OsmReader,
   keys: readonly string[],
-  classify: (tags: OsmTags) => Category | undefined,
+  classifyTags: (tags: OsmTags) => Category | undefined,
 ): LabelPoint<Category>[] {
   const points: LabelPoint<Category>[] = [];
   const nodePointsByName = new Map<string | undefined, LabelPoint<Category>[]>();
   for (const {tags, lat, lon} of reader.iterateNodes(keys)) {
-    const category = classify(tags);
+    const category = classifyTags(tags);
     if (category) {
       const point = {category, name: getDisplayName(tags), tags, lat, lon, areaM2: 0};
-      const namesakes = nodePointsByName.get(point.name) ?? [];
-      nodePointsByName.set(point.name, namesakes);
-      namesakes.push(point);
+      getOrCreate(nodePointsByName, point.name, () => []).push(point);
       points.push(point);
     }
   }
   nodePointsByName.delete(undefined);
 
-  const isClassified = (tags: OsmTags) => classify(tags) !== undefined;
+  const isClassified = (tags: OsmTags) => classifyTags(tags) !== undefined;
   for (const {tags, polygons} of reader.iterateAreas(keys, isClassified)) {
-    const category = classify(tags) as Category;
+    const category = classifyTags(tags) as Category;
     const name = getDisplayName(tags);
     const areaM2 = getAreaM2(polygons);
     const nodePoint = nodePointsByName

@@ -67,7 +67,7 @@ function classifyLanduse(tags: OsmTags): LanduseKind | undefined {
   const isLoopPath = tags.highway && tags.area !== 'yes' && tags.type !== 'multipolygon';
   // A reserve at sea would look like land.
   const isMarine = tags.maritime === 'yes' || tags.marine === 'yes';
-  return isLoopPath || isMarine ? undefined : classifier.classify(tags);
+  return isLoopPath || isMarine ? undefined : classifier.classifyTags(tags);
 }
 
 export function* extractLanduse(reader: OsmReader): Generator<TileFeature> {

@@ -5,9 +5,9 @@ import {clampNumber} from '@utils/number';
 import {classifyPoi, POI_KEYS} from '../../classification/pois';
 import type {OsmReader} from '../../osm/OsmReader';
 import type {OsmTags} from '../../osm/types';
+import type {TransitMapStation} from '../../transit/transitMapData';
 import {createPointFeature, type TileFeature} from '../tileFeature';
 import {getZoomForArea, getZoomForLength} from '../tileMath';
-import type {TransitMapStation} from '../transitMapData';
 import {collectLabelPoints, getNeighbourDistancesM, type LabelPoint} from './labelPoints';
 
 type Poi = LabelPoint<PoiCategory>;

@@ -1,6 +1,6 @@
 import type {OsmReader} from '../../osm/OsmReader';
+import type {TransitMapData} from '../../transit/transitMapData';
 import {createLineFeature, createPointFeature, type TileFeature} from '../tileFeature';
-import type {TransitMapData} from '../transitMapData';
 
 const LINE_MIN_ZOOM = 8;
 const STATION_MIN_ZOOM = 10;
