@@ -15,6 +15,8 @@ export function startPreviewServer(
 ): Promise<PreviewServer> {
   const child = fork(SERVER_SCRIPT_PATH, ['--pack', packDirectory, '--port', '0', ...flags], {
     execArgv: ['--import', 'tsx'],
+    // Under Jest's "test", libraries in the page would switch to their mocks.
+    env: {...process.env, NODE_ENV: 'development'},
   });
 
   return new Promise((resolve, reject) => {

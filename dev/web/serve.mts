@@ -13,8 +13,6 @@ async function serveSources(config: InlineConfig) {
 
 /** One bundle loads several times faster than the sources, but does not follow edits. */
 async function serveBundle(config: InlineConfig) {
-  // Keeps React's development warnings.
-  process.env.NODE_ENV = 'development';
   await build({...config, logLevel: 'error'});
   return preview(config);
 }

@@ -53,11 +53,7 @@ function WebMapView(props: MapViewProps) {
     watchMapEvents(createdMap, () => propsRef.current);
     createdMap.jumpTo(toCameraOptions(appliedCameraRef.current));
     setMap(createdMap);
-    return () => {
-      // Dropping the style can request a frame, which only a later `remove` cancels.
-      createdMap.setStyle(null);
-      createdMap.remove();
-    };
+    return () => createdMap.remove();
   }, []);
 
   useEffect(() => {
