@@ -1,9 +1,9 @@
 import {offsetPosition} from '@utils/geo';
 
 import {openPlanner, startGuidance} from '../../dev/browser/plannerActions';
+import {PALERMO} from '../../tools/common/positions';
 import {expectVisibleText, openBrowserApp} from '../support/openBrowserApp';
 
-const PALERMO = {lat: -34.5887, lon: -58.4298};
 const OBELISCO = {name: 'Obelisco', lat: -34.6037, lon: -58.3816};
 
 async function openPlannedRoute() {

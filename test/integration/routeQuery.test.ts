@@ -1,9 +1,9 @@
 import {CAPITAL_POSITION} from '@utils/geo';
 
+import {USHUAIA} from '../../tools/common/positions';
 import {answerQuery} from '../../tools/query/answerQuery';
 import {openSamplePack} from '../support/samplePack';
 
-const USHUAIA = {lat: -54.8019, lon: -68.303};
 const pack = openSamplePack();
 
 function queryRoute(fields) {

@@ -1,6 +1,8 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 
+import {FIX_TIMEOUT_MS} from '@domain/Navigation/motion';
+
 import {pickPlace, pressStart, renderGuidance, renderPlannedRoute} from '../support/plannerActions';
 import {pressButton} from '../support/renderApp';
 import {dragMap, getMapProps, getOverlayFeatures} from '../support/testMapRenderer';
@@ -65,7 +67,9 @@ describe('location', () => {
     const app = await renderGuidance();
     const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
     await app.simulateTravel(1);
-    const [runTimeout] = setTimeoutSpy.mock.calls.findLast(([, delayMs]) => delayMs === 10_000);
+    const [runTimeout] = setTimeoutSpy.mock.calls.findLast(
+      ([, delayMs]) => delayMs === FIX_TIMEOUT_MS,
+    );
     setTimeoutSpy.mockRestore();
 
     act(() => runTimeout());

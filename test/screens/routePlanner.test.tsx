@@ -2,13 +2,13 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {CodedError} from '@utils/CodedError';
 
+import {RIO_GALLEGOS} from '../../tools/common/positions';
 import {
   openPlanner,
   pickPlace,
   pressStart,
   renderOfflineApp,
   renderPlannedRoute,
-  RIO_GALLEGOS,
   waitForRoute,
 } from '../support/plannerActions';
 import {openTab, pressButton, pressControl} from '../support/renderApp';

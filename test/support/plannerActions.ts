@@ -2,10 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import type {AppContainer} from '@store/createAppContainer';
 
+import {PALERMO} from '../../tools/common/positions';
 import {fillField, pressButton, renderApp} from './renderApp';
-
-export const PALERMO = {lat: -34.5887, lon: -58.4298};
-export const RIO_GALLEGOS = {lat: -51.6226, lon: -69.2181};
 
 type Options = Parameters<typeof renderApp>[0];
 

@@ -1,14 +1,13 @@
+import {PALERMO, RIO_GALLEGOS, USHUAIA} from '../../../tools/common/positions';
 import type {AppPage} from '../../browser/appPage';
 import {openPlanner, startGuidance} from '../../browser/plannerActions';
 import type {Scene} from '../scene';
 
 const TEATRO_COLON = {name: 'Teatro Colón', lat: -34.6011, lon: -58.3832};
-const USHUAIA = {name: 'Ushuaia', lat: -54.8019, lon: -68.303};
+const USHUAIA_PLACE = {name: 'Ushuaia', ...USHUAIA};
 const RESERVA = {name: 'Reserva Ecológica', lat: -34.607, lon: -58.3535};
 const SAO_PAULO = {name: 'São Paulo', lat: -23.55, lon: -46.63};
-const PALERMO = {lat: -34.5887, lon: -58.4298};
 const AVENIDA_CORRIENTES = {lat: -34.60435, lon: -58.3916};
-const RIO_GALLEGOS = {lat: -51.6226, lon: -69.2181};
 const LANDSCAPE = {width: 844, height: 390};
 /** By day, guidance follows the light and the dark theme of the capture. */
 const NOON = new Date('2027-01-15T12:00:00-03:00');
@@ -36,7 +35,7 @@ function createScene(name: string, steps: SceneStep[], setup: Scene['setup'] = {
 }
 
 const planTo =
-  (destination: typeof USHUAIA): SceneStep =>
+  (destination: typeof USHUAIA_PLACE): SceneStep =>
   app =>
     openPlanner(app, destination);
 const travelFor =
@@ -95,10 +94,10 @@ export const navigationScenes: Scene[] = [
   ]),
   createScene('planner-preview', [...planCityRoute, scrubPreview]),
   createScene('planner-walk', [...planCityRoute, selectWalk]),
-  createScene('planner-long-route', [planTo(USHUAIA), waitForRoute], {
+  createScene('planner-long-route', [planTo(USHUAIA_PLACE), waitForRoute], {
     settings: {avoid: ['ferry']},
   }),
-  createScene('planner-long-preview', [planTo(USHUAIA), scrubPreview]),
+  createScene('planner-long-preview', [planTo(USHUAIA_PLACE), scrubPreview]),
   createScene('planner-stops', [
     ...planCityRoute,
     addStop('Café Tortoni'),
@@ -117,16 +116,16 @@ export const navigationScenes: Scene[] = [
       pickPlace(app, `${app.t('planner.from')}: ${app.t('planner.myLocation')}`, 'Café Tortoni'),
     app => app.pressButton(app.t('planner.start')),
   ]),
-  createScene('planner-calculating', [replaceRouting('pending'), planTo(USHUAIA)]),
+  createScene('planner-calculating', [replaceRouting('pending'), planTo(USHUAIA_PLACE)]),
   createScene('planner-cancelled', [
     replaceRouting('pending'),
-    planTo(USHUAIA),
+    planTo(USHUAIA_PLACE),
     app => app.pressButton(app.t('common.cancel')),
   ]),
   createScene('planner-failed', [replaceRouting('failed'), planTo(TEATRO_COLON)]),
   createScene('planner-same-point', [planTo({name: 'Plaza Serrano', ...PALERMO})]),
   createScene('planner-outside-map', [planTo(SAO_PAULO)]),
-  createScene('planner-walk-too-long', [planTo(USHUAIA), selectWalk]),
+  createScene('planner-walk-too-long', [planTo(USHUAIA_PLACE), selectWalk]),
   createScene('planner-locating', [planTo(TEATRO_COLON)], {conditions: {hasGpsSignal: false}}),
   createScene('planner-location-off', [planTo(TEATRO_COLON)], {conditions: {permission: 'denied'}}),
 
@@ -140,8 +139,8 @@ export const navigationScenes: Scene[] = [
     [...planCityRoute, selectWalk, startGuidance, travelFor(30)],
     {isAdvanced: false},
   ),
-  createScene('navigation-long-route', [planTo(USHUAIA), startGuidance, travelFor(200)]),
-  createScene('navigation-rural', [planTo(USHUAIA), startGuidance, travelFor(1500)], {
+  createScene('navigation-long-route', [planTo(USHUAIA_PLACE), startGuidance, travelFor(200)]),
+  createScene('navigation-rural', [planTo(USHUAIA_PLACE), startGuidance, travelFor(1500)], {
     conditions: {position: RIO_GALLEGOS},
   }),
   createScene('navigation-overview', [

@@ -1,4 +1,5 @@
 import type {Route, Step, TravelMode} from '@types';
+import {KMH_PER_MPS} from '@utils/speed';
 
 import type {Announcement, NavSession} from './navigationTypes';
 import {hasFollowedRoute} from './progress';
@@ -8,7 +9,7 @@ const AT_TURN_TRIGGER_M = 0;
 const NEAR_TRIGGER_M = 150;
 const TRIGGERS_M = [NEAR_TRIGGER_M, 500];
 const HIGH_SPEED_TRIGGERS_M = [...TRIGGERS_M, 2000];
-const HIGH_SPEED_MPS = 90 / 3.6;
+const HIGH_SPEED_MPS = 90 / KMH_PER_MPS;
 
 /** A trigger overshot by more than this, as after a tunnel, is spoken with the real distance. */
 const MAX_TRIGGER_OVERSHOOT_M = 40;

@@ -1,6 +1,7 @@
 import type {LatLon} from '@types';
 import {getBearingDeg, offsetPosition} from '@utils/geo';
 import {clampNumber} from '@utils/number';
+import {KMH_PER_MPS} from '@utils/speed';
 
 import type {CenterTarget} from '../MapStyle/camera';
 import {locateOnRoute} from './indexedRoute';
@@ -11,7 +12,7 @@ const FIX_INTERVAL_S = 1;
 const PITCH_DEG = {car: 50, walk: 30};
 const REST_ZOOM = 17.3;
 const TOP_SPEED_ZOOM = 14.8;
-const TOP_SPEED_MPS = 120 / 3.6;
+const TOP_SPEED_MPS = 120 / KMH_PER_MPS;
 /** The bearing is that of a chord this long, so that the view turns gradually at a corner. */
 const BEARING_CHORD_M = 24;
 

@@ -1,6 +1,7 @@
 import {getTimes} from 'suncalc';
 
 import type {ColorScheme, LatLon, Settings} from '@types';
+import {KMH_PER_MPS} from '@utils/speed';
 
 import type {NavSession} from './navigationTypes';
 
@@ -19,7 +20,7 @@ export function selectHeadingDeg(session: NavSession, compassDeg: number | null)
 }
 
 export function isOverSpeedLimit(speedMps: number, limitKmh: number): boolean {
-  return speedMps * 3.6 > limitKmh + SPEED_LIMIT_TOLERANCE_KMH;
+  return speedMps * KMH_PER_MPS > limitKmh + SPEED_LIMIT_TOLERANCE_KMH;
 }
 
 interface ColorSchemeInput {

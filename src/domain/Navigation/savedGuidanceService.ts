@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {placeSchema} from '@infra/placeSchema';
+import {positionSchema} from '@infra/positionSchema';
 import {createRecordCollection} from '@infra/recordCollection';
 import type {KeyValueStorage} from '@services';
 import {AVOID_OPTIONS} from '@types';
@@ -14,7 +15,7 @@ const RECORD_ID = 'current';
 const savedGuidanceSchema = z.object({
   mode: z.enum(['car', 'walk']),
   avoid: z.array(z.enum(AVOID_OPTIONS)),
-  position: z.object({lat: z.number(), lon: z.number()}),
+  position: positionSchema,
   stops: z.array(placeSchema),
   destination: placeSchema,
   travelledM: z.number(),

@@ -4,6 +4,7 @@ import {Box, Card, Text} from '@components';
 import {isOverSpeedLimit} from '@domain/Navigation/guidanceDisplay';
 import {useFormatter} from '@hooks/useFormatter';
 import {lightColors} from '@theme/colors';
+import {KMH_PER_MPS} from '@utils/speed';
 
 import {GuidanceText} from './GuidanceText';
 
@@ -22,7 +23,7 @@ export function SpeedGauge({
   const {formatSpeed, getSpeedMeasure, unitSystem} = useFormatter();
   const isOverLimit =
     speedMps !== null && limitKmh !== null && isOverSpeedLimit(speedMps, limitKmh);
-  const limitMps = limitKmh === null ? null : limitKmh / 3.6;
+  const limitMps = limitKmh === null ? null : limitKmh / KMH_PER_MPS;
 
   return (
     <Card

@@ -7,7 +7,7 @@ import type {RoutingErrorCode} from '@domain/Routing/routingTypes';
 import {useLiveFix, useLocationStatus} from '@hooks/useLocation';
 import {useSettings} from '@hooks/useSettings';
 import type {LatLon, TravelMode} from '@types';
-import {CodedError} from '@utils/CodedError';
+import {hasErrorCode} from '@utils/CodedError';
 
 const ORIGIN_STEP_M = 50;
 const ERROR_CODES: RoutingErrorCode[] = [
@@ -23,7 +23,7 @@ type PlanFailure = RoutingErrorCode | 'unknown';
 export type PlanStatus = 'ready' | 'calculating' | 'locating' | 'location_off' | PlanFailure;
 
 export function getPlanFailure(error: Error): PlanFailure {
-  return ERROR_CODES.find(code => error instanceof CodedError && error.code === code) ?? 'unknown';
+  return ERROR_CODES.find(code => hasErrorCode(error, code)) ?? 'unknown';
 }
 
 /** Follows the user until the first good fix, so that the route does not change as they read it. */

@@ -4,13 +4,15 @@ import {startNavSession, updateNavSession} from '@domain/Navigation/navSession';
 import {createI18n} from '@i18n/createI18n';
 import {createFormatter} from '@i18n/formatter';
 import type {Fix, Language, Route, Step, Units} from '@types';
-import {CAPITAL_POSITION, getDistanceM, offsetPosition} from '@utils/geo';
+import {CAPITAL_POSITION, getDistanceM} from '@utils/geo';
+
+import {offsetEastNorth} from '../../../tools/common/positions';
 
 /** Metres east and north of the origin. */
 type Point = [number, number];
 
 export function toPosition([eastM, northM]: Point) {
-  return offsetPosition(offsetPosition(CAPITAL_POSITION, 90, eastM), 0, northM);
+  return offsetEastNorth(CAPITAL_POSITION, eastM, northM);
 }
 
 /** A vertex with step fields starts a step. The first vertex departs and the last one arrives. */
