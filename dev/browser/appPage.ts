@@ -1,7 +1,7 @@
 import type {Browser, Page} from 'playwright-core';
 
 import {createI18n} from '@i18n/createI18n';
-import type {Language} from '@types';
+import type {ColorScheme, Language} from '@types';
 
 import {createDeviceStorages, type DeviceSetup} from '../standIns/deviceStorages';
 import type {DeviceConditions} from '../standIns/simulatedDevice';
@@ -13,6 +13,7 @@ const LOAD_TIMEOUT_MS = 180_000;
 
 export interface AppPageOptions extends DeviceSetup {
   language?: Language;
+  colorScheme?: ColorScheme;
   viewport?: {width: number; height: number};
   deviceScaleFactor?: number;
 }
@@ -47,6 +48,7 @@ export async function openAppPage(browser: Browser, previewUrl: string, options:
   const {
     language = 'en',
     viewport = {width: 390, height: 844},
+    colorScheme,
     deviceScaleFactor,
     ...setup
   } = options;
@@ -57,6 +59,7 @@ export async function openAppPage(browser: Browser, previewUrl: string, options:
   });
   const page = await browser.newPage({
     viewport,
+    colorScheme,
     deviceScaleFactor,
     timezoneId: 'America/Argentina/Buenos_Aires',
     storageState: {cookies: [], origins: [{origin, localStorage}]},

@@ -61,6 +61,7 @@ async function captureScene(
 ): Promise<string[]> {
   const app = await openAppPage(browser, previewUrl, {
     language,
+    colorScheme: options.theme[0],
     viewport: VIEWPORTS[size],
     deviceScaleFactor: options.scale,
     ...scene.setup,
@@ -74,6 +75,8 @@ async function captureScene(
     await scene.reachState?.(app);
     for (const colorScheme of options.theme) {
       await app.page.emulateMedia({colorScheme});
+      // The page learns of the new scheme at its next frame.
+      await app.page.evaluate('new Promise(requestAnimationFrame)');
       await app.page.waitForTimeout(ANIMATION_DURATION_MS);
       await app.waitForMaps();
       await saveScreenshot(colorScheme);

@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {ScrollView, StatusBar, StyleSheet} from 'react-native';
+import {ScrollView, StatusBar, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {radii, spacing} from '@theme/metrics';
@@ -8,6 +8,9 @@ import {Box} from '../Box/Box';
 import {ScreenFooter} from '../Screen/ScreenFooter';
 import {SheetPanel} from '../Sheet/SheetPanel';
 import {Landscape, LANDSCAPE_HEIGHT} from './Landscape';
+
+/** A shorter window needs the space for the content. */
+const MIN_SCENERY_WINDOW_HEIGHT = 700;
 
 interface HeroScreenProps extends PropsWithChildren {
   /** Centred in the sky. */
@@ -18,6 +21,8 @@ interface HeroScreenProps extends PropsWithChildren {
 /** A full screen with the Andes landscape above its content. */
 export function HeroScreen({hero, footer, children}: HeroScreenProps) {
   const {top, left, right} = useSafeAreaInsets();
+  const hasScenery = useWindowDimensions().height >= MIN_SCENERY_WINDOW_HEIGHT;
+  const paddingBottom = (hasScenery ? LANDSCAPE_HEIGHT : radii.sheet) + spacing.md;
   const sideInsets = {marginLeft: left, marginRight: right};
 
   return (
@@ -25,8 +30,14 @@ export function HeroScreen({hero, footer, children}: HeroScreenProps) {
       <StatusBar barStyle="light-content" />
       <Box height={top} backgroundColor="sky" />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <Box flexGrow={1} alignItems="center" justifyContent="center" style={styles.hero}>
-          <Landscape />
+        <Box
+          flexGrow={1}
+          alignItems="center"
+          justifyContent="center"
+          padding="lg"
+          backgroundColor="sky"
+          style={{paddingBottom}}>
+          {hasScenery && <Landscape />}
           {hero}
         </Box>
         <SheetPanel
@@ -50,6 +61,5 @@ export function HeroScreen({hero, footer, children}: HeroScreenProps) {
 
 const styles = StyleSheet.create({
   scrollContent: {flexGrow: 1},
-  hero: {padding: spacing.lg, paddingBottom: LANDSCAPE_HEIGHT + spacing.sm},
   panel: {marginTop: -radii.sheet},
 });

@@ -2,7 +2,7 @@ import type {explore as english} from '../en/explore';
 
 export const explore: typeof english = {
   title: 'Explorar',
-  worksOffline: 'Anda sin señal',
+  worksOffline: 'Sin conexión',
   tabs: {
     guide: 'Guía',
     wiki: 'Wiki',
@@ -25,7 +25,7 @@ export const explore: typeof english = {
     placeCount_other: '{{count}} lugares',
     missing: 'Este artículo no está en tu mapa',
   },
-  showOnMap: 'Ver en el mapa',
+  showOnMap: 'Ver mapa',
   pois: {
     capital: 'Buenos Aires',
     nearMe: 'Cerca de mí',

@@ -35,7 +35,7 @@ export const mapPack: typeof english = {
   updateDetail: 'Mapa y guías del {{date}}. Conviene usar wifi.',
   download: 'Descargar {{size}}',
   cancelDownload: 'Cancelar descarga',
-  redownload: 'Volver a descargar el mapa',
+  redownload: 'Volver a descargarlo',
   redownloadReady: 'Hay una copia nueva disponible',
   switchPending: 'El mapa nuevo se activa al terminar la navegación',
   corruptTitle: 'El mapa está dañado',

@@ -1,12 +1,14 @@
+import {useWindowDimensions} from 'react-native';
 import Svg, {Circle, Ellipse, Path} from 'react-native-svg';
 
 import {useAppTheme} from '@hooks/useAppTheme';
 
 export function BookmarksIllustration() {
   const {colors} = useAppTheme();
+  const height = useWindowDimensions().height / 4;
 
   return (
-    <Svg aria-hidden width={220} height={204} viewBox="0 0 240 222">
+    <Svg aria-hidden width={240} height={height} viewBox="0 0 240 222">
       <Circle cx={120} cy={111} r={108} fill={colors.primaryContainer} opacity={0.6} />
       <Path
         d="M16 104l66-16 76 18 68-18v98l-68 16-76-18-66 18Z"

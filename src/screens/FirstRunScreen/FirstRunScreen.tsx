@@ -52,8 +52,8 @@ export function FirstRunScreen() {
             leading={<IconTile icon="map" tone="danger" size={48} />}
           />
         </Card>
-        <PackDownloadOffer />
         {screen.hasInstallError && <PackErrorBanner />}
+        <PackDownloadOffer />
       </HeroScreen>
     );
   }
