@@ -1,23 +1,23 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
-import type {StackParams} from '@screens/screenParams';
-import {SearchScreen} from '@screens/SearchScreen/SearchScreen';
-import {PinPickerScreen} from '@screens/PinPickerScreen/PinPickerScreen';
-import {RoutePlannerScreen} from '@screens/RoutePlannerScreen/RoutePlannerScreen';
-import {NavigationScreen} from '@screens/NavigationScreen/NavigationScreen';
-import {TransitTripScreen} from '@screens/TransitTripScreen/TransitTripScreen';
-import {TransitLineScreen} from '@screens/TransitLineScreen/TransitLineScreen';
-import {TracksScreen} from '@screens/TracksScreen/TracksScreen';
-import {TrackDetailScreen} from '@screens/TrackDetailScreen/TrackDetailScreen';
-import {BatteryNoticeScreen} from '@screens/BatteryNoticeScreen/BatteryNoticeScreen';
-import {ImportExportScreen} from '@screens/ImportExportScreen/ImportExportScreen';
+import {AboutScreen} from '@screens/AboutScreen/AboutScreen';
 import {ArticleScreen} from '@screens/ArticleScreen/ArticleScreen';
-import {HotelsScreen} from '@screens/HotelsScreen/HotelsScreen';
+import {BatteryNoticeScreen} from '@screens/BatteryNoticeScreen/BatteryNoticeScreen';
 import {BookingScreen} from '@screens/BookingScreen/BookingScreen';
 import {BookmarkEditorScreen} from '@screens/BookmarkEditorScreen/BookmarkEditorScreen';
-import {SettingsScreen} from '@screens/SettingsScreen/SettingsScreen';
+import {HotelsScreen} from '@screens/HotelsScreen/HotelsScreen';
+import {ImportExportScreen} from '@screens/ImportExportScreen/ImportExportScreen';
 import {MapPackScreen} from '@screens/MapPackScreen/MapPackScreen';
-import {AboutScreen} from '@screens/AboutScreen/AboutScreen';
+import {NavigationScreen} from '@screens/NavigationScreen/NavigationScreen';
+import {PinPickerScreen} from '@screens/PinPickerScreen/PinPickerScreen';
+import {RoutePlannerScreen} from '@screens/RoutePlannerScreen/RoutePlannerScreen';
+import type {StackParams} from '@screens/screenParams';
+import {SearchScreen} from '@screens/SearchScreen/SearchScreen';
+import {SettingsScreen} from '@screens/SettingsScreen/SettingsScreen';
+import {TrackDetailScreen} from '@screens/TrackDetailScreen/TrackDetailScreen';
+import {TracksScreen} from '@screens/TracksScreen/TracksScreen';
+import {TransitLineScreen} from '@screens/TransitLineScreen/TransitLineScreen';
+import {TransitTripScreen} from '@screens/TransitTripScreen/TransitTripScreen';
 import {UpgradeScreen} from '@screens/UpgradeScreen/UpgradeScreen';
 
 import {TabNavigator} from './TabNavigator';

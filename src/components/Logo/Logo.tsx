@@ -1,5 +1,5 @@
-import Svg, {Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useId} from 'react';
+import Svg, {Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 
 import {Box} from '../Box/Box';
 

@@ -1,5 +1,5 @@
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {shadows, sizes} from '@theme/metrics';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import {Box, type BoxProps} from '../Box/Box';
 import {Icon, type IconName} from '../Icon/Icon';

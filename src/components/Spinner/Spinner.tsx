@@ -1,5 +1,5 @@
-import {ActivityIndicator} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
 
 import {useAppTheme} from '@hooks/useAppTheme';
 import type {ThemeColor} from '@theme/theme';

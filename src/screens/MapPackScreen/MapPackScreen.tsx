@@ -48,14 +48,15 @@ export function MapPackScreen(props: StackScreenProps<'MapPack'>) {
             title={screen.region}
             subtitle={t(screen.isReleasePack ? 'mapPack.wholeCountry' : 'mapPack.notForNavigation')}
             leading={<IconTile icon="map" size={48} />}
-            trailing={
-              <Tag
-                label={t(`mapPack.states.${screen.state}`)}
-                tone={screen.state === 'ready' ? 'success' : 'primary'}
-              />
-            }
           />
           <Box gap="md" padding="md" paddingTop="xs">
+            <Row>
+              <Tag
+                label={t(`mapPack.states.${screen.state}`)}
+                icon={screen.state === 'ready' ? 'check-circle' : 'download'}
+                tone={screen.state === 'ready' ? 'success' : 'primary'}
+              />
+            </Row>
             <Divider />
             {screen.details.map(({label, value}) => (
               <Row

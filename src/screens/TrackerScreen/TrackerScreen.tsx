@@ -79,6 +79,7 @@ export function TrackerScreen(props: TabScreenProps<'Tracker'>) {
           <Button
             variant="danger"
             icon="stop"
+            flexGrow={1}
             paddingRight="xl"
             label={t('tracker.stop')}
             onPress={screen.requestStop}

@@ -44,6 +44,7 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
       {...DRAGGABLE_SHEET_PROPS}
       enablePanDownToClose
       snapPoints={snapPoints}
+      topInset={top}
       style={{width: sideWidth || frame.width}}
       onClose={onClose}>
       <BottomSheetScrollView>
