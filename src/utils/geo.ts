@@ -4,16 +4,19 @@ export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+// Without a JIT, each `Math.sin` is two lookups.
+const {asin, cos, min, sin, sqrt} = Math;
+
 /** The Obelisco: the map's centre when the user's position is unknown. */
 export const CAPITAL_POSITION: LatLon = {lat: -34.6037, lon: -58.3816};
 
 /** Great-circle distance on plain numbers, for loops that must not allocate. */
 export function getHaversineM(lat1: number, lon1: number, lat2: number, lon2: number): number {
-  const sinHalfLat = Math.sin(((lat2 - lat1) * RADIANS_PER_DEGREE) / 2);
-  const sinHalfLon = Math.sin(((lon2 - lon1) * RADIANS_PER_DEGREE) / 2);
-  const cosProduct = Math.cos(lat1 * RADIANS_PER_DEGREE) * Math.cos(lat2 * RADIANS_PER_DEGREE);
+  const sinHalfLat = sin(((lat2 - lat1) * RADIANS_PER_DEGREE) / 2);
+  const sinHalfLon = sin(((lon2 - lon1) * RADIANS_PER_DEGREE) / 2);
+  const cosProduct = cos(lat1 * RADIANS_PER_DEGREE) * cos(lat2 * RADIANS_PER_DEGREE);
   const haversine = sinHalfLat * sinHalfLat + cosProduct * sinHalfLon * sinHalfLon;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+  return 2 * EARTH_RADIUS_M * asin(min(1, sqrt(haversine)));
 }
 
 export function getDistanceM(from: LatLon, to: LatLon): number {

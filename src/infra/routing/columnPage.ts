@@ -51,14 +51,14 @@ export function decodeColumnPage<Name extends string>(
 ): Record<Name, Column> {
   const header = new Uint32Array(buffer, 0, names.length * 2);
   let byteOffset = header.byteLength;
-  const entries = names.map((name, index) => {
+  const columns = {} as Record<Name, Column>;
+  for (let index = 0; index < names.length; index++) {
     const valueBytes = header[index * 2];
     const length = header[index * 2 + 1];
     const ColumnType = getColumnType(valueBytes);
-    const column =
+    columns[names[index]] =
       valueBytes === 0 ? new ColumnType(length) : new ColumnType(buffer, byteOffset, length);
     byteOffset += alignToWord(valueBytes * length);
-    return [name, column];
-  });
-  return Object.fromEntries(entries);
+  }
+  return columns;
 }
