@@ -15,5 +15,5 @@ export const typography = {
   micro: {fontFamily: 'Poppins-Medium', fontSize: 11, lineHeight: 16},
 };
 
-/** Largest font scale for labels that share one row of fixed width, such as tabs. */
+/** Largest font scale for headings, and for labels that share one row of fixed width. */
 export const COMPACT_TEXT_MAX_SCALE = 1.3;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatter} from '@hooks/useFormatter';
 import {getPlaceSubtitle, getPlaceTitle} from '@i18n/placeText';
 import {sizes} from '@theme/metrics';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import type {LatLon, Place} from '@types';
 import {getDistanceM} from '@utils/geo';
 
@@ -36,7 +37,7 @@ export function PlaceRow({place, origin, ...rowProps}: PlaceRowProps) {
       }
       trailing={
         origin && (
-          <Text variant="label" color="primary">
+          <Text variant="label" color="primary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
             {formatDistance(getDistanceM(origin, place))}
           </Text>
         )

@@ -1,3 +1,5 @@
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+
 import {Box} from '../Box/Box';
 import {Text} from '../Text/Text';
 
@@ -11,7 +13,11 @@ interface TitleBlockProps {
 export function TitleBlock({title, subtitle, variant = 'title'}: TitleBlockProps) {
   return (
     <Box flex={1}>
-      <Text role="heading" variant={variant} numberOfLines={3}>
+      <Text
+        role="heading"
+        variant={variant}
+        numberOfLines={3}
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
         {title}
       </Text>
       {subtitle ? (

@@ -4,8 +4,9 @@ import {findMinimum} from '@utils/findMinimum';
 import {getDistanceM} from '@utils/geo';
 import {foldText} from '@utils/text';
 
-/** Two places of the same name are the same place within this distance. */
-const SAME_PLACE_RADIUS_M = 2000;
+/** Two places of the same name are the same place within these distances. */
+const SAME_POI_RADIUS_M = 2000;
+const SAME_TOWN_RADIUS_M = 30_000;
 
 export interface ArticleFilter {
   type: ArticleType;
@@ -48,12 +49,13 @@ export function createArticleService({searchDatabase}: Pick<OpenPack, 'searchDat
     },
 
     /** Returns the ID of the article that is about `place` or links to it. */
-    findArticleId(place: Pick<Place, 'name' | 'lat' | 'lon'>): string | null {
+    findArticleId(place: Pick<Place, 'name' | 'kind' | 'lat' | 'lon'>): string | null {
+      const radiusM = place.kind === 'place' ? SAME_TOWN_RADIUS_M : SAME_POI_RADIUS_M;
       const rows = searchDatabase.selectRows<LatLon & {articleId: string}>(
         'SELECT article_id AS articleId, lat, lon FROM article_places WHERE name = ? ORDER BY rowid',
         [place.name],
       );
-      return rows.find(row => getDistanceM(row, place) <= SAME_PLACE_RADIUS_M)?.articleId ?? null;
+      return rows.find(row => getDistanceM(row, place) <= radiusM)?.articleId ?? null;
     },
   };
 }

@@ -18,13 +18,7 @@ export function HotelIllustration({offerId}: {offerId: string}) {
   const {sky, wall, trim, roof} = FACADES[checksum % FACADES.length];
 
   return (
-    <Box
-      aria-hidden
-      width="28%"
-      maxWidth={96}
-      minHeight={108}
-      borderRadius="tile"
-      overflow="hidden">
+    <Box aria-hidden width="28%" maxWidth={96} height={108} borderRadius="tile" overflow="hidden">
       <Svg
         width="100%"
         height="100%"
