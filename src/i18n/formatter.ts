@@ -3,6 +3,7 @@ import {enGB} from 'date-fns/locale/en-GB';
 import {es} from 'date-fns/locale/es';
 
 import type {Language, Units} from '@types';
+import {padTwoDigits} from '@utils/number';
 
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
@@ -33,10 +34,6 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 function joinMeasure({value, unit}: Measure): string {
   return `${value} ${unit}`;
-}
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 /** "12 min" or "2 h 11 min". A positive duration is at least "1 min". */
