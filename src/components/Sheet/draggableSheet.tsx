@@ -26,4 +26,5 @@ export const DRAGGABLE_SHEET_PROPS = {
   backgroundComponent: SheetBackground,
   handleComponent: SheetHandle,
   enableDynamicSizing: false,
+  enableOverDrag: false,
 } satisfies Partial<BottomSheetProps>;

@@ -1,5 +1,7 @@
 import type {TFunction} from 'i18next';
 
+import {padTwoDigits} from '@utils/number';
+
 import {
   groupWeekdays,
   MINUTES_PER_DAY,
@@ -28,7 +30,7 @@ const KEYWORDS = [...WEEKDAYS, ...MONTHS, 'PH', 'off', 'sunrise', 'sunset'] as c
 
 function formatMinute(minute: number): string {
   const hour = Math.floor((minute > MINUTES_PER_DAY ? minute - MINUTES_PER_DAY : minute) / 60);
-  return `${hour}:${String(minute % 60).padStart(2, '0')}`;
+  return `${hour}:${padTwoDigits(minute % 60)}`;
 }
 
 function formatRanges(ranges: TimeRange[], t: TFunction): string {

@@ -1,10 +1,10 @@
 import type {Measure} from '@i18n/formatter';
 import {padTwoDigits} from '@utils/number';
 
-/** "12 min" or "2:05 h", which fits a third of a row. */
+/** "12" or "2h05", in minutes. It fits a third of a row, and cannot be read as a clock time. */
 export function getDurationMeasure(durationS: number): Measure {
   const minutes = Math.max(1, Math.round(durationS / 60));
-  return minutes < 60
-    ? {value: String(minutes), unit: 'min'}
-    : {value: `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}`, unit: 'h'};
+  const value =
+    minutes < 60 ? String(minutes) : `${Math.floor(minutes / 60)}h${padTwoDigits(minutes % 60)}`;
+  return {value, unit: 'min'};
 }

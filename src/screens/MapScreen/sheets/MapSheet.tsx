@@ -2,8 +2,7 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {type PropsWithChildren, useLayoutEffect, useMemo, useState} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Box, SheetHeader} from '@components';
-import {DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '@components/Sheet/draggableSheet';
+import {Box, DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT, SheetHeader} from '@components';
 import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
 import {spacing} from '@theme/metrics';
 
