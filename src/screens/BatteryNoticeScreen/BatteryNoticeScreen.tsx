@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Card, Screen, ScreenScrollView} from '@components';
-import {BatteryNotice} from '@components/BatteryNotice/BatteryNotice';
+import {BatteryNotice, Card, Screen, ScreenScrollView} from '@components';
 
 import type {StackScreenProps} from '../screenParams';
 

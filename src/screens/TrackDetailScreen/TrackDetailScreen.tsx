@@ -6,13 +6,13 @@ import {
   ErrorState,
   IconButton,
   MapCanvas,
+  MapCornerButton,
+  MapLayout,
   Row,
   ScreenScrollView,
   Skeleton,
+  TrackStats,
 } from '@components';
-import {MapCornerButton} from '@components/MapLayout/MapCornerButton';
-import {MapLayout} from '@components/MapLayout/MapLayout';
-import {TrackStats} from '@components/TrackStats/TrackStats';
 import type {MapInsets} from '@services';
 
 import type {StackScreenProps} from '../screenParams';

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {Box, Button, ModalSheet} from '@components';
-import {BatteryNotice} from '@components/BatteryNotice/BatteryNotice';
+import {BatteryNotice, Box, Button, ModalSheet} from '@components';
 
 interface BatteryNoticeSheetProps {
   onAccept(): void;

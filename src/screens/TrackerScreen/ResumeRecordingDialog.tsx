@@ -2,8 +2,7 @@ import {type NavigationProp, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
-import {Dialog} from '@components';
-import {TrackStats} from '@components/TrackStats/TrackStats';
+import {Dialog, TrackStats} from '@components';
 import {useContainer} from '@hooks/useContainer';
 import {activityStyles} from '@theme/activityStyles';
 

@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {MapCanvas} from '@components';
-import {MapCornerButton} from '@components/MapLayout/MapCornerButton';
+import {MapCanvas, MapCornerButton} from '@components';
 import {createLocationOverlay} from '@domain/MapStyle/overlays/positionOverlays';
 import type {Recording} from '@domain/Track/recording';
 import {useHeading} from '@hooks/useHeading';

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {Banner, Box, Button, Dialog, LocationRequiredBanner, Row} from '@components';
-import {MapLayout} from '@components/MapLayout/MapLayout';
+import {Banner, Box, Button, Dialog, LocationRequiredBanner, MapLayout, Row} from '@components';
 
 import type {TabScreenProps} from '../screenParams';
 import {ActivityPicker} from './ActivityPicker';
