@@ -1,6 +1,5 @@
 import {open} from '@op-engineering/op-sqlite';
 
-import {MEMORY_MAP_SQL} from '@infra/packPragmas';
 import type {PackDatabaseService, SqlParameter} from '@services';
 
 export const nativePackDatabase: PackDatabaseService = {
@@ -11,7 +10,6 @@ export const nativePackDatabase: PackDatabaseService = {
       name: path.slice(separatorIndex + 1),
       readOnly: true,
     });
-    database.executeSync(MEMORY_MAP_SQL);
 
     function selectRows<Row>(sql: string, parameters: SqlParameter[] = []): Row[] {
       return database.executeSync(sql, parameters).rows as Row[];

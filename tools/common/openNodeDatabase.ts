@@ -1,7 +1,6 @@
 import Database from 'better-sqlite3';
 import {LRUCache} from 'lru-cache';
 
-import {MEMORY_MAP_SQL} from '@infra/packPragmas';
 import type {PackDatabase, SqlParameter} from '@services';
 
 const MAX_CACHED_STATEMENTS = 200;
@@ -9,7 +8,6 @@ const MAX_CACHED_STATEMENTS = 200;
 /** Opens a pack database in Node, from a file path or from the file's content. */
 export function openNodeDatabase(source: string | Buffer): PackDatabase {
   const database = new Database(source, {readonly: true, fileMustExist: true});
-  database.exec(MEMORY_MAP_SQL);
   const statements = new LRUCache<string, Database.Statement<SqlParameter[]>>({
     max: MAX_CACHED_STATEMENTS,
     memoMethod: sql => database.prepare<SqlParameter[]>(sql),

@@ -25,6 +25,9 @@ import {
   type ShapePage,
 } from './pages';
 
+/** Mapping the file saves a system call and a copy for every 4 KB of a page. */
+const MEMORY_MAP_BYTES = 256 * 1024 * 1024;
+
 export interface Edge {
   id: number;
   twinId: number;
@@ -72,6 +75,7 @@ export class GraphReader {
   private readonly database: PackDatabase;
 
   constructor(database: PackDatabase) {
+    database.selectRows(`PRAGMA mmap_size = ${MEMORY_MAP_BYTES}`);
     this.database = database;
     this.getGraphPage = createPageLoader(database, 'graph_pages', decodeGraphPage);
     this.getHierarchyPage = createPageLoader(database, 'hierarchy_pages', decodeHierarchyPage);
