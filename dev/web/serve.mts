@@ -1,11 +1,21 @@
+import {execFileSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {build, createServer, type InlineConfig, mergeConfig, preview} from 'vite';
 
-import {ensureSamplePack} from '../sample/ensureSamplePack';
 import {createPackRoutes} from './packRoutes.mjs';
 import {viteConfig} from './viteConfig.mjs';
+
+/** Runs in a child process: a CommonJS module imported from this file gets a wrong `__dirname`. */
+function prepareSamplePack(): string {
+  console.log('Preparing the sample pack');
+  const scriptPath = path.join(import.meta.dirname, '../sample/main.ts');
+  return execFileSync(process.execPath, ['--require', 'tsx/cjs', scriptPath], {
+    encoding: 'utf8',
+  }).trim();
+}
 
 async function serveSources(config: InlineConfig) {
   return (await createServer(config)).listen();
@@ -26,7 +36,7 @@ const {values: options} = parseArgs({
 });
 
 const packDirectory =
-  options.pack ?? (existsSync('pack/manifest.json') ? 'pack' : await ensureSamplePack());
+  options.pack ?? (existsSync('pack/manifest.json') ? 'pack' : prepareSamplePack());
 const address = {host: '127.0.0.1', port: Number(options.port)};
 const serverConfig = mergeConfig(viteConfig, {
   plugins: [createPackRoutes(packDirectory)],
