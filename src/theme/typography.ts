@@ -15,5 +15,21 @@ export const typography = {
   micro: {fontFamily: 'Poppins-Medium', fontSize: 11, lineHeight: 16},
 };
 
-/** Largest font scale for headings, and for labels that share one row of fixed width. */
+export type TextVariant = keyof typeof typography;
+
+export const TEXT_MAX_SCALE = 2;
+
+/** Variants that are large already grow less, but always stay larger than the next variant. */
+const LARGE_VARIANT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  metricLarge: 1.15,
+  metric: 1.3,
+  display: 1.4,
+  title: 1.6,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return LARGE_VARIANT_MAX_SCALES[variant] ?? TEXT_MAX_SCALE;
+}
+
+/** Largest font scale for tab labels, badges and controls drawn over the map. */
 export const COMPACT_TEXT_MAX_SCALE = 1.3;

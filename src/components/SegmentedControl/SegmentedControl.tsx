@@ -1,5 +1,5 @@
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {shadows, sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import {Box, type BoxProps} from '../Box/Box';
 import {Icon, type IconName} from '../Icon/Icon';
@@ -13,16 +13,21 @@ interface SegmentedControlProps<Value> extends BoxProps {
   onChange(value: NoInfer<Value>): void;
 }
 
+/** One choice among a few. With large text, the segments drop their icons and wrap. */
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
   ...boxProps
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Box
       role="radiogroup"
       flexDirection="row"
+      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+      maxWidth="100%"
       borderRadius="control"
       backgroundColor="surfaceMuted"
       {...boxProps}>
@@ -46,17 +51,17 @@ export function SegmentedControl<Value extends string | number>({
               gap="xs"
               justifyContent="center"
               paddingHorizontal="sm"
+              paddingVertical="xxs"
               borderRadius="tile"
               backgroundColor={isSelected ? 'surfaceFloating' : 'transparent'}
               style={isSelected && shadows.card}>
-              {option.icon && <Icon name={option.icon} color={color} size={18} />}
+              {option.icon && !isLargeText && <Icon name={option.icon} color={color} size={18} />}
               <Text
                 variant="label"
                 color={color}
                 textAlign="center"
                 flexShrink={1}
-                marginHorizontal="xxs"
-                maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+                marginHorizontal="xxs">
                 {option.label}
               </Text>
             </Row>

@@ -4,7 +4,7 @@ import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useAppColorScheme} from '@hooks/useAppColorScheme';
 import {useAppTheme} from '@hooks/useAppTheme';
 import {sizes} from '@theme/metrics';
-import {typography} from '@theme/typography';
+import {TEXT_MAX_SCALE, typography} from '@theme/typography';
 
 export type ThemedTextInputProps = TextInputProps & {ref?: Ref<TextInput>};
 
@@ -16,6 +16,7 @@ export function ThemedTextInput({style, ...inputProps}: ThemedTextInputProps) {
     <TextInput
       keyboardAppearance={useAppColorScheme()}
       placeholderTextColor={colors.textSecondary}
+      maxFontSizeMultiplier={TEXT_MAX_SCALE}
       cursorColor={colors.primary}
       style={[styles.input, {color: colors.text}, style]}
       {...inputProps}

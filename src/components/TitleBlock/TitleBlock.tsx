@@ -1,5 +1,3 @@
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
-
 import {Box} from '../Box/Box';
 import {Text} from '../Text/Text';
 
@@ -13,15 +11,11 @@ interface TitleBlockProps {
 export function TitleBlock({title, subtitle, variant = 'title'}: TitleBlockProps) {
   return (
     <Box flex={1}>
-      <Text
-        role="heading"
-        variant={variant}
-        numberOfLines={3}
-        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text role="heading" variant={variant} numberOfLines={3}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="detail" color="textSecondary" numberOfLines={2}>
+        <Text variant="detail" color="textSecondary" numberOfLines={3}>
           {subtitle}
         </Text>
       ) : null}
