@@ -10,6 +10,7 @@ export const UPDATE_VERSION = 'update';
 
 interface PackServerOptions {
   manifestChanges?: object;
+  onRequest?(url: string): void;
   /** Replaces the response for routing.sqlite. */
   sendRoutingFile?(response: ServerResponse, bytes: Buffer): void;
 }
@@ -18,9 +19,19 @@ const servers: ReturnType<typeof createServer>[] = [];
 
 afterEach(() => servers.splice(0).forEach(server => server.close().closeAllConnections()));
 
+export function dropConnection(response: ServerResponse, bytes: Buffer): void {
+  response.writeHead(200, {'Content-Length': bytes.length});
+  response.write(bytes.subarray(0, 1000), () => response.destroy());
+}
+
 /** Publishes the sample pack on loopback as a newer version, and returns the base URL. */
-export async function startPackServer({manifestChanges, sendRoutingFile}: PackServerOptions = {}) {
+export async function startPackServer({
+  manifestChanges,
+  onRequest,
+  sendRoutingFile,
+}: PackServerOptions = {}) {
   const server = createServer(({url}, response) => {
+    onRequest?.(url!);
     const bytes = readFileSync(path.join(SAMPLE_PACK_DIRECTORY, url!));
     if (url === '/manifest.json') {
       const update = {dataVersion: UPDATE_VERSION, builtAt: '2100-01-01T00:00:00.000Z'};

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {getRequiredBytes} from '@domain/MapPack/packTransfer';
+import {getRequiredBytes} from '@domain/MapPack/packSpace';
 import {useMapPack} from '@domain/MapPack/useCases/useMapPack';
 import {useFormatter} from '@hooks/useFormatter';
 
@@ -15,7 +15,7 @@ export function PackErrorBanner() {
   if (!failure) {
     return null;
   }
-  const size = targetManifest && formatByteCount(getRequiredBytes(targetManifest));
+  const size = targetManifest && formatByteCount(getRequiredBytes(targetManifest.files));
 
   return (
     <Banner

@@ -6,17 +6,12 @@ import type {KeyValueStorage, PackFileService} from '@services';
 import {CodedError} from '@utils/CodedError';
 
 import {type InstalledPack, installedPackSchema, type ProgressListener} from './mapPackTypes';
-import {
-  assertFreeSpace,
-  copyBundledFile,
-  downloadPackFile,
-  hasExpectedSize,
-  type PackTransfer,
-  transferPack,
-} from './packTransfer';
+import {createPackDownloader} from './packDownloader';
+import {assertFreeSpace, hasFreeSpace} from './packSpace';
+import {copyBundledFile, transferPack} from './packTransfer';
+import {listMissingFiles} from './packVerification';
 
 const RECORD_ID = 'installed';
-const MANIFEST_TIMEOUT_MS = 15_000;
 
 export function isNewerPack(candidate: PackManifest, current: PackManifest): boolean {
   return candidate.dataVersion !== current.dataVersion && candidate.builtAt > current.builtAt;
@@ -28,6 +23,7 @@ export function isNewerPack(candidate: PackManifest, current: PackManifest): boo
  */
 export function createMapPackService(files: PackFileService, storage: KeyValueStorage) {
   const records = createRecordCollection(storage, {name: 'mapPack', schema: installedPackSchema});
+  const downloader = createPackDownloader(files, storage);
 
   function getPackDirectory(directoryName: string | null): string {
     return directoryName === null
@@ -43,107 +39,84 @@ export function createMapPackService(files: PackFileService, storage: KeyValueSt
     return parsePackManifest(text);
   }
 
-  /** Compares file sizes only, so the cost does not grow with the pack's size. */
   async function isPackIntact({
     manifest,
     directoryName,
     isCorrupt,
   }: InstalledPack): Promise<boolean> {
-    const directory = getPackDirectory(directoryName);
-    const sizeChecks = await Promise.all(
-      manifest.files.map(file => hasExpectedSize(files, `${directory}/${file.path}`, file)),
-    );
-    return !isCorrupt && sizeChecks.every(Boolean);
+    const missingFiles = await listMissingFiles(files, getPackDirectory(directoryName), manifest);
+    return !isCorrupt && missingFiles.length === 0;
   }
 
   async function commitPack(
-    directoryName: string | null,
-    transfer: PackTransfer,
+    location: Pick<InstalledPack, 'manifest' | 'origin' | 'directoryName'>,
   ): Promise<InstalledPack> {
-    await transferPack(files, getPackDirectory(directoryName), transfer);
-    const {manifest, origin} = transfer;
-    const pack = {
-      manifest,
-      origin,
-      directoryName,
-      installedAt: new Date().toISOString(),
-      isCorrupt: false,
-    };
-    records.saveRecord(RECORD_ID, pack);
+    const pack = {...location, installedAt: new Date().toISOString(), isCorrupt: false};
+    try {
+      records.saveRecord(RECORD_ID, pack);
+    } catch (error) {
+      if (pack.directoryName !== null) {
+        await files.removePath(getPackDirectory(pack.directoryName));
+      }
+      throw error;
+    }
     return pack;
   }
 
-  async function installInNewDirectory(transfer: PackTransfer): Promise<InstalledPack> {
-    await assertFreeSpace(files, transfer.manifest);
+  async function installBundledPack(
+    manifest: PackManifest,
+    onProgress: ProgressListener,
+  ): Promise<InstalledPack> {
+    const transfer = {
+      manifest,
+      pendingFiles: manifest.files,
+      origin: 'bundle',
+      onProgress,
+    } as const;
+    if (files.bundledPack.isReadableInPlace) {
+      await transferPack(files, files.bundledPack.directory, transfer);
+      return commitPack({manifest, origin: 'bundle', directoryName: null});
+    }
+
+    if (!(await hasFreeSpace(files, manifest.files))) {
+      await downloader.discardPartialDownload();
+    }
+    await assertFreeSpace(files, manifest.files);
     const directoryName = createUuid();
     try {
-      return await commitPack(directoryName, transfer);
+      await transferPack(files, getPackDirectory(directoryName), {
+        ...transfer,
+        transferFile: (file, destinationPath, onFileProgress) =>
+          copyBundledFile(files, file, destinationPath, onFileProgress),
+      });
     } catch (error) {
       await files.removePath(getPackDirectory(directoryName));
       throw error;
     }
+    return commitPack({manifest, origin: 'bundle', directoryName});
   }
 
-  function installBundledPack(
-    manifest: PackManifest,
-    onProgress: ProgressListener,
-  ): Promise<InstalledPack> {
-    const transfer: PackTransfer = {manifest, origin: 'bundle', onProgress};
-    if (files.bundledPack.isReadableInPlace) {
-      return commitPack(null, transfer);
-    }
-    return installInNewDirectory({
-      ...transfer,
-      transferFile: (file, destinationPath, onFileProgress) =>
-        copyBundledFile(files, file, destinationPath, onFileProgress),
-    });
-  }
-
-  async function fetchRemoteManifest(): Promise<PackManifest> {
-    const url = `${files.baseUrl}/${PACK_FILE_NAMES.manifest}`;
-    const destinationPath = `${files.packsDirectory}/${createUuid()}.json`;
-    const controller = new AbortController();
-    const {signal} = controller;
-    const timeout = setTimeout(() => controller.abort(), MANIFEST_TIMEOUT_MS);
-    try {
-      await files.createDirectory(files.packsDirectory);
-      await downloadPackFile(files, {url, destinationPath, signal, onProgress: () => {}});
-      return parsePackManifest(await files.readTextFile(destinationPath));
-    } finally {
-      clearTimeout(timeout);
-      await files.removePath(destinationPath);
-    }
-  }
-
-  function installRemotePack(
+  async function installRemotePack(
     manifest: PackManifest,
     signal: AbortSignal,
     onProgress: ProgressListener,
   ): Promise<InstalledPack> {
-    return installInNewDirectory({
-      manifest,
-      origin: 'download',
-      onProgress,
-      transferFile: (file, destinationPath, onFileProgress) =>
-        downloadPackFile(files, {
-          url: `${files.baseUrl}/${file.path}`,
-          destinationPath,
-          signal,
-          onProgress: onFileProgress,
-        }),
-    });
+    const directoryName = await downloader.downloadPack(manifest, signal, onProgress);
+    return commitPack({manifest, origin: 'download', directoryName});
   }
 
-  /** Removes replaced packs and the remains of interrupted installs. */
+  /** Removes replaced packs and the remains of interrupted installs, except a resumable download. */
   async function removeOtherPacks(keptPack: InstalledPack | null): Promise<void> {
+    await downloader.discardStaleDownload(keptPack);
     await files.createDirectory(files.packsDirectory);
+    const keptNames = [keptPack?.directoryName, downloader.getPartialDirectoryName()];
     const names = await files.listDirectory(files.packsDirectory);
-    const unusedNames = names.filter(name => name !== keptPack?.directoryName);
+    const unusedNames = names.filter(name => !keptNames.includes(name));
     await Promise.all(unusedNames.map(name => files.removePath(getPackDirectory(name))));
   }
 
   return {
-    fetchRemoteManifest,
+    fetchRemoteManifest: downloader.fetchManifest,
     getInstalledPack: () => records.getRecord(RECORD_ID),
     getPackDirectory,
     installBundledPack,

@@ -1,42 +1,11 @@
 import {getPackSizeBytes, type PackFile, type PackManifest} from '@infra/packManifest';
-import type {FileDownload, PackFileService} from '@services';
+import type {PackFileService} from '@services';
 import {CodedError} from '@utils/CodedError';
 
 import type {InstalledPack, ProgressListener} from './mapPackTypes';
+import {hasExpectedContent} from './packVerification';
 
-/** Left free after an install, so that bookmarks and tracks can still be saved. */
-const RESERVED_BYTES = 50_000_000;
 const COPY_POLL_INTERVAL_MS = 250;
-
-export function getRequiredBytes(manifest: PackManifest): number {
-  return getPackSizeBytes(manifest) + RESERVED_BYTES;
-}
-
-export async function assertFreeSpace(
-  files: PackFileService,
-  manifest: PackManifest,
-): Promise<void> {
-  const requiredBytes = getRequiredBytes(manifest);
-  const freeBytes = await files.getFreeBytes();
-  if (freeBytes < requiredBytes) {
-    throw new CodedError(
-      'insufficient_space',
-      `freeBytes ${freeBytes} is below requiredBytes ${requiredBytes}`,
-    );
-  }
-}
-
-export async function downloadPackFile(
-  files: PackFileService,
-  download: FileDownload,
-): Promise<void> {
-  const status = await files.downloadFile(download).catch(cause => {
-    throw new CodedError('download_failed', `GET ${download.url} failed`, {cause});
-  });
-  if (status !== 200) {
-    throw new CodedError('server_error', `GET ${download.url} returned status ${status}`);
-  }
-}
 
 /** The native copy reports no progress, so the destination's size is polled. */
 export async function copyBundledFile(
@@ -61,16 +30,8 @@ export async function copyBundledFile(
   }
 }
 
-export async function hasExpectedSize(
-  files: PackFileService,
-  path: string,
-  file: PackFile,
-): Promise<boolean> {
-  return (await files.getFileSize(path)) === file.sizeBytes;
-}
-
 async function verifyFile(files: PackFileService, path: string, file: PackFile): Promise<void> {
-  if (!(await hasExpectedSize(files, path, file)) || (await files.hashFile(path)) !== file.sha256) {
+  if (!(await hasExpectedContent(files, path, file))) {
     throw new CodedError(
       'damaged_file',
       `${path} does not have sizeBytes ${file.sizeBytes} and sha256 ${file.sha256}`,
@@ -78,8 +39,10 @@ async function verifyFile(files: PackFileService, path: string, file: PackFile):
   }
 }
 
-export interface PackTransfer {
+interface PackTransfer {
   manifest: PackManifest;
+  /** The files to transfer. The manifest's other files are in the directory, verified. */
+  pendingFiles: PackFile[];
   origin: InstalledPack['origin'];
   onProgress: ProgressListener;
   /** Omitted when the files are already in the directory and only need verifying. */
@@ -90,18 +53,18 @@ export interface PackTransfer {
   ): Promise<void>;
 }
 
-/** Transfers each file of a pack into `directory` and verifies it against the manifest. */
+/** Transfers each pending file into `directory` and verifies it. A failed file is removed. */
 export async function transferPack(
   files: PackFileService,
   directory: string,
-  {manifest, origin, onProgress, transferFile}: PackTransfer,
+  {manifest, pendingFiles, origin, onProgress, transferFile}: PackTransfer,
 ): Promise<void> {
   const totalBytes = getPackSizeBytes(manifest);
-  let verifiedBytes = 0;
+  let verifiedBytes = totalBytes - getPackSizeBytes({files: pendingFiles});
 
-  for (const [index, file] of manifest.files.entries()) {
+  for (const [index, file] of pendingFiles.entries()) {
     const path = `${directory}/${file.path}`;
-    const pendingPaths = manifest.files.slice(index).map(pendingFile => pendingFile.path);
+    const pendingPaths = pendingFiles.slice(index).map(pendingFile => pendingFile.path);
     const reportProgress = (byteCount: number) =>
       onProgress({
         origin,
@@ -113,9 +76,16 @@ export async function transferPack(
     reportProgress(0);
     if (transferFile) {
       await files.createDirectory(path.slice(0, path.lastIndexOf('/')));
-      await transferFile(file, path, reportProgress);
+      try {
+        await transferFile(file, path, reportProgress);
+        await verifyFile(files, path, file);
+      } catch (error) {
+        await files.removePath(path);
+        throw error;
+      }
+    } else {
+      await verifyFile(files, path, file);
     }
-    await verifyFile(files, path, file);
     verifiedBytes += file.sizeBytes;
   }
 }
