@@ -1,5 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import {notifyManager} from '@tanstack/react-query';
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -10,6 +12,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// The automatic cleanup first yields to the event loop, where pending timers update outside `act`.
+afterEach(cleanupAsync);
 
 configure({asyncUtilTimeout: 10_000});
 
