@@ -30,6 +30,7 @@ export * from './MapLayout/MapCornerButton';
 export * from './MapLayout/MapLayout';
 export * from './MapPanel/MapPanel';
 export * from './MapPanel/useMapPanelInsets';
+export * from './MapSheetLayout/MapSheetLayout';
 export * from './PackDownload/PackDownloadOffer';
 export * from './PackDownload/PackErrorBanner';
 export * from './PackProgressCard/PackProgressCard';

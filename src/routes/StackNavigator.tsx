@@ -15,21 +15,16 @@ import type {StackParams} from '@screens/screenParams';
 import {SearchScreen} from '@screens/SearchScreen/SearchScreen';
 import {SettingsScreen} from '@screens/SettingsScreen/SettingsScreen';
 import {TrackDetailScreen} from '@screens/TrackDetailScreen/TrackDetailScreen';
-import {TracksScreen} from '@screens/TracksScreen/TracksScreen';
-import {TransitLineScreen} from '@screens/TransitLineScreen/TransitLineScreen';
-import {TransitTripScreen} from '@screens/TransitTripScreen/TransitTripScreen';
 import {UpgradeScreen} from '@screens/UpgradeScreen/UpgradeScreen';
 
+import {STACK_SCREEN_OPTIONS} from './stackScreenOptions';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-// A full-screen back gesture would compete with maps, sliders and swipeable rows.
-const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
-
 export function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} options={{animation: 'fade'}} />
       <Stack.Screen name="PinPicker" component={PinPickerScreen} />
@@ -39,9 +34,6 @@ export function StackNavigator() {
         component={NavigationScreen}
         options={{gestureEnabled: false}}
       />
-      <Stack.Screen name="TransitTrip" component={TransitTripScreen} />
-      <Stack.Screen name="TransitLine" component={TransitLineScreen} />
-      <Stack.Screen name="Tracks" component={TracksScreen} />
       <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
       <Stack.Screen name="BatteryNotice" component={BatteryNoticeScreen} />
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />

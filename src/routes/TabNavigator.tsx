@@ -7,8 +7,9 @@ import {BookmarksScreen} from '@screens/BookmarksScreen/BookmarksScreen';
 import {ExploreScreen} from '@screens/ExploreScreen/ExploreScreen';
 import {MapScreen} from '@screens/MapScreen/MapScreen';
 import type {TabParams} from '@screens/screenParams';
-import {TrackerScreen} from '@screens/TrackerScreen/TrackerScreen';
-import {TransitScreen} from '@screens/TransitScreen/TransitScreen';
+
+import {TrackerNavigator} from './TrackerNavigator';
+import {TransitNavigator} from './TransitNavigator';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -23,11 +24,27 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 function NavigatorTabBar({state, descriptors, navigation}: BottomTabBarProps) {
   const {t} = useTranslation();
   const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
+
+  function pressTab(index: number): void {
+    const {key, name} = state.routes[index];
+    const isActive = index === state.index;
+    // The stack inside an active tab returns to its first screen on this event.
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: key,
+      canPreventDefault: true,
+      data: {behavior: {popToTop: isActive, scrollToTop: isActive}},
+    });
+    if (!isActive && !event.defaultPrevented) {
+      navigation.navigate(name);
+    }
+  }
+
   const tabs = (state.routeNames as (keyof TabParams)[]).map((name, index) => ({
     label: t(`common.tabs.${name}`),
     icon: TAB_ICONS[name],
     isActive: index === state.index,
-    onPress: () => navigation.navigate(name),
+    onPress: () => pressTab(index),
   }));
 
   return (
@@ -45,8 +62,8 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Transit" component={TransitScreen} />
-      <Tab.Screen name="Tracker" component={TrackerScreen} />
+      <Tab.Screen name="Transit" component={TransitNavigator} />
+      <Tab.Screen name="Tracker" component={TrackerNavigator} />
       <Tab.Screen name="Explore" component={ExploreScreen} />
       <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
     </Tab.Navigator>

@@ -4,15 +4,27 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Bookmark, LatLon, Place, Track} from '@types';
 
+export type TransitStackParams = {
+  TransitHome: undefined;
+  TransitTrip: {cityId: string; fromStationId: string; toStationId: string};
+  TransitLine: {cityId: string; lineId: string};
+};
+
+export type TrackerStackParams = {
+  TrackerHome: undefined;
+  Tracks: undefined;
+};
+
 export type TabParams = {
   /** `place` opens the Place sheet. `pins` shows a titled set of places, such as an article's. */
   Map: {place?: Place; pins?: {title: string; places: Place[]}} | undefined;
-  Transit: undefined;
-  Tracker: undefined;
+  Transit: NavigatorScreenParams<TransitStackParams> | undefined;
+  Tracker: NavigatorScreenParams<TrackerStackParams> | undefined;
   Explore: undefined;
   Bookmarks: undefined;
 };
 
+/** The root stack, whose screens cover the tab bar. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With `waypointIndex`, a result returns to the Route planner instead of opening the map. */
@@ -24,9 +36,6 @@ export type StackParams = {
     pickedWaypoint?: {waypointIndex: number; place: Place | 'current_location'};
   };
   Navigation: undefined;
-  TransitTrip: {cityId: string; fromStationId: string; toStationId: string};
-  TransitLine: {cityId: string; lineId: string};
-  Tracks: undefined;
   TrackDetail: {track: Track};
   /** The notice as reread from Settings. */
   BatteryNotice: undefined;
@@ -49,4 +58,14 @@ export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreen
 export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,
   NativeStackScreenProps<StackParams>
+>;
+
+export type TransitStackScreenProps<Name extends keyof TransitStackParams> = CompositeScreenProps<
+  NativeStackScreenProps<TransitStackParams, Name>,
+  TabScreenProps<'Transit'>
+>;
+
+export type TrackerStackScreenProps<Name extends keyof TrackerStackParams> = CompositeScreenProps<
+  NativeStackScreenProps<TrackerStackParams, Name>,
+  TabScreenProps<'Tracker'>
 >;

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 
@@ -122,10 +122,9 @@ describe('export', () => {
     });
 
     await pressButton('Exportar todo en GPX');
+    const {bookmarks} = await act(() => importContent(app.getOutputs().sharedFiles[0].text));
 
-    expect((await importContent(app.getOutputs().sharedFiles[0].text)).bookmarks).toMatchObject([
-      bookmark,
-    ]);
+    expect(bookmarks).toMatchObject([bookmark]);
   });
 
   it('reports a failure to write the file', async () => {

@@ -1,5 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {millisecondsInWeek} from 'date-fns/constants';
 
+import {saveSimulatedTrack} from '../../tools/common/saveSimulatedTrack';
+import {SIMULATION_START_MS} from '../../tools/common/simulateActivity';
 import {fillField, pressButton} from '../support/renderApp';
 import {getOverlayFeatures} from '../support/testMapRenderer';
 import {listTrackKeys, openTracks, seedTracks} from '../support/trackerFlows';
@@ -26,6 +29,8 @@ async function renameTrack(name: string) {
   await pressButton('Save');
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('Tracks', () => {
   it('shows the type, date, distance and duration of a track', async () => {
     await openTracks(withOneTrack);
@@ -39,6 +44,21 @@ describe('Tracks', () => {
     await openTracks({seedStorage: seedTracks(5)});
 
     expect(await screen.findAllByText(/^Vuelta/)).toHaveLength(5);
+  });
+
+  it('moves a track out of this week when the app returns a week later', async () => {
+    const app = await openTracks(withOneTrack);
+    const returnAt = async (nowMs: number) => {
+      await app.setConditions({isForeground: false});
+      jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+      await app.setConditions({isForeground: true});
+    };
+    await returnAt(SIMULATION_START_MS);
+    expect(screen.getByText('This week')).toBeOnTheScreen();
+
+    await returnAt(SIMULATION_START_MS + millisecondsInWeek);
+
+    expect(screen.getByText('Last week')).toBeOnTheScreen();
   });
 
   it('shows the empty state after the last track is deleted', async () => {
@@ -82,6 +102,15 @@ describe('Track detail', () => {
 
     expect(screen.getByText('1.49 mi')).toBeOnTheScreen();
     expect(screen.getByText('min per mi')).toBeOnTheScreen();
+  });
+
+  it('shows the splits of a ride as speeds', async () => {
+    await openTrackDetail({
+      seedStorage: ({history}) =>
+        saveSimulatedTrack(history, {name: 'Vuelta 1', activity: 'cycle'}),
+    });
+
+    expect(screen.getAllByText('10.8')).not.toHaveLength(0);
   });
 
   it('shows a new name there and in the list', async () => {

@@ -33,9 +33,9 @@ async function openTracks(app: AppPage): Promise<void> {
   await app.pressButton(app.t('tracker.list.title'));
 }
 
-async function openTrackDetail(app: AppPage): Promise<void> {
+async function openTrackDetail(app: AppPage, name = /Costanera Sur/): Promise<void> {
   await openTracks(app);
-  await app.pressButton(/Costanera Sur/);
+  await app.pressButton(name);
   await app.waitForText(app.t('tracker.detail.splits'));
 }
 
@@ -120,7 +120,16 @@ export const trackerScenes: Scene[] = [
     setup: trackSeedOptions,
     async reachState(app) {
       await openTrackDetail(app);
-      await app.pressButton(app.t('tracker.detail.expandMap'));
+      await app.pressButton(app.t('common.sheet.expand'));
+      await app.pressButton(app.t('common.sheet.collapse'));
+    },
+  },
+  {
+    name: 'track-detail-ride-expanded',
+    setup: trackSeedOptions,
+    async reachState(app) {
+      await openTrackDetail(app, /Palermo y Recoleta/);
+      await app.pressButton(app.t('common.sheet.expand'));
     },
   },
   {

@@ -117,9 +117,11 @@ export const transitScenes: Scene[] = [
       await openTransit(app);
     },
   },
-  createScene('trip', [
+  createScene('trip', [createTripStep(['Plaza Italia', 'D'], ['San Juan', 'C'])]),
+  createScene('trip-expanded', [
     createTripStep(['Plaza Italia', 'D'], ['San Juan', 'C']),
-    app => app.pressButton(app.t('transit.trip.ride', {count: 4})),
+    app => app.pressButton(app.t('common.sheet.expand')),
+    app => app.pressButton(new RegExp(app.t('transit.trip.ride', {count: 4}))),
   ]),
   createScene('trip-rail', [createTripStep(['Tigre', 'Mitre'], ['Morón', 'Sarmiento'])]),
   createScene('trip-same-station', [createTripStep(['Lima', 'A'], ['Lima', 'A'])]),

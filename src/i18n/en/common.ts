@@ -20,6 +20,7 @@ export const common = {
   linkFailed: 'No app on this phone can open that link',
   linkDuringGuidance: 'End guidance to open another place',
   linkWithoutLocation: 'That link has no location',
+  sheet: {expand: 'Expand the panel', collapse: 'Collapse the panel'},
   tabs: {
     Map: 'Map',
     Transit: 'Transit',

@@ -22,6 +22,7 @@ export const common: typeof english = {
   linkFailed: 'Ninguna app de este teléfono puede abrir ese enlace',
   linkDuringGuidance: 'Terminá la navegación para abrir otro lugar',
   linkWithoutLocation: 'Ese enlace no tiene una ubicación',
+  sheet: {expand: 'Agrandar el panel', collapse: 'Achicar el panel'},
   tabs: {
     Map: 'Mapa',
     Transit: 'Transporte',

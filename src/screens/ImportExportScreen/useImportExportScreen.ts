@@ -32,7 +32,12 @@ export function useImportExportScreen({navigation}: StackScreenProps<'ImportExpo
     importFile: () => fileImport.mutate(),
     exportLibrary: () => sharing.mutate('library'),
     openBookmarks: () => navigation.popTo('Tabs', {screen: 'Bookmarks'}),
-    openTracks: () => navigation.navigate('Tracks', undefined, {pop: true}),
+    openTracks: () =>
+      navigation.popTo('Tabs', {
+        screen: 'Tracker',
+        // `initial: false` keeps the Tracker below the list when its tab has not been opened yet.
+        params: {screen: 'Tracks', initial: false},
+      }),
     goBack: navigation.goBack,
   } as const;
 }

@@ -1,120 +1,65 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  Banner,
-  Box,
-  ErrorState,
-  IconButton,
-  MapCanvas,
-  MapCornerButton,
-  MapLayout,
-  Row,
-  ScreenScrollView,
-  Skeleton,
-  TrackStats,
-} from '@components';
-import type {MapInsets} from '@services';
+import {Box, IconButton, MapCanvas, MapSheetLayout, Row, TrackStats} from '@components';
 
 import type {StackScreenProps} from '../screenParams';
 import {RenameDialog} from './RenameDialog';
-import {SpeedChart} from './SpeedChart';
-import {SplitList} from './SplitList';
+import {TrackAnalysisView} from './TrackAnalysisView';
 import {TrackHeader} from './TrackHeader';
 import {useTrackDetailScreen} from './useTrackDetailScreen';
 
 export function TrackDetailScreen(props: StackScreenProps<'TrackDetail'>) {
   const {t} = useTranslation();
   const screen = useTrackDetailScreen(props);
-  const {track, analysis, isMapExpanded} = screen;
+  const {track} = screen;
 
-  const renderMap = (insets: MapInsets) => (
+  const topControls = (
     <>
-      <MapCanvas camera={screen.camera} overlays={screen.overlays} insets={insets} />
-      <MapCornerButton
-        insets={insets}
-        icon={isMapExpanded ? 'close-fullscreen' : 'open-in-full'}
-        label={t(isMapExpanded ? 'tracker.detail.showStats' : 'tracker.detail.expandMap')}
-        onPress={screen.toggleMap}
+      <IconButton
+        variant="floating"
+        icon="arrow-back"
+        label={t('common.back')}
+        onPress={screen.goBack}
       />
+      <Row gap="sm">
+        <IconButton
+          variant="floating"
+          icon="share"
+          color="primary"
+          label={t('tracker.detail.share')}
+          disabled={screen.isSharing}
+          onPress={screen.shareTrack}
+        />
+        <IconButton
+          variant="floating"
+          icon="delete-outline"
+          color="danger"
+          label={t('tracker.detail.delete')}
+          disabled={screen.isDeleted}
+          onPress={screen.deleteTrack}
+        />
+      </Row>
     </>
   );
 
-  function renderAnalysis() {
-    if (screen.status === 'error') {
-      return <ErrorState onRetry={screen.reloadAnalysis} />;
-    }
-    if (track.startedAtMs === null) {
-      return (
-        <Banner
-          icon="timer-off"
-          tone="neutral"
-          title={t('tracker.detail.noTimesTitle')}
-          message={t('tracker.detail.noTimesMessage')}
-        />
-      );
-    }
-    if (!analysis) {
-      return (
-        <Skeleton
-          accessible
-          role="progressbar"
-          aria-label={t('common.loading')}
-          height={360}
-          borderRadius="card"
-        />
-      );
-    }
-    return (
-      <>
-        {analysis.speedProfile.length > 1 && (
-          <SpeedChart analysis={analysis} distanceM={track.distanceM} />
-        )}
-        {track.movingTimeS > 0 && analysis.splits.length > 0 && (
-          <SplitList track={track} splits={analysis.splits} />
-        )}
-      </>
-    );
-  }
-
   return (
-    <MapLayout
-      maxPanelHeight="62%"
-      renderMap={renderMap}
-      topControls={
-        <>
-          <IconButton
-            variant="floating"
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={screen.goBack}
-          />
-          <Row gap="sm">
-            <IconButton
-              variant="floating"
-              icon="share"
-              color="primary"
-              label={t('tracker.detail.share')}
-              disabled={screen.isSharing}
-              onPress={screen.shareTrack}
-            />
-            <IconButton
-              variant="floating"
-              icon="delete-outline"
-              color="danger"
-              label={t('tracker.detail.delete')}
-              disabled={screen.isDeleted}
-              onPress={screen.deleteTrack}
-            />
-          </Row>
-        </>
-      }>
-      <ScreenScrollView>
+    <>
+      <MapSheetLayout
+        renderMap={insets => (
+          <MapCanvas camera={screen.camera} overlays={screen.overlays} insets={insets} />
+        )}
+        topControls={topControls}
+        header={<TrackHeader track={track} onRename={screen.startRenaming} />}>
         <Box gap="lg">
-          <TrackHeader track={track} onRename={screen.startRenaming} />
-          {!isMapExpanded && <TrackStats totals={track} />}
-          {!isMapExpanded && renderAnalysis()}
+          <TrackStats totals={track} />
+          <TrackAnalysisView
+            track={track}
+            analysis={screen.analysis}
+            hasFailed={screen.hasAnalysisFailed}
+            onRetry={screen.reloadAnalysis}
+          />
         </Box>
-      </ScreenScrollView>
+      </MapSheetLayout>
       {screen.isRenaming && (
         <RenameDialog
           name={track.name}
@@ -123,6 +68,6 @@ export function TrackDetailScreen(props: StackScreenProps<'TrackDetail'>) {
           onCancel={screen.cancelRenaming}
         />
       )}
-    </MapLayout>
+    </>
   );
 }

@@ -17,7 +17,7 @@ export function TrackHeader({track, onRename}: {track: Track; onRename(): void})
     `${formatTrackDate(startedAtMs, formatter)}, ${formatter.formatClockTime(startedAtMs)}`;
 
   return (
-    <Row>
+    <Row paddingLeft="lg" paddingRight="sm" paddingBottom="md">
       <Row flex={1} gap="md">
         <IconTile {...activityStyles[activity]} size={sizes.touchTarget} />
         <TitleBlock

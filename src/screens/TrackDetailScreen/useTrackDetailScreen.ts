@@ -28,12 +28,11 @@ function createOverlays({segments, splits, splitLengthM}: TrackAnalysis, unitLen
 export function useTrackDetailScreen({navigation, route}: StackScreenProps<'TrackDetail'>) {
   const {track} = route.params;
   const {longUnitM} = useFormatter().unitSystem;
-  const {data: analysis, status, refetch} = useTrackAnalysis(track);
+  const {data: analysis, isError, refetch} = useTrackAnalysis(track);
   const saving = useSaveTrack();
   const deletion = useDeleteTrack();
   const sharing = useShareGpx();
   const [isRenaming, setIsRenaming] = useState(false);
-  const [isMapExpanded, setIsMapExpanded] = useState(false);
 
   const overlays = useMemo(
     () => analysis && createOverlays(analysis, longUnitM),
@@ -64,16 +63,14 @@ export function useTrackDetailScreen({navigation, route}: StackScreenProps<'Trac
   return {
     track,
     analysis,
-    status,
+    hasAnalysisFailed: isError,
     camera,
     overlays,
-    isMapExpanded,
     isRenaming,
     hasRenameFailed: saving.isError,
     isSharing: sharing.isPending,
     isDeleted: deletion.isSuccess,
     reloadAnalysis: refetch,
-    toggleMap: () => setIsMapExpanded(!isMapExpanded),
     startRenaming,
     cancelRenaming: () => setIsRenaming(false),
     renameTrack,

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Box, Icon, PressableBox, Row, Text, TitleBlock} from '@components';
 import {FREE_TRACK_LIMIT} from '@domain/Entitlement/featureLocks';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {activityStyles} from '@theme/activityStyles';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {ACTIVITIES, type Activity} from '@types';
 
 interface ActivityPickerProps {
@@ -14,6 +14,7 @@ interface ActivityPickerProps {
 
 export function ActivityPicker({activity, usedFreeTrackCount, onChange}: ActivityPickerProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const quotaText =
     usedFreeTrackCount < FREE_TRACK_LIMIT
       ? t('tracker.freeTracks', {used: usedFreeTrackCount, limit: FREE_TRACK_LIMIT})
@@ -27,7 +28,7 @@ export function ActivityPicker({activity, usedFreeTrackCount, onChange}: Activit
           subtitle={usedFreeTrackCount > 0 ? quotaText : undefined}
         />
       </Row>
-      <Box role="radiogroup" flexDirection="row" gap="sm">
+      <Box role="radiogroup" flexDirection="row" flexWrap="wrap" gap="sm">
         {ACTIVITIES.map(option => {
           const isSelected = option === activity;
           const color = isSelected ? 'primary' : 'textSecondary';
@@ -39,7 +40,8 @@ export function ActivityPicker({activity, usedFreeTrackCount, onChange}: Activit
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => onChange(option)}
-              flex={1}
+              flexGrow={1}
+              flexBasis={isLargeText ? '40%' : 0}
               gap="xs"
               alignItems="center"
               paddingVertical="md"
@@ -48,12 +50,7 @@ export function ActivityPicker({activity, usedFreeTrackCount, onChange}: Activit
               borderColor={isSelected ? 'primary' : 'background'}
               backgroundColor={isSelected ? 'primaryContainer' : 'background'}>
               <Icon name={activityStyles[option].icon} color={color} size={28} />
-              <Text
-                variant="label"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+              <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Text>
             </PressableBox>

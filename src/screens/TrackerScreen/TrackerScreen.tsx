@@ -3,7 +3,7 @@ import {ScrollView} from 'react-native';
 
 import {Banner, Box, Button, Dialog, LocationRequiredBanner, MapLayout, Row} from '@components';
 
-import type {TabScreenProps} from '../screenParams';
+import type {TrackerStackScreenProps} from '../screenParams';
 import {ActivityPicker} from './ActivityPicker';
 import {BatteryNoticeSheet} from './BatteryNoticeSheet';
 import {LiveStats} from './LiveStats';
@@ -11,7 +11,7 @@ import {TrackerMap} from './TrackerMap';
 import {TrackerTopControls} from './TrackerTopControls';
 import {useTrackerScreen} from './useTrackerScreen';
 
-export function TrackerScreen(props: TabScreenProps<'Tracker'>) {
+export function TrackerScreen(props: TrackerStackScreenProps<'TrackerHome'>) {
   const {t} = useTranslation();
   const screen = useTrackerScreen(props);
   const {recording, signal} = screen;

@@ -7,10 +7,10 @@ import {useForegroundStore} from '@hooks/useForegroundStore';
 import {useSettings} from '@hooks/useSettings';
 import type {Activity} from '@types';
 
-import type {TabScreenProps} from '../screenParams';
+import type {TrackerStackScreenProps} from '../screenParams';
 import {useGpsSignal} from './useGpsSignal';
 
-export function useTrackerScreen({navigation}: TabScreenProps<'Tracker'>) {
+export function useTrackerScreen({navigation}: TrackerStackScreenProps<'TrackerHome'>) {
   const {recordingStore} = useContainer();
   const {recording, hasWriteError, ...actions} = useForegroundStore(recordingStore, state => state);
   const {settings, updateSettings} = useSettings();

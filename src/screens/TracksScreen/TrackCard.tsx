@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Box, Icon, Row, SwipeableCard, Text} from '@components';
 import {getTrackDateMs} from '@domain/Track/trackCalendar';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {formatTrackDate, formatTrackDistance} from '@i18n/trackText';
 import {activityStyles} from '@theme/activityStyles';
 import {tones} from '@theme/tones';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import type {Track} from '@types';
 import {joinDetails} from '@utils/text';
 
@@ -22,40 +22,59 @@ interface TrackCardProps {
 export function TrackCard({track, onPress, onDelete}: TrackCardProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const {icon, tone} = activityStyles[track.activity];
   const dateMs = getTrackDateMs(track);
   const dateText = isToday(dateMs) ? t('tracker.list.today') : formatTrackDate(dateMs, formatter);
 
+  const name = (
+    <Text variant="itemTitle" numberOfLines={isLargeText ? 4 : 2} flex={1}>
+      {track.name}
+    </Text>
+  );
+  const description = (
+    <Text variant="detail" color="textSecondary" flexGrow={1} flexShrink={1}>
+      {joinDetails(t(`tracker.activities.${track.activity}`), dateText)}
+    </Text>
+  );
+  const distance = <Text variant="action">{formatTrackDistance(track.distanceM, formatter)}</Text>;
+  const duration = track.movingTimeS > 0 && (
+    <Text variant="detail" color="textSecondary">
+      {formatter.formatStopwatch(track.movingTimeS)}
+    </Text>
+  );
+
   return (
     <Box marginBottom="sm">
       <SwipeableCard onPress={onPress} onDelete={onDelete}>
-        <Row gap="md" padding="md">
-          <TrackThumbnail track={track} />
-          <Box flex={1} gap="xxs" paddingRight="xs">
-            <Row gap="sm" alignItems="baseline">
-              <Text variant="itemTitle" numberOfLines={2} flex={1}>
-                {track.name}
-              </Text>
-              <Text variant="action" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-                {formatTrackDistance(track.distanceM, formatter)}
-              </Text>
+        {isLargeText ? (
+          <Box gap="xs" padding="md">
+            <Row gap="md">
+              <TrackThumbnail track={track} />
+              {name}
             </Row>
-            <Row gap="xs">
-              <Icon name={icon} color={tones[tone].content} size={16} />
-              <Text variant="detail" color="textSecondary" flex={1}>
-                {joinDetails(t(`tracker.activities.${track.activity}`), dateText)}
-              </Text>
-              {track.movingTimeS > 0 && (
-                <Text
-                  variant="detail"
-                  color="textSecondary"
-                  maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-                  {formatter.formatStopwatch(track.movingTimeS)}
-                </Text>
-              )}
+            {distance}
+            <Row flexWrap="wrap" columnGap="md">
+              {description}
+              {duration}
             </Row>
           </Box>
-        </Row>
+        ) : (
+          <Row gap="md" padding="md">
+            <TrackThumbnail track={track} />
+            <Box flex={1} gap="xxs" paddingRight="xs">
+              <Row gap="sm" alignItems="baseline">
+                {name}
+                {distance}
+              </Row>
+              <Row gap="xs">
+                <Icon name={icon} color={tones[tone].content} size={16} />
+                {description}
+                {duration}
+              </Row>
+            </Box>
+          </Row>
+        )}
       </SwipeableCard>
     </Box>
   );

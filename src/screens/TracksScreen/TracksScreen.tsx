@@ -6,13 +6,13 @@ import type {TrackPeriod} from '@domain/Track/trackCalendar';
 import {useFormatter} from '@hooks/useFormatter';
 import {useScrollProps} from '@hooks/useScrollProps';
 
-import type {StackScreenProps} from '../screenParams';
+import type {TrackerStackScreenProps} from '../screenParams';
 import {TrackCard} from './TrackCard';
 import {TracksIllustration} from './TracksIllustration';
 import {useTracksScreen} from './useTracksScreen';
 import {WeekCard} from './WeekCard';
 
-export function TracksScreen(props: StackScreenProps<'Tracks'>) {
+export function TracksScreen(props: TrackerStackScreenProps<'Tracks'>) {
   const {t} = useTranslation();
   const screen = useTracksScreen(props);
   const scrollProps = useScrollProps();

@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Box, Row, Text} from '@components';
 import type {WeekSummary} from '@domain/Track/trackCalendar';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {formatTrackDistance, getTrackDistanceMeasure} from '@i18n/trackText';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {joinDetails} from '@utils/text';
 
+const MIN_CHART_WIDTH = 112;
 const BAR_WIDTH = 12;
 const EMPTY_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 58;
@@ -39,10 +40,7 @@ function DayBar({day, maxDistanceM}: {day: WeekSummary['days'][number]; maxDista
         backgroundColor={isToday ? 'accent' : 'onGuidance'}
         opacity={isEmpty && !isToday ? 0.3 : 1}
       />
-      <Text
-        variant="micro"
-        color="onGuidanceSecondary"
-        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text variant="micro" color="onGuidanceSecondary">
         {formatter.formatDate(date, 'EEEEE').toUpperCase()}
       </Text>
     </Box>
@@ -51,6 +49,7 @@ function DayBar({day, maxDistanceM}: {day: WeekSummary['days'][number]; maxDista
 
 export function WeekCard({week}: {week: WeekSummary}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const formatter = useFormatter();
   const distance = getTrackDistanceMeasure(week.distanceM, formatter);
   const maxDistanceM = Math.max(...week.days.map(day => day.distanceM));
@@ -73,7 +72,7 @@ export function WeekCard({week}: {week: WeekSummary}) {
         <Text variant="label" color="onGuidanceSecondary">
           {`${firstDateText} – ${formatter.formatDate(lastDate, 'd MMM')}`}
         </Text>
-        <Text variant="metric" color="onGuidance" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        <Text variant="metric" color="onGuidance">
           {distance.value}
           <Text variant="section" color="onGuidance">{` ${distance.unit}`}</Text>
         </Text>
@@ -84,7 +83,7 @@ export function WeekCard({week}: {week: WeekSummary}) {
           )}
         </Text>
       </Box>
-      <Row flexGrow={1} flexBasis={112} alignItems="flex-end">
+      <Row flexGrow={1} flexBasis={isLargeText ? '100%' : MIN_CHART_WIDTH} alignItems="flex-end">
         {week.days.map(day => (
           <DayBar key={day.date.getTime()} day={day} maxDistanceM={maxDistanceM} />
         ))}

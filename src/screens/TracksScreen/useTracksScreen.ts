@@ -5,22 +5,27 @@ import {useDeleteTrack} from '@domain/Track/useCases/useDeleteTrack';
 import {useTracks} from '@domain/Track/useCases/useTracks';
 import type {Track} from '@types';
 
-import type {StackScreenProps} from '../screenParams';
+import type {TrackerStackScreenProps} from '../screenParams';
+import {useTodayMs} from './useTodayMs';
 
-export function useTracksScreen({navigation}: StackScreenProps<'Tracks'>) {
+export function useTracksScreen({navigation}: TrackerStackScreenProps<'Tracks'>) {
   const {data: tracks, status, refetch} = useTracks();
   const {mutate: deleteTrack} = useDeleteTrack();
+  const todayMs = useTodayMs();
 
   const sections = useMemo(
     () =>
-      Array.from(groupTracksByPeriod(tracks ?? [], Date.now()), ([period, data]) => ({
+      Array.from(groupTracksByPeriod(tracks ?? [], todayMs), ([period, data]) => ({
         key: String(period),
         period,
         data,
       })),
-    [tracks],
+    [tracks, todayMs],
   );
-  const week = useMemo(() => (tracks?.length ? summarizeWeek(tracks, Date.now()) : null), [tracks]);
+  const week = useMemo(
+    () => (tracks?.length ? summarizeWeek(tracks, todayMs) : null),
+    [tracks, todayMs],
+  );
 
   return {
     status,
@@ -29,8 +34,8 @@ export function useTracksScreen({navigation}: StackScreenProps<'Tracks'>) {
     deleteTrack,
     reloadTracks: refetch,
     openTrack: (track: Track) => navigation.navigate('TrackDetail', {track}),
-    openTracker: () => navigation.popTo('Tabs', {screen: 'Tracker'}),
-    openImportExport: () => navigation.navigate('ImportExport', undefined, {pop: true}),
+    openTracker: () => navigation.popTo('TrackerHome'),
+    openImportExport: () => navigation.navigate('ImportExport'),
     goBack: navigation.goBack,
   };
 }

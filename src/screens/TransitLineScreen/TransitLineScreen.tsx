@@ -1,26 +1,24 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 
 import {
-  Box,
   Card,
   Chip,
+  ChipRow,
   Divider,
   IconButton,
   LineBadge,
   ListRow,
-  Row,
   Screen,
   ScreenScrollView,
   TransitFallback,
 } from '@components';
 import {getLineTitle} from '@i18n/transitText';
 
-import type {StackScreenProps} from '../screenParams';
+import type {TransitStackScreenProps} from '../screenParams';
 import {StopList} from './StopList';
 import {useTransitLineScreen} from './useTransitLineScreen';
 
-export function TransitLineScreen(props: StackScreenProps<'TransitLine'>) {
+export function TransitLineScreen(props: TransitStackScreenProps<'TransitLine'>) {
   const {t} = useTranslation();
   const screen = useTransitLineScreen(props);
 
@@ -32,20 +30,16 @@ export function TransitLineScreen(props: StackScreenProps<'TransitLine'>) {
   return (
     <Screen title={getLineTitle(line, t)} onBack={screen.goBack}>
       {branches.length > 1 && (
-        <Box>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <Row gap="sm" paddingHorizontal="lg" paddingBottom="xs">
-              {branches.map((option, branchIndex) => (
-                <Chip
-                  key={option.name}
-                  label={option.name}
-                  isSelected={option === branch}
-                  onPress={() => screen.selectBranch(branchIndex)}
-                />
-              ))}
-            </Row>
-          </ScrollView>
-        </Box>
+        <ChipRow>
+          {branches.map((option, branchIndex) => (
+            <Chip
+              key={option.name}
+              label={option.name}
+              isSelected={option === branch}
+              onPress={() => screen.selectBranch(branchIndex)}
+            />
+          ))}
+        </ChipRow>
       )}
       <ScreenScrollView>
         <Card>

@@ -6,7 +6,7 @@ import {useCityTransit} from '@domain/Transit/useCases/useCityTransit';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {Place, TransitLine} from '@types';
 
-import type {StackScreenProps} from '../screenParams';
+import type {TransitStackScreenProps} from '../screenParams';
 
 interface Selection {
   branchIndex: number;
@@ -26,7 +26,7 @@ function createLineView(index: TransitIndex, line: TransitLine, selection: Selec
 
 export type LineView = ReturnType<typeof createLineView>;
 
-export function useTransitLineScreen({navigation, route}: StackScreenProps<'TransitLine'>) {
+export function useTransitLineScreen({navigation, route}: TransitStackScreenProps<'TransitLine'>) {
   const {data: transit, isPending} = useCityTransit(route.params.cityId);
   const [selection, setSelection] = useState<Selection>({branchIndex: 0, reversalCount: 0});
   const line = transit?.index.findLine(route.params.lineId);
@@ -37,7 +37,7 @@ export function useTransitLineScreen({navigation, route}: StackScreenProps<'Tran
     selectBranch: (branchIndex: number) => setSelection({branchIndex, reversalCount: 0}),
     reverseDirection: () =>
       setSelection({...selection, reversalCount: selection.reversalCount + 1}),
-    showOnMap: (place: Place) => navigation.popTo('Tabs', {screen: 'Map', params: {place}}),
+    showOnMap: (place: Place) => navigation.navigate('Map', {place}),
     goBack: () => navigation.goBack(),
   };
 }

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
 import {Icon, PressableBox, Row, SegmentedControl, Text} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import type {TransitScreenState} from './useTransitScreen';
 
@@ -12,11 +12,17 @@ const NARROW_WIDTH = 360;
 
 export function CityHeader({cityName, screen}: {cityName: string; screen: TransitScreenState}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {width} = useWindowDimensions();
   const {modes, schematic} = screen;
 
   return (
-    <Row gap="sm" justifyContent="space-between" paddingHorizontal="lg" paddingVertical="sm">
+    <Row
+      columnGap="sm"
+      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+      justifyContent="space-between"
+      paddingHorizontal="lg"
+      paddingVertical="sm">
       <PressableBox
         aria-label={t('transit.city.change', {name: cityName})}
         onPress={() => screen.openSheet({kind: 'cities'})}
@@ -24,11 +30,7 @@ export function CityHeader({cityName, screen}: {cityName: string; screen: Transi
         alignItems="center"
         flexShrink={1}
         minHeight={sizes.touchTarget}>
-        <Text
-          variant={width < NARROW_WIDTH ? 'section' : 'title'}
-          flexShrink={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        <Text variant={width < NARROW_WIDTH ? 'section' : 'title'} flexShrink={1} numberOfLines={2}>
           {cityName}
         </Text>
         <Icon name="expand-more" color="primary" size={26} />

@@ -11,9 +11,9 @@ import {
   Row,
   Text,
 } from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import {sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {getShortStationName} from '@utils/transitNames';
 
 import type {TransitScreenState, TripEnd} from './useTransitScreen';
@@ -40,12 +40,7 @@ function EndField({end, index, screen}: PlannerCardProps & {end: TripEnd}) {
       justifyContent="center"
       minHeight={sizes.touchTarget}>
       <Row flexWrap="wrap">
-        <Text
-          variant="detail"
-          color="textSecondary"
-          minWidth={END_LABEL_WIDTH}
-          paddingRight="sm"
-          maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        <Text variant="detail" color="textSecondary" minWidth={END_LABEL_WIDTH} paddingRight="sm">
           {endLabel}
         </Text>
         <Row gap="sm" maxWidth="100%">
@@ -54,8 +49,7 @@ function EndField({end, index, screen}: PlannerCardProps & {end: TripEnd}) {
             variant={station ? 'itemTitle' : 'body'}
             color={station ? 'text' : 'textSecondary'}
             flexShrink={1}
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+            numberOfLines={2}>
             {stationLabel}
           </Text>
         </Row>
@@ -67,6 +61,7 @@ function EndField({end, index, screen}: PlannerCardProps & {end: TripEnd}) {
 export function PlannerCard({index, screen}: PlannerCardProps) {
   const {t} = useTranslation();
   const {isPlannerLocked} = screen;
+  const isLargeText = useIsLargeText();
 
   return (
     <Card
@@ -83,23 +78,25 @@ export function PlannerCard({index, screen}: PlannerCardProps) {
         <Divider backgroundColor="outline" opacity={0.3} />
         <EndField end="to" index={index} screen={screen} />
       </Box>
-      <IconButton
-        icon="swap-vert"
-        color="primary"
-        label={t('transit.planner.swap')}
-        onPress={screen.swapEnds}
-      />
-      <Button
-        label={t('transit.planner.go')}
-        icon={isPlannerLocked ? 'lock' : undefined}
-        accessibilityHint={isPlannerLocked ? t('transit.planner.lockedHint') : undefined}
-        onPress={screen.openTrip}
-        flexDirection="column"
-        gap="none"
-        minWidth={GO_BUTTON_WIDTH}
-        paddingHorizontal="sm"
-        paddingVertical="sm"
-      />
+      <Box flexDirection={isLargeText ? 'column' : 'row'} alignItems="center">
+        <IconButton
+          icon="swap-vert"
+          color="primary"
+          label={t('transit.planner.swap')}
+          onPress={screen.swapEnds}
+        />
+        <Button
+          label={t('transit.planner.go')}
+          icon={isPlannerLocked ? 'lock' : undefined}
+          accessibilityHint={isPlannerLocked ? t('transit.planner.lockedHint') : undefined}
+          onPress={screen.openTrip}
+          flexDirection="column"
+          gap="none"
+          minWidth={GO_BUTTON_WIDTH}
+          paddingHorizontal="sm"
+          paddingVertical="sm"
+        />
+      </Box>
     </Card>
   );
 }

@@ -6,11 +6,12 @@ import {isCacheStale} from '@domain/Transit/transitService';
 import type {CityTransit} from '@domain/Transit/transitTypes';
 import {useCanDownloadTransit} from '@domain/Transit/useCases/useCanDownloadTransit';
 import {useRefreshCity} from '@domain/Transit/useCases/useRefreshCity';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 
 /** Offers to download an old network again. It is empty unless the download is possible. */
 export function RefreshPrompt({transit}: {transit: CityTransit}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const canDownload = useCanDownloadTransit();
   const refresh = useRefreshCity(transit.network.id);
   const [isDismissed, setIsDismissed] = useState(false);
@@ -20,16 +21,14 @@ export function RefreshPrompt({transit}: {transit: CityTransit}) {
   }
   return (
     <Row
+      flexWrap="wrap"
+      justifyContent="flex-end"
       marginHorizontal="lg"
       marginBottom="xs"
       paddingLeft="lg"
       borderRadius="control"
       backgroundColor="accentContainer">
-      <Text
-        variant="label"
-        flex={1}
-        paddingVertical="sm"
-        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text variant="label" flexGrow={1} flexBasis={isLargeText ? '100%' : 0} paddingVertical="sm">
         {t('transit.refresh.prompt')}
       </Text>
       <Button

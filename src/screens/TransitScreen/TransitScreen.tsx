@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen, ScreenScrollView} from '@components';
 import {useTransitCities} from '@domain/Transit/useCases/useTransitCities';
 
-import type {TabScreenProps} from '../screenParams';
+import type {TransitStackScreenProps} from '../screenParams';
 import {CityView} from './CityView';
 
-export function TransitScreen({navigation}: TabScreenProps<'Transit'>) {
+export function TransitScreen({navigation}: TransitStackScreenProps<'TransitHome'>) {
   const {t} = useTranslation();
   const {cities, selectedCity, selectCity} = useTransitCities();
 

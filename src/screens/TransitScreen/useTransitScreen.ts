@@ -5,9 +5,9 @@ import {convertStationToPlace} from '@domain/Transit/stations';
 import {useCityTransit} from '@domain/Transit/useCases/useCityTransit';
 import type {Station, TransitLine, TransitMode} from '@types';
 
-import type {TabScreenProps} from '../screenParams';
+import type {TransitStackScreenProps} from '../screenParams';
 
-export type TransitNavigation = TabScreenProps<'Transit'>['navigation'];
+export type TransitNavigation = TransitStackScreenProps<'TransitHome'>['navigation'];
 export type TripEnd = 'from' | 'to';
 export type TransitScreenState = ReturnType<typeof useTransitScreen>;
 

@@ -21,7 +21,7 @@ export function Itinerary({result, segments}: {result: TripResult; segments: Tri
   }
 
   return (
-    <Box paddingTop="sm">
+    <Box paddingTop="md">
       {renderWalkRow(result.from, segments[0].from)}
       {segments.map((segment, segmentIndex) => (
         <Fragment key={segment.from.id}>

@@ -5,18 +5,26 @@ import {useTranslation} from 'react-i18next';
 import {Icon, LineBadge, PressableBox, StopRow, Text} from '@components';
 import type {TripSegment} from '@domain/Transit/transitTypes';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {getDirectionText, getLineTitle} from '@i18n/transitText';
 import {sizes} from '@theme/metrics';
+import {joinDetails} from '@utils/text';
 
 export function RideRows({segment}: {segment: TripSegment}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {formatDuration} = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const {line, intermediateStations} = segment;
   const {color} = line;
   const directionText = getDirectionText(segment.headsigns, t);
   const lineAndDirectionText = `${getLineTitle(line, t)} ${directionText}`;
-  const rideText = t('transit.trip.ride', {count: segment.stopCount});
+  const durationText = formatDuration(minutesToSeconds(segment.durationMinutes));
+  // Large text leaves no room for the duration beside the station's name.
+  const rideText = joinDetails(
+    t('transit.trip.ride', {count: segment.stopCount}),
+    isLargeText && durationText,
+  );
 
   return (
     <>
@@ -24,7 +32,7 @@ export function RideRows({segment}: {segment: TripSegment}) {
         <Text variant="section" flex={1}>
           {segment.from.name}
         </Text>
-        <Text variant="itemTitle">{formatDuration(minutesToSeconds(segment.durationMinutes))}</Text>
+        {!isLargeText && <Text variant="itemTitle">{durationText}</Text>}
       </StopRow>
       <StopRow accessible aria-label={lineAndDirectionText} color={color}>
         <LineBadge label={line.ref} color={color} size={22} />
@@ -34,7 +42,7 @@ export function RideRows({segment}: {segment: TripSegment}) {
       </StopRow>
       <StopRow color={color} minHeight={sizes.touchTarget}>
         {intermediateStations.length === 0 ? (
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" flex={1}>
             {rideText}
           </Text>
         ) : (
@@ -47,7 +55,7 @@ export function RideRows({segment}: {segment: TripSegment}) {
             alignItems="center"
             alignSelf="stretch"
             gap="xs">
-            <Text variant="label" color="primary">
+            <Text variant="label" color="primary" flexShrink={1}>
               {rideText}
             </Text>
             <Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="primary" size={20} />

@@ -1,23 +1,24 @@
 import {addMinutes} from 'date-fns/addMinutes';
 import {minutesToSeconds} from 'date-fns/minutesToSeconds';
-import {Fragment} from 'react';
+import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Box, Icon, LineBadge, Row, Text} from '@components';
 import type {TransitTrip} from '@domain/Transit/transitTypes';
 import {useFormatter} from '@hooks/useFormatter';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {joinDetails} from '@utils/text';
 
 export function TripSummary({trip}: {trip: TransitTrip}) {
   const {t} = useTranslation();
   const {formatClockTime, formatDuration} = useFormatter();
-  const arrivalTime = formatClockTime(addMinutes(Date.now(), trip.durationMinutes));
+  // The rider returns to this screen on the way, when the arrival must not have moved.
+  const [departureMs] = useState(Date.now);
+  const arrivalTime = formatClockTime(addMinutes(departureMs, trip.durationMinutes));
 
   return (
-    <Box paddingHorizontal="lg" paddingTop="xs" paddingBottom="md">
+    <Box paddingHorizontal="lg" paddingBottom="md" borderBottomWidth={1} borderColor="divider">
       <Row flexWrap="wrap" justifyContent="space-between" columnGap="md">
-        <Text role="heading" variant="display" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        <Text role="heading" variant="display">
           {formatDuration(minutesToSeconds(trip.durationMinutes))}
         </Text>
         <Row aria-hidden flexWrap="wrap" flexShrink={1}>

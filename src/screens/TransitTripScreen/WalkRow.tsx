@@ -25,14 +25,16 @@ export function WalkRow({text, durationMinutes}: {text: string; durationMinutes?
         borderRadius="tile"
         backgroundColor="background">
         <Icon name="directions-walk" color="textSecondary" size={20} />
-        <Text variant="label" flex={1}>
-          {text}
-        </Text>
-        {durationMinutes !== undefined && (
-          <Text variant="label" color="textSecondary">
-            {formatDuration(minutesToSeconds(durationMinutes))}
+        <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="sm">
+          <Text variant="label" flexShrink={1}>
+            {text}
           </Text>
-        )}
+          {durationMinutes !== undefined && (
+            <Text variant="label" color="textSecondary">
+              {formatDuration(minutesToSeconds(durationMinutes))}
+            </Text>
+          )}
+        </Row>
       </Row>
     </Box>
   );

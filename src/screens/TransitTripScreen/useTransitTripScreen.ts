@@ -7,7 +7,7 @@ import {useCityTransit} from '@domain/Transit/useCases/useCityTransit';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
 import type {Place} from '@types';
 
-import type {StackScreenProps} from '../screenParams';
+import type {TransitStackScreenProps} from '../screenParams';
 
 /** Returns null when the network no longer has one of the stations. */
 function createTripResult(index: TransitIndex, fromStationId: string, toStationId: string) {
@@ -23,7 +23,7 @@ function createTripResult(index: TransitIndex, fromStationId: string, toStationI
 
 export type TripResult = NonNullable<ReturnType<typeof createTripResult>>;
 
-export function useTransitTripScreen({navigation, route}: StackScreenProps<'TransitTrip'>) {
+export function useTransitTripScreen({navigation, route}: TransitStackScreenProps<'TransitTrip'>) {
   const {cityId, fromStationId, toStationId} = route.params;
   const {data: transit, isPending} = useCityTransit(cityId);
   const result = useMemo(
