@@ -1,6 +1,7 @@
 import {randomLcg} from 'd3-random';
 
 import {createIndexedRoute} from '@domain/Navigation/indexedRoute';
+import {isRenaming} from '@domain/Navigation/maneuvers';
 import {CAPITAL_POSITION} from '@utils/geo';
 
 import {getRandomPosition} from '../../tools/common/randomPosition';
@@ -59,7 +60,8 @@ async function replayTrip(routingService, seed: number) {
     seed,
     states: events.flatMap(({state}) => state ?? []),
     silentStepIndexes: route.steps
-      .filter(step => !isAtArrival(step) && !spokenSteps.includes(step))
+      .filter(step => !isRenaming(route, step.index) && !isAtArrival(step))
+      .filter(step => !spokenSteps.includes(step))
       .map(step => step.index),
     turns: announcements
       .filter(({step}) => step.departBearingDeg === undefined)

@@ -5,10 +5,12 @@ import type {Language, Step} from '@types';
 import {getCompassPoint} from '@utils/compassPoint';
 
 import {describeStep, type StepText} from '../Routing/stepText';
-import type {Announcement, ManeuverAnnouncement} from './navigationTypes';
+import type {Announcement, ContinueAnnouncement, ManeuverAnnouncement} from './navigationTypes';
 import {expandAbbreviations, getSpokenRoadName} from './spokenNames';
 
 const SHORT_UNIT_ROUNDING = 50;
+/** From this many kilometres or miles, a distance is spoken as a whole number. */
+const MIN_WHOLE_LONG_VALUE = 3;
 
 function lowerFirstLetter(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
@@ -21,11 +23,14 @@ function formatSpokenDistance(distanceM: number, t: TFunction, formatter: Format
   if (shortValue < 1000) {
     return `${shortValue} ${t(`navigation.unit.${shortUnit}`)}`;
   }
-  const longValue = Math.round((distanceM / longUnitM) * 10) / 10;
+  const exactValue = distanceM / longUnitM;
+  const longValue =
+    exactValue < MIN_WHOLE_LONG_VALUE ? Math.round(exactValue * 10) / 10 : Math.round(exactValue);
   if (longValue === 1) {
     return t(`navigation.speech.singleUnit.${longUnit}`);
   }
-  const value = formatter.formatNumber(longValue, Number.isInteger(longValue) ? 0 : 1);
+  // Some engines read the "1.200" of es-AR as a decimal, so whole numbers are not grouped.
+  const value = Number.isInteger(longValue) ? longValue : formatter.formatNumber(longValue, 1);
   return `${value} ${t(`navigation.unit.${longUnit}`)}`;
 }
 
@@ -58,6 +63,23 @@ function formatManeuver(
   });
 }
 
+function formatContinue(
+  {road, distanceM}: ContinueAnnouncement,
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  const name = getSpokenRoadName(road);
+  const instruction = name
+    ? t('navigation.speech.continueOn', {road: name})
+    : t('navigation.speech.continue');
+  return distanceM === null
+    ? instruction
+    : t('navigation.speech.forDistance', {
+        instruction,
+        distance: formatSpokenDistance(distanceM, t, formatter),
+      });
+}
+
 function formatAnnouncement(
   announcement: Announcement,
   t: TFunction,
@@ -66,6 +88,8 @@ function formatAnnouncement(
   switch (announcement.type) {
     case 'maneuver':
       return formatManeuver(announcement, t, formatter);
+    case 'continue':
+      return formatContinue(announcement, t, formatter);
     case 'stop_reached':
     case 'arrived':
       return t(`navigation.speech.${announcement.type}.${announcement.side ?? 'ahead'}`);

@@ -1,6 +1,8 @@
 import type {Route, Step, TravelMode} from '@types';
+import {clampNumber} from '@utils/number';
 import {KMH_PER_MPS} from '@utils/speed';
 
+import {getApproachM, getNextManeuver, getPreviousManeuver, isRenaming} from './maneuvers';
 import type {Announcement, NavSession} from './navigationTypes';
 import {hasFollowedRoute} from './progress';
 import {OFF_ROUTE_DISTANCE_M} from './routeMatching';
@@ -15,7 +17,14 @@ const HIGH_SPEED_MPS = 90 / KMH_PER_MPS;
 const MAX_TRIGGER_OVERSHOOT_M = 40;
 /** The instruction at the turn starts this long before it, so that it ends in time. */
 const TURN_LEAD_S = 3;
+/** On a motorway, a longer lead would cut off the announcement at 150 m before its direction. */
+const MAX_TURN_LEAD_M = 60;
 const MAX_CHAINED_STEP_COUNT = 2;
+
+/** On a step this long, the user is told how far to continue. */
+const MIN_LONG_STEP_M = 5000;
+/** "Continue" keeps this far from the announcements around it, so that none is cut short. */
+const CONTINUE_CLEARANCE_M = 200;
 
 interface ModeThresholds {
   /** At low speed, the instruction at the turn is given at this distance. */
@@ -31,19 +40,17 @@ const THRESHOLDS: Record<TravelMode, ModeThresholds> = {
   walk: {minTurnLeadM: 20, chainDistanceM: 50, minApproachM: 25},
 };
 
-function getChainedSteps({mode, steps}: Route, stepIndex: number): Step[] {
-  const {chainDistanceM, minApproachM} = THRESHOLDS[mode];
+function getChainedSteps(route: Route, stepIndex: number): Step[] {
+  const {chainDistanceM, minApproachM} = THRESHOLDS[route.mode];
   const chainedSteps: Step[] = [];
-  let step = steps[stepIndex];
-  let maxDistanceM = chainDistanceM;
-  while (
-    step.maneuver !== 'arrive' &&
-    step.distanceM < maxDistanceM &&
-    chainedSteps.length < MAX_CHAINED_STEP_COUNT
-  ) {
-    step = steps[step.index + 1];
+  let step = route.steps[stepIndex];
+  while (step.maneuver !== 'arrive' && chainedSteps.length < MAX_CHAINED_STEP_COUNT) {
+    step = getNextManeuver(route, step.index);
+    const maxApproachM = chainedSteps.length === 0 ? chainDistanceM : minApproachM;
+    if (getApproachM(route, step.index) >= maxApproachM) {
+      break;
+    }
     chainedSteps.push(step);
-    maxDistanceM = minApproachM;
   }
   return chainedSteps;
 }
@@ -55,12 +62,14 @@ export function createTurnAnnouncement(route: Route, stepIndex: number): Announc
 }
 
 /** Whether an earlier announcement chains the step and leaves no time to repeat it. */
-function isSpokenOnlyInChain({mode, steps}: Route, stepIndex: number): boolean {
+function isSpokenOnlyInChain(route: Route, stepIndex: number): boolean {
   let shortStepCount = 0;
-  for (let index = stepIndex - 1; index >= 0 && steps[index].maneuver !== 'arrive'; index--) {
-    if (steps[index].distanceM >= THRESHOLDS[mode].minApproachM) {
-      break;
-    }
+  let step = route.steps[stepIndex];
+  while (
+    step.departBearingDeg === undefined &&
+    getApproachM(route, step.index) < THRESHOLDS[route.mode].minApproachM
+  ) {
+    step = getPreviousManeuver(route, step.index);
     shortStepCount++;
   }
   // A run of short steps is spoken in groups: one step and those chained to it.
@@ -72,26 +81,30 @@ interface DueAnnouncement {
   triggerM: number;
 }
 
+function getTriggersM({motion}: NavSession): number[] {
+  return (motion?.speedMps ?? 0) > HIGH_SPEED_MPS ? HIGH_SPEED_TRIGGERS_M : TRIGGERS_M;
+}
+
 /** Returns the announcement of the next manoeuvre that is due and not yet made, if any. */
 export function findDueAnnouncement(session: NavSession): DueAnnouncement | null {
   const {indexedRoute, currentStep, offsetM, announcedTriggerM, motion} = session;
   const {route, stepOffsetsM} = indexedRoute;
-  const step = route.steps[currentStep + 1];
+  const step = getNextManeuver(route, currentStep);
   const remainingM = stepOffsetsM[step.index] - offsetM;
   const speedMps = motion?.speedMps ?? 0;
   if (remainingM < 0 || announcedTriggerM === AT_TURN_TRIGGER_M) {
     return null;
   }
 
-  if (remainingM <= Math.max(THRESHOLDS[route.mode].minTurnLeadM, speedMps * TURN_LEAD_S)) {
+  const {minTurnLeadM} = THRESHOLDS[route.mode];
+  if (remainingM <= clampNumber(speedMps * TURN_LEAD_S, minTurnLeadM, MAX_TURN_LEAD_M)) {
     return step.maneuver === 'arrive' || isSpokenOnlyInChain(route, step.index)
       ? null
       : {announcement: createTurnAnnouncement(route, step.index), triggerM: AT_TURN_TRIGGER_M};
   }
 
-  const triggersM = speedMps > HIGH_SPEED_MPS ? HIGH_SPEED_TRIGGERS_M : TRIGGERS_M;
-  const triggerM = triggersM.find(distanceM => remainingM <= distanceM);
-  const approachM = route.steps[currentStep].distanceM;
+  const triggerM = getTriggersM(session).find(distanceM => remainingM <= distanceM);
+  const approachM = getApproachM(route, step.index);
   if (triggerM === undefined || triggerM >= announcedTriggerM || triggerM > approachM) {
     return null;
   }
@@ -101,6 +114,28 @@ export function findDueAnnouncement(session: NavSession): DueAnnouncement | null
     .filter(({maneuver}) => maneuver !== 'arrive');
   const chainedSteps = triggerM === NEAR_TRIGGER_M ? nearChain : [];
   return {announcement: {type: 'maneuver', step, distanceM, chainedSteps}, triggerM};
+}
+
+/** Returns "Continue on ..." once for a renamed or long road, while no manoeuvre is near. */
+export function findContinueAnnouncement(session: NavSession): Announcement | null {
+  const {indexedRoute, currentStep, offsetM, hasAnnouncedRoad} = session;
+  const {route, stepOffsetsM} = indexedRoute;
+  const step = route.steps[currentStep];
+  const stepRemainingM = stepOffsetsM[currentStep + 1] - offsetM;
+  const isLong = stepRemainingM >= MIN_LONG_STEP_M;
+  const isWorthAnnouncing =
+    isRenaming(route, currentStep) ||
+    (isLong && step.departBearingDeg === undefined && !step.ferry);
+  if (hasAnnouncedRoad || !isWorthAnnouncing) {
+    return null;
+  }
+
+  const nextIndex = getNextManeuver(route, currentStep).index;
+  const sinceManeuverM = offsetM - stepOffsetsM[getPreviousManeuver(route, nextIndex).index];
+  const untilTriggerM = stepOffsetsM[nextIndex] - offsetM - Math.max(...getTriggersM(session));
+  return Math.min(sinceManeuverM, untilTriggerM) < CONTINUE_CLEARANCE_M
+    ? null
+    : {type: 'continue', road: step, distanceM: isLong ? stepRemainingM : null};
 }
 
 /** A driver is already moving, so their departure matters only with a manoeuvre at hand. */

@@ -3,6 +3,7 @@ import {getDistanceM} from '@utils/geo';
 
 import {
   createTurnAnnouncement,
+  findContinueAnnouncement,
   findDueAnnouncement,
   getRerouteAnnouncements,
 } from './announcementTiming';
@@ -28,12 +29,12 @@ function createNavSession(route: Route): NavSession {
     legIndex: 0,
     offsetM: 0,
     isOnRoute: false,
-
     offRouteSinceMs: null,
     rerouteRetryAtMs: null,
     rerouteFailureCount: 0,
     remainingVia: route.via,
     announcedTriggerM: Infinity,
+    hasAnnouncedRoad: false,
     motion: null,
     ignoredJump: null,
     travelledM: 0,
@@ -118,10 +119,14 @@ function isRerouteDue(session: NavSession, nowMs: number): boolean {
   );
 }
 
-function announceNextManeuver(session: NavSession): NavUpdate {
+function makeDueAnnouncement(session: NavSession): NavUpdate {
   const due = findDueAnnouncement(session);
-  return due
-    ? createUpdate({...session, announcedTriggerM: due.triggerM}, [due.announcement])
+  if (due) {
+    return createUpdate({...session, announcedTriggerM: due.triggerM}, [due.announcement]);
+  }
+  const continueAnnouncement = findContinueAnnouncement(session);
+  return continueAnnouncement
+    ? createUpdate({...session, hasAnnouncedRoad: true}, [continueAnnouncement])
     : createUpdate(session);
 }
 
@@ -141,7 +146,7 @@ export function updateNavSession(previous: NavSession, fix: Fix): NavUpdate {
       return completeLeg(session);
     }
     if (session.isOnRoute) {
-      return announceNextManeuver(returnToGuiding(session));
+      return makeDueAnnouncement(returnToGuiding(session));
     }
   }
   return isRerouteDue(session, fix.timestampMs) ? requestReroute(session) : createUpdate(session);

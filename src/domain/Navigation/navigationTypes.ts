@@ -1,4 +1,4 @@
-import type {Fix, LatLon, Place, Route, Side, Step} from '@types';
+import type {Fix, LatLon, Place, RoadLabel, Route, Side, Step} from '@types';
 
 import type {RouteRequest} from '../Routing/routingTypes';
 
@@ -32,7 +32,7 @@ export type NavState = 'guiding' | 'rerouting' | 'arrived' | 'ended';
 export interface NavSession {
   indexedRoute: IndexedRoute;
   state: NavState;
-  /** Index of the step being travelled. The next manoeuvre is that of the following step. */
+  /** Index of the step being travelled. */
   currentStep: number;
   legIndex: number;
   /** Progress along the route. It never decreases. */
@@ -47,6 +47,8 @@ export interface NavSession {
   remainingVia: LatLon[];
   /** Smallest trigger distance announced for the next manoeuvre: 0 at the turn, Infinity at first. */
   announcedTriggerM: number;
+  /** Whether "Continue on ..." was announced for the current step. */
+  hasAnnouncedRoad: boolean;
   motion: Motion | null;
   /** The previous fix, if it was ignored as a jump. */
   ignoredJump: Fix | null;
@@ -65,12 +67,20 @@ export interface ManeuverAnnouncement {
   chainedSteps: Step[];
 }
 
+export interface ContinueAnnouncement {
+  type: 'continue';
+  road: RoadLabel;
+  /** Null unless the road is long. */
+  distanceM: number | null;
+}
+
 export type ArrivalAnnouncement =
   | {type: 'stop_reached' | 'arrived'; side: Side | undefined}
   | {type: 'road_ends'; distanceM: number; bearingDeg: number};
 
 export type Announcement =
   | ManeuverAnnouncement
+  | ContinueAnnouncement
   | ArrivalAnnouncement
   | {type: 'rerouted' | 'off_route'};
 

@@ -1,6 +1,7 @@
 import type {Fix, Step} from '@types';
 import {getDistanceM} from '@utils/geo';
 
+import {getNextManeuver} from './maneuvers';
 import {isMoving, updateMotion} from './motion';
 import type {NavSession} from './navigationTypes';
 import {isInDepartureGap, matchRouteOffsetM} from './routeMatching';
@@ -20,7 +21,7 @@ export function getUpcomingStep({indexedRoute, currentStep, offsetM}: NavSession
   const isUTurnPending =
     route.steps[currentStep].maneuver === 'u_turn' &&
     offsetM < stepOffsetsM[currentStep] + MANEUVER_CLEARANCE_M;
-  return route.steps[isUTurnPending ? currentStep : currentStep + 1];
+  return isUTurnPending ? route.steps[currentStep] : getNextManeuver(route, currentStep);
 }
 
 function advanceStep(session: NavSession): NavSession {
@@ -33,9 +34,12 @@ function advanceStep(session: NavSession): NavSession {
   ) {
     currentStep++;
   }
-  return currentStep === session.currentStep
-    ? session
-    : {...session, currentStep, announcedTriggerM: Infinity};
+  if (currentStep === session.currentStep) {
+    return session;
+  }
+  const hasPassedManeuver = currentStep >= getNextManeuver(route, session.currentStep).index;
+  const announcedTriggerM = hasPassedManeuver ? Infinity : session.announcedTriggerM;
+  return {...session, currentStep, announcedTriggerM, hasAnnouncedRoad: false};
 }
 
 /** Records where an accepted fix puts the user. It leaves every decision to the caller. */
@@ -64,7 +68,6 @@ export function updateProgress(previous: NavSession, fix: Fix): NavSession {
     ...session,
     offsetM,
     isOnRoute: true,
-
     offRouteSinceMs: null,
     // Progress along the line is free of the noise that inflates distances between fixes.
     travelledM: previous.isOnRoute

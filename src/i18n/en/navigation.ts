@@ -13,6 +13,9 @@ export const navigation = {
   speech: {
     inDistance: 'In {{distance}}, {{instruction}}',
     then: 'then {{instruction}}',
+    continue: 'Continue',
+    continueOn: 'Continue on {{road}}',
+    forDistance: '{{instruction}} for {{distance}}',
     singleUnit: {km: 'one kilometre', mi: 'one mile'},
     stop_reached: {
       left: 'You have reached your stop, on the left',
@@ -39,6 +42,7 @@ export const navigation = {
     leftRoad: 'You left {{road}}',
     leftRoute: 'You left the route',
     keepGoing: 'Keep going',
+    keepGoingOn: 'Keep going on {{road}}',
     rerouteFailed: 'No route from here yet. Still trying',
     lanes: 'Use lane {{lanes}} of {{laneCount}}, counting from the left',
   },

@@ -15,6 +15,9 @@ export const navigation: typeof english = {
   speech: {
     inDistance: 'En {{distance}}, {{instruction}}',
     then: 'después {{instruction}}',
+    continue: 'Seguí',
+    continueOn: 'Seguí por {{road}}',
+    forDistance: '{{instruction}} durante {{distance}}',
     singleUnit: {km: 'un kilómetro', mi: 'una milla'},
     stop_reached: {
       left: 'Llegaste a tu parada, a la izquierda',
@@ -28,7 +31,7 @@ export const navigation: typeof english = {
     },
     road_ends: 'El camino termina acá. Tu destino está a {{distance}} hacia el {{direction}}',
     rerouted: 'Recalculando',
-    off_route: 'Saliste de la ruta y todavía no hay una nueva',
+    off_route: 'Te desviaste y todavía no hay una ruta nueva',
   },
   notification: {
     title: 'Navegando a {{destination}}',
@@ -38,9 +41,10 @@ export const navigation: typeof english = {
     then: 'Después',
     now: 'Ahora',
     rerouting: 'Recalculando…',
-    leftRoad: 'Saliste de {{road}}',
-    leftRoute: 'Saliste de la ruta',
+    leftRoad: 'Dejaste {{road}}',
+    leftRoute: 'Te desviaste del recorrido',
     keepGoing: 'Seguí avanzando',
+    keepGoingOn: 'Seguí por {{road}}',
     rerouteFailed: 'Todavía no hay ruta desde acá. Reintentando',
     lanes: 'Usá el carril {{lanes}} de {{laneCount}}, contando desde la izquierda',
   },

@@ -10,7 +10,7 @@ export const planner: typeof english = {
   addStop: 'Agregar una parada',
   removeStop: 'Quitar la parada {{stopNumber}}',
   mode: {label: 'Medio de transporte', car: 'Auto', walk: 'A pie'},
-  avoid: {label: 'Evitar', toll: 'Peajes', unpaved: 'Ripio', ferry: 'Ferris'},
+  avoid: {label: 'Evitar', toll: 'Peajes', unpaved: 'Ripio', ferry: 'Ferry'},
   arriveAt: 'llegás {{time}}',
   fact: {
     tollOn: 'Peaje en {{road}}',
@@ -20,7 +20,7 @@ export const planner: typeof english = {
     noGravel: 'Sin ripio',
     unmappedSurface: '{{distance}} sin datos de calzada',
     ferries_one: 'Ferry',
-    ferries_other: '{{count}} ferris',
+    ferries_other: '{{count}} cruces en ferry',
     borders_one: 'Paso fronterizo',
     borders_other: '{{count}} pasos fronterizos',
     fuelGap: '{{distance}} sin combustible en el mapa',

@@ -8,6 +8,7 @@ import {createMarkerOverlay, type Marker} from '@domain/MapStyle/overlays/marker
 import {createPuckOverlay} from '@domain/MapStyle/overlays/positionOverlays';
 import {getFollowCamera, getMidwayOffsetM, predictPose} from '@domain/Navigation/followCamera';
 import {getRemainingBounds, locateOnRoute} from '@domain/Navigation/indexedRoute';
+import {getNextManeuver} from '@domain/Navigation/maneuvers';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {isSessionActive} from '@domain/Navigation/navSession';
 import {createRouteDrawing} from '@domain/Navigation/routeDrawing';
@@ -73,7 +74,7 @@ export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: Guida
   const {indexedRoute, remainingVia} = session;
   const isActive = isSessionActive(session);
   const isFollowing = isActive && cameraMode === 'follow';
-  const nextStep = indexedRoute.route.steps[session.currentStep + 1];
+  const nextStep = getNextManeuver(indexedRoute.route, session.currentStep);
   const nextTurn = session.state === 'guiding' && nextStep.maneuver !== 'arrive' ? nextStep : null;
   const camera = useGuidanceCamera(session, cameraMode, mapProps.insets);
   const {position, bearingDeg} = predictPose(session, 0);

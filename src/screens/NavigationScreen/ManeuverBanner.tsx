@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Box, Card, LaneIcon, ManeuverIcon, Row} from '@components';
+import {getApproachM, getNextManeuver} from '@domain/Navigation/maneuvers';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {getRemainingStops} from '@domain/Navigation/navSession';
 import {getUpcomingStep} from '@domain/Navigation/progress';
@@ -46,7 +47,7 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
   const {language, formatDistance, getDistanceMeasure} = useFormatter();
   const {route, stepOffsetsM} = session.indexedRoute;
   const step = getUpcomingStep(session);
-  const followingStep = step.maneuver === 'arrive' ? null : route.steps[step.index + 1];
+  const followingStep = step.maneuver === 'arrive' ? null : getNextManeuver(route, step.index);
   const remainingM = stepOffsetsM[step.index] - session.offsetM;
   const {value, unit} =
     remainingM < NOW_DISTANCE_M
@@ -102,7 +103,9 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
             flex={1}>
             {getStepTitle(followingStep)}
           </GuidanceText>
-          <GuidanceText color="onGuidanceSecondary">{formatDistance(step.distanceM)}</GuidanceText>
+          <GuidanceText color="onGuidanceSecondary">
+            {formatDistance(getApproachM(route, followingStep.index))}
+          </GuidanceText>
         </BannerFooter>
       )}
     </Card>

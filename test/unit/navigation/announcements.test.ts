@@ -1,3 +1,4 @@
+import {getUpcomingStep} from '@domain/Navigation/progress';
 import {expandAbbreviations, getSpokenRoadName} from '@domain/Navigation/spokenNames';
 
 import {buildRoute, RIGHT_TURN_ROUTE, startGuidance} from './guidanceFixtures';
@@ -124,6 +125,14 @@ describe('announcement timing', () => {
     expect(guidance.utterances).toEqual(['Head north']);
   });
 
+  it('leaves time for the announcement at 150 m on a motorway', () => {
+    const guidance = startGuidance(HIGHWAY_ROUTE);
+
+    guidance.moveTo([0, 4930], 120 / 3.6);
+
+    expect(guidance.utterances.at(-1)).toBe('In 150 metres, turn left onto Ruta Nacional 40');
+  });
+
   it('makes all four announcements before the turn at 130 km/h', () => {
     const guidance = startGuidance(HIGHWAY_ROUTE);
 
@@ -131,6 +140,78 @@ describe('announcement timing', () => {
 
     expect(guidance.utterances.filter(text => text.includes('Ruta Nacional 40'))).toHaveLength(4);
   });
+});
+
+describe('a road that changes its name', () => {
+  function buildRenamedRoute(renamingM: number) {
+    return buildRoute([
+      [0, 0, {streetName: 'Cerrito'}],
+      [0, renamingM, {maneuver: 'straight', streetName: 'Lima'}],
+      [0, 3000, {maneuver: 'right', streetName: 'Chile'}],
+      [1000, 3000],
+    ]);
+  }
+
+  it('is announced once, where it begins', () => {
+    const guidance = startGuidance(buildRenamedRoute(1000));
+
+    guidance.moveTo([0, 990]);
+    expect(guidance.utterances.slice(1)).toEqual([]);
+
+    guidance.moveTo([0, 2000]);
+    expect(guidance.utterances.slice(1)).toEqual(['Continue on Lima']);
+  });
+
+  it('leaves only the announcements of a turn that follows closely', () => {
+    const guidance = startGuidance(buildRenamedRoute(2580));
+
+    guidance.moveTo([0, 3000]);
+
+    expect(guidance.utterances.slice(1)).toEqual([
+      'In 500 metres, turn right onto Chile',
+      'In 150 metres, turn right onto Chile',
+      'Turn right onto Chile',
+    ]);
+  });
+
+  it('is not chained to the turn before it', () => {
+    const guidance = startGuidance(
+      buildRoute([
+        [0, 0],
+        [0, 1000, {maneuver: 'right', streetName: 'Tucumán'}],
+        [80, 1000, {maneuver: 'straight', streetName: 'Lavalle'}],
+        [2000, 1000],
+      ]),
+    );
+
+    guidance.moveTo([0, 1000]);
+
+    expect(guidance.utterances.at(-1)).toBe('Turn right onto Tucumán');
+  });
+
+  it('is not the upcoming manoeuvre', () => {
+    const {session} = startGuidance(buildRenamedRoute(1000));
+
+    expect(getUpcomingStep(session).streetName).toBe('Chile');
+  });
+});
+
+it('says how far to continue after a turn onto a long road', () => {
+  const guidance = startGuidance(
+    buildRoute([
+      [0, 0],
+      [0, 1000, {maneuver: 'left', routeRef: 'RN 5'}],
+      [-120_000, 1000],
+    ]),
+  );
+
+  guidance.moveTo([0, 1000]);
+  guidance.moveTo([-1000, 1000]);
+
+  expect(guidance.utterances.slice(-2)).toEqual([
+    'Turn left onto Ruta Nacional 5',
+    'Continue on Ruta Nacional 5 for 120 kilometres',
+  ]);
 });
 
 describe('spoken text', () => {
