@@ -1,4 +1,4 @@
-import {act, cleanup, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import type {Services} from '@services';
 import {type AppContainer, getAppContainer} from '@store/createAppContainer';
@@ -26,10 +26,7 @@ interface RenderOptions extends DeviceSetup {
 const sampleContents = loadSampleContents();
 const containers: AppContainer[] = [];
 
-afterEach(async () => {
-  await act(async () => cleanup());
-  containers.splice(0).forEach(({queryClient}) => queryClient.clear());
-});
+afterEach(() => containers.splice(0).forEach(({queryClient}) => queryClient.clear()));
 
 async function launchApp(storages: DeviceStorages, options: RenderOptions) {
   const standIns = createStandIns({
