@@ -31,6 +31,7 @@ export const lightColors = {
   scrim: '#0E1C2B66',
   transparent: 'transparent',
   cardBorder: 'transparent',
+  segmentBorder: 'transparent',
   white: '#FFFFFF',
   sky: '#08467A',
 };
@@ -68,6 +69,7 @@ export const darkColors: typeof lightColors = {
   scrim: '#00000099',
   transparent: 'transparent',
   cardBorder: '#26384B',
+  segmentBorder: '#4D6885',
   white: '#FFFFFF',
   sky: '#08467A',
 };

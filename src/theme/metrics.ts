@@ -27,17 +27,12 @@ export const sizes = {
   mapButton: 48,
   segmentedControl: 48,
   chip: 36,
-  chipHitSlop: 6,
   tag: 26,
   listRow: 64,
   iconContainer: 40,
   icon: 24,
   tabBar: 64,
-  tabIndicator: {
-    width: 52,
-    height: 32,
-    radius: 12,
-  },
+  tabIndicator: {width: 52, height: 32},
   screenGutter: 16,
 };
 

@@ -1,3 +1,4 @@
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {sizes} from '@theme/metrics';
 import type {ThemeColor} from '@theme/theme';
 
@@ -16,6 +17,7 @@ const BUTTON_COLORS = {
 export interface ButtonProps extends Omit<PressableBoxProps, 'children'> {
   label: string;
   variant?: keyof typeof BUTTON_COLORS;
+  /** Omitted with large text, where the label needs the width. */
   icon?: IconName;
   /** 48 high instead of 56. */
   isCompact?: boolean;
@@ -32,6 +34,7 @@ export function Button({
   ...boxProps
 }: ButtonProps) {
   const {fill, content} = BUTTON_COLORS[variant];
+  const isLargeText = useIsLargeText();
 
   return (
     <PressableBox
@@ -49,7 +52,7 @@ export function Button({
       backgroundColor={fill}
       {...boxProps}>
       {isLoading && <Spinner color={content} />}
-      {icon && !isLoading && <Icon name={icon} color={content} size={22} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} color={content} size={22} />}
       <Text variant="action" color={content} textAlign="center" flexShrink={1}>
         {label}
       </Text>

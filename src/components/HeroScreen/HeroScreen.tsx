@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, StatusBar, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {radii, spacing} from '@theme/metrics';
 
 import {Box} from '../Box/Box';
@@ -15,15 +16,25 @@ const MIN_SCENERY_WINDOW_HEIGHT = 700;
 interface HeroScreenProps extends PropsWithChildren {
   /** Centred in the sky. */
   hero: ReactNode;
+  /** Fixed at the bottom. With large text it would fill the screen, so it scrolls instead. */
   footer?: ReactNode;
 }
 
 /** A full screen with the Andes landscape above its content. */
 export function HeroScreen({hero, footer, children}: HeroScreenProps) {
   const {top, left, right} = useSafeAreaInsets();
-  const hasScenery = useWindowDimensions().height >= MIN_SCENERY_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const hasScenery = useWindowDimensions().height >= MIN_SCENERY_WINDOW_HEIGHT && !isLargeText;
   const paddingBottom = (hasScenery ? LANDSCAPE_HEIGHT : radii.sheet) + spacing.md;
   const sideInsets = {marginLeft: left, marginRight: right};
+
+  const actions = (
+    <ScreenFooter backgroundColor="background" borderTopWidth={0}>
+      <Box gap="xs" style={sideInsets}>
+        {footer}
+      </Box>
+    </ScreenFooter>
+  );
 
   return (
     <Box flex={1} backgroundColor="background">
@@ -49,12 +60,9 @@ export function HeroScreen({hero, footer, children}: HeroScreenProps) {
             {children}
           </Box>
         </SheetPanel>
+        {isLargeText && actions}
       </ScrollView>
-      <ScreenFooter backgroundColor="background" borderTopWidth={0}>
-        <Box gap="xs" style={sideInsets}>
-          {footer}
-        </Box>
-      </ScreenFooter>
+      {!isLargeText && actions}
     </Box>
   );
 }

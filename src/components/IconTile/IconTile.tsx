@@ -6,7 +6,7 @@ import {Icon, type IconName} from '../Icon/Icon';
 
 const ICON_TO_TILE_RATIO = 0.55;
 
-interface IconTileProps {
+export interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   /** A solid fill behind a white icon, instead of a tone. */

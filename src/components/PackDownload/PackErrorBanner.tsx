@@ -16,13 +16,14 @@ export function PackErrorBanner() {
     return null;
   }
   const size = targetManifest && formatByteCount(getRequiredBytes(targetManifest.files));
+  const cause = t(`mapPack.errors.${failure.code}`, {size});
 
   return (
     <Banner
       icon="error-outline"
       tone="danger"
       title={t('mapPack.failedTitle')}
-      message={t(`mapPack.errors.${failure.code}`, {size})}
+      message={failure.code === 'download_failed' ? `${cause} ${t('mapPack.resumeHint')}` : cause}
       action={{label: t('common.retry'), icon: 'refresh', onPress: failure.retryOperation}}
     />
   );

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {useMapPack} from '@domain/MapPack/useCases/useMapPack';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useServices} from '@hooks/useServices';
 
 import {Box} from '../Box/Box';
 import {Button} from '../Button/Button';
 import {Card} from '../Card/Card';
-import {IconTile} from '../IconTile/IconTile';
 import {ListRow} from '../ListRow/ListRow';
 import {ProgressBar} from '../ProgressBar/ProgressBar';
 import {Text} from '../Text/Text';
@@ -20,10 +20,14 @@ export function PackProgressCard() {
   const {formatByteCount} = useFormatter();
   const {state, progress, cancelDownload} = useMapPack();
   const {keepAwake} = useServices();
+  const isLargeText = useIsLargeText();
 
   // iOS suspends the app, and with it the download, when the screen locks.
   useEffect(() => {
-    keepAwake.setKeepAwake(state === 'downloading');
+    if (state !== 'downloading') {
+      return;
+    }
+    keepAwake.setKeepAwake(true);
     return () => keepAwake.setKeepAwake(false);
   }, [keepAwake, state]);
 
@@ -43,19 +47,22 @@ export function PackProgressCard() {
           subtitle: t('mapPack.onPhone'),
         };
 
+  const percentText = (
+    <Text variant="action" color="primary">
+      {Math.floor(fraction * 100)}%
+    </Text>
+  );
+
   return (
     <Card paddingTop="sm" paddingBottom="lg">
       <ListRow
         {...texts}
         paddingHorizontal="lg"
-        leading={<IconTile icon="map" size={48} />}
-        trailing={
-          <Text variant="action" color="primary">
-            {Math.floor(fraction * 100)}%
-          </Text>
-        }
+        tile={{icon: 'map', size: 48}}
+        trailing={!isLargeText && percentText}
       />
       <Box gap="md" marginTop="sm" paddingHorizontal="lg">
+        {isLargeText && percentText}
         <ProgressBar label={texts.title} fraction={fraction} />
         <PackPartChecklist pendingPaths={isComplete ? [] : progress?.pendingPaths} />
         {state === 'downloading' && (

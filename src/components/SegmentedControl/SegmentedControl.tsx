@@ -53,15 +53,12 @@ export function SegmentedControl<Value extends string | number>({
               paddingHorizontal="sm"
               paddingVertical="xxs"
               borderRadius="tile"
+              borderWidth={1}
+              borderColor={isSelected ? 'segmentBorder' : 'transparent'}
               backgroundColor={isSelected ? 'surfaceFloating' : 'transparent'}
               style={isSelected && shadows.card}>
               {option.icon && !isLargeText && <Icon name={option.icon} color={color} size={18} />}
-              <Text
-                variant="label"
-                color={color}
-                textAlign="center"
-                flexShrink={1}
-                marginHorizontal="xxs">
+              <Text variant="label" color={color} textAlign="center" flexShrink={1}>
                 {option.label}
               </Text>
             </Row>

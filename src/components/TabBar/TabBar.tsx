@@ -50,6 +50,7 @@ export function TabBar({tabs}: TabBarProps) {
             variant="micro"
             color={isActive ? 'primary' : 'textSecondary'}
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
             {label}
           </Text>

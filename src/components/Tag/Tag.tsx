@@ -12,9 +12,11 @@ interface TagProps {
   tone?: Tone;
   icon?: IconName;
   leading?: ReactNode;
+  /** For a tag over a picture. */
+  isFloating?: boolean;
 }
 
-export function Tag({label, tone = 'neutral', icon, leading}: TagProps) {
+export function Tag({label, tone = 'neutral', icon, leading, isFloating}: TagProps) {
   const {fill, content} = tones[tone];
 
   return (
@@ -25,7 +27,7 @@ export function Tag({label, tone = 'neutral', icon, leading}: TagProps) {
       paddingHorizontal="sm"
       paddingVertical="xxs"
       borderRadius="tag"
-      backgroundColor={fill}>
+      backgroundColor={isFloating ? 'surface' : fill}>
       {leading}
       {icon && <Icon name={icon} color={content} size={16} />}
       <Text variant="label" color={content} flexShrink={1}>

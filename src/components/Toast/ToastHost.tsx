@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import {useContainer} from '@hooks/useContainer';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {shadows, sizes, spacing} from '@theme/metrics';
 
 import {IconTile} from '../IconTile/IconTile';
@@ -18,6 +19,7 @@ const TONE_ICONS = {success: 'check', danger: 'priority-high'} as const;
 export function ToastHost() {
   const {toast, hideToast} = useStore(useContainer().toastStore);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   useEffect(() => {
     if (!toast) {
@@ -41,14 +43,21 @@ export function ToastHost() {
       left={insets.left + spacing.lg}
       right={insets.right + spacing.lg}
       bottom={insets.bottom + sizes.tabBar + spacing.xxl}
-      gap="md"
+      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+      justifyContent="flex-end"
+      columnGap="md"
       minHeight={sizes.button}
       paddingHorizontal="lg"
       borderRadius="control"
       backgroundColor="inverseSurface"
       style={shadows.floating}>
       {tone !== 'neutral' && <IconTile icon={TONE_ICONS[tone]} tone={tone} size={28} isRound />}
-      <Text variant="label" color="onInverseSurface" flex={1} marginVertical="md">
+      <Text
+        variant="label"
+        color="onInverseSurface"
+        flex={1}
+        minWidth={isLargeText ? '75%' : 0}
+        marginVertical="md">
         {message}
       </Text>
       {action && (
