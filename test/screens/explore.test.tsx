@@ -57,10 +57,19 @@ it('lists POIs around a chosen city', async () => {
   await pressControl('checkbox', 'Fuel');
 
   await pressButton('Near me, choose a city');
-  await fillField('Search cities and towns', 'ushuaia');
+  await fillField('Search towns', 'ushuaia');
   await pressButton('Ushuaia');
 
   expect(await screen.findAllByText(/^Fuel station · Ushuaia/)).not.toHaveLength(0);
+});
+
+it('offers the nearest destination first in the city picker', async () => {
+  await openExplore('POIs');
+
+  await pressButton('Near me, choose a city');
+
+  const [firstCity] = await screen.findAllByRole('button', {name: /^(City|Town) · /});
+  expect(firstCity).toHaveTextContent(/Buenos Aires/);
 });
 
 it('loads the next page of POIs at the end of the list', async () => {

@@ -61,6 +61,15 @@ it('shows the offers on Retry after a failed search', async () => {
   expect(await screen.findByText('Hotel Centro')).toBeOnTheScreen();
 });
 
+it('says on Retry that the phone is still offline', async () => {
+  const app = await openHotels();
+  await app.setConditions({isOnline: false});
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/^Still no connection/)).toBeOnTheScreen();
+});
+
 it('routes to a hotel from the pack when offers are unavailable', async () => {
   await openHotels(() => Promise.reject(new CodedError('offers_unavailable', 'No vendor')));
   await screen.findByText('Hotel offers are unavailable');

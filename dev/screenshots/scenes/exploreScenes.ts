@@ -6,6 +6,11 @@ async function openSection(app: AppPage, section: 'guide' | 'wiki' | 'pois'): Pr
   await app.getControl('radio', app.t(`explore.tabs.${section}`)).click();
 }
 
+async function openCityPicker(app: AppPage): Promise<void> {
+  await openSection(app, 'pois');
+  await app.pressButton(new RegExp(app.t('explore.pois.nearMe')));
+}
+
 async function openArticle(app: AppPage): Promise<void> {
   await openSection(app, 'guide');
   await app.pressButton('Buenos Aires');
@@ -33,10 +38,16 @@ export const exploreScenes: Scene[] = [
   },
   {name: 'explore-pois', reachState: app => openSection(app, 'pois')},
   {
-    name: 'explore-city-picker',
+    name: 'explore-pois-no-location',
+    setup: {conditions: {permission: 'denied'}},
+    reachState: app => openSection(app, 'pois'),
+  },
+  {name: 'explore-city-picker', reachState: openCityPicker},
+  {
+    name: 'explore-city-no-match',
     async reachState(app) {
-      await openSection(app, 'pois');
-      await app.pressButton(new RegExp(app.t('explore.pois.nearMe')));
+      await openCityPicker(app);
+      await app.fillField(app.t('explore.pois.searchCity'), 'Zzyzx');
     },
   },
   {name: 'explore-article', reachState: openArticle},
@@ -58,6 +69,14 @@ export const exploreScenes: Scene[] = [
     },
   },
   {name: 'hotels-offline', setup: {conditions: {isOnline: false}}, reachState: openHotels},
+  {
+    name: 'hotels-still-offline',
+    setup: {conditions: {isOnline: false}},
+    async reachState(app) {
+      await openHotels(app);
+      await app.pressButton(app.t('common.retry'));
+    },
+  },
   {name: 'hotels-loading', setup: {conditions: {hotelOutcome: 'timeout'}}, reachState: openHotels},
   {name: 'hotels-empty', setup: {conditions: {hotelOutcome: 'empty'}}, reachState: openHotels},
   {

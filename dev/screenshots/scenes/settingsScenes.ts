@@ -17,6 +17,12 @@ async function checkForUpdate(app: AppPage): Promise<void> {
   await app.waitForText(app.t('mapPack.updateAvailable'));
 }
 
+async function startPausedDownload(app: AppPage): Promise<void> {
+  await checkForUpdate(app);
+  await app.setConditions({isPackTransferPaused: true});
+  await app.pressButton(/MB$/);
+}
+
 async function purchaseUpgrade(app: AppPage): Promise<void> {
   await openUpgrade(app);
   await app.pressButton(app.t('upgrade.purchase'));
@@ -40,15 +46,25 @@ export const settingsScenes: Scene[] = [
     setup: {conditions: {billingOutcome: 'unavailable'}},
     reachState: purchaseUpgrade,
   },
+  {
+    name: 'upgrade-nothing-to-restore',
+    setup: {conditions: {billingOutcome: 'cancelled'}},
+    async reachState(app) {
+      await openUpgrade(app);
+      await app.pressButton(app.t('upgrade.restore'));
+    },
+  },
   {name: 'pack-ready', reachState: openMapPack},
   {name: 'pack-ready-offline', setup: {conditions: {isOnline: false}}, reachState: openMapPack},
   {name: 'pack-update-available', reachState: checkForUpdate},
+  {name: 'pack-downloading', reachState: startPausedDownload},
   {
-    name: 'pack-downloading',
+    name: 'pack-download-interrupted',
     async reachState(app) {
-      await checkForUpdate(app);
-      await app.setConditions({isPackTransferPaused: true});
-      await app.pressButton(/MB$/);
+      await startPausedDownload(app);
+      await app.setConditions({isOnline: false, isPackTransferPaused: false});
+      await app.waitForText(app.t('mapPack.failedTitle'));
+      await app.setConditions({isOnline: true});
     },
   },
   {

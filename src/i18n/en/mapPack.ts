@@ -43,6 +43,7 @@ export const mapPack = {
   updateAppToRepair: 'Update Baqueano from the store to get a new copy',
   checkAgain: 'Check the map again',
   failedTitle: 'The map could not be installed',
+  resumeHint: 'Retry skips the files that already arrived.',
   checkFailedTitle: 'Could not check for a new map',
   errors: {
     damaged_file: 'A file arrived damaged.',

@@ -2,7 +2,7 @@ import type {explore as english} from '../en/explore';
 
 export const explore: typeof english = {
   title: 'Explorar',
-  worksOffline: 'Sin conexión',
+  worksOffline: 'Anda sin señal',
   tabs: {
     guide: 'Guía',
     wiki: 'Wiki',
@@ -31,8 +31,9 @@ export const explore: typeof english = {
     nearMe: 'Cerca de mí',
     chooseCity: 'Elegí una ciudad',
     changeCity: '{{name}}, elegir una ciudad',
-    searchCity: 'Buscar ciudades y pueblos',
+    searchCity: 'Buscar localidad',
     noCity: 'Ninguna localidad se llama así',
+    noCityMessage: 'Revisá cómo se escribe o probá con una ciudad cercana.',
     emptyTitle: 'No hay nada mapeado en esta categoría',
     emptyMessage: 'Elegí otra categoría.',
   },

@@ -45,6 +45,7 @@ export const mapPack: typeof english = {
   updateAppToRepair: 'Actualizá Baqueano desde la tienda para obtener una copia nueva',
   checkAgain: 'Revisar el mapa de nuevo',
   failedTitle: 'No se pudo instalar el mapa',
+  resumeHint: 'Al reintentar, se conservan los archivos que ya llegaron.',
   checkFailedTitle: 'No se pudo buscar un mapa nuevo',
   errors: {
     damaged_file: 'Un archivo llegó dañado.',

@@ -4,7 +4,6 @@ import {
   Box,
   Card,
   Icon,
-  IconTile,
   ListRow,
   Logo,
   Screen,
@@ -43,7 +42,7 @@ export function AboutScreen(props: StackScreenProps<'About'>) {
           <ListRow
             title={t('settings.about.privacy')}
             subtitle={t('settings.about.privacyDescription')}
-            leading={<IconTile icon="lock" tone="success" />}
+            tile={{icon: 'lock', tone: 'success'}}
           />
         </Card>
 
@@ -53,7 +52,7 @@ export function AboutScreen(props: StackScreenProps<'About'>) {
             role="link"
             title={t('settings.about.osm')}
             subtitle={t('settings.about.osmLicense')}
-            leading={<IconTile icon="public" />}
+            tile={{icon: 'public'}}
             trailing={<Icon name="open-in-new" color="primary" size={20} />}
             onPress={screen.openOsmCopyright}
           />
@@ -63,7 +62,7 @@ export function AboutScreen(props: StackScreenProps<'About'>) {
             subtitle={screen.packSources
               .map(({name, license}) => `${name} (${license})`)
               .join('\n')}
-            leading={<IconTile icon="map" />}
+            tile={{icon: 'map'}}
           />
         </Card>
 
@@ -75,7 +74,7 @@ export function AboutScreen(props: StackScreenProps<'About'>) {
               hasDivider={index > 0}
               title={t(`settings.about.${name}`)}
               subtitle={t(`settings.about.${name}Description`)}
-              leading={<IconTile icon={icon} tone="neutral" />}
+              tile={{icon, tone: 'neutral'}}
             />
           ))}
         </Card>

@@ -55,5 +55,5 @@ export function ArticleBody({article, onOpenPlace}: ArticleBodyProps) {
     );
   }
 
-  return <Box gap="sm">{article.body.map(renderBlock)}</Box>;
+  return <Box gap="md">{article.body.map(renderBlock)}</Box>;
 }

@@ -14,8 +14,13 @@ export function ArticlePlaces({places, origin, onOpenPlace}: ArticlePlacesProps)
 
   return (
     <>
-      <Row gap="sm" marginTop="xxl" marginBottom="xs">
-        <Text role="heading" variant="section" flex={1}>
+      <Row
+        flexWrap="wrap"
+        justifyContent="space-between"
+        columnGap="sm"
+        marginTop="xxl"
+        marginBottom="xs">
+        <Text role="heading" variant="section" flexShrink={1}>
           {t('explore.article.places')}
         </Text>
         <Text variant="label" color="textSecondary">

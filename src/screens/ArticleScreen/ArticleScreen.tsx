@@ -7,8 +7,8 @@ import {
   ArticleCover,
   Box,
   Button,
-  ErrorState,
-  ListSkeleton,
+  EmptyState,
+  ListFallback,
   Screen,
   ScreenFooter,
   ScreenScrollView,
@@ -37,11 +37,9 @@ export function ArticleScreen(props: StackScreenProps<'Article'>) {
     return (
       <Screen title="" onBack={screen.goBack}>
         <ScreenScrollView>
-          {screen.isPending ? (
-            <ListSkeleton />
-          ) : (
-            <ErrorState title={t('explore.article.missing')} onRetry={screen.reloadArticle} />
-          )}
+          <ListFallback status={screen.status} onRetry={screen.reloadArticle}>
+            <EmptyState icon="menu-book" title={t('explore.article.missing')} />
+          </ListFallback>
         </ScreenScrollView>
       </Screen>
     );
@@ -87,7 +85,7 @@ export function ArticleScreen(props: StackScreenProps<'Article'>) {
       <ArticleTopBar title={article.title} isOpaque={isPastCover} onBack={screen.goBack} />
 
       {article.places.length > 0 && (
-        <ScreenFooter flexDirection="row">
+        <ScreenFooter flexDirection="row" flexWrap="wrap">
           <Button
             flexGrow={1}
             flexShrink={1}

@@ -17,6 +17,7 @@ export function ArticleTopBar({title, isOpaque, onBack}: ArticleTopBarProps) {
 
   return (
     <Row
+      pointerEvents={isOpaque ? 'auto' : 'box-none'}
       position="absolute"
       top={0}
       left={left}

@@ -5,11 +5,11 @@ import type {Article, Place} from '@types';
 import type {StackScreenProps} from '../screenParams';
 
 export function useArticleScreen({navigation, route}: StackScreenProps<'Article'>) {
-  const {data: article, isPending, refetch} = useArticle(route.params.articleId);
+  const {data: article, status, refetch} = useArticle(route.params.articleId);
 
   return {
     article,
-    isPending,
+    status,
     userPosition: useUserPosition(),
     reloadArticle: refetch,
     openPlace: (place: Place) => navigation.popTo('Tabs', {screen: 'Map', params: {place}}),

@@ -35,7 +35,7 @@ export function ArticleCard({article, isLocalGuide, onPress}: ArticleCardProps) 
         </Row>
         {isLocalGuide && (
           <Box position="absolute" top={spacing.md} left={spacing.md}>
-            <Tag label={t('explore.youAreHere')} icon="near-me" tone="primary" />
+            <Tag label={t('explore.youAreHere')} icon="near-me" tone="primary" isFloating />
           </Box>
         )}
       </PressableBox>

@@ -5,6 +5,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {Box, EmptyState, ListFallback, SearchField, Text} from '@components';
 import {findGuideAt} from '@domain/Article/articleService';
 import {useArticles} from '@domain/Article/useCases/useArticles';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useScrollProps} from '@hooks/useScrollProps';
 import type {ArticleSummary, ArticleType, LatLon} from '@types';
 
@@ -19,6 +20,7 @@ interface ArticleListProps {
 export function ArticleList({type, userPosition, onOpenArticle}: ArticleListProps) {
   const {t} = useTranslation();
   const scrollProps = useScrollProps();
+  const columnCount = useIsLargeText() ? 1 : 2;
   const [filterText, setFilterText] = useState('');
   const {data: articles = [], status, refetch} = useArticles(type, filterText);
   const localGuide = userPosition && !filterText ? findGuideAt(articles, userPosition) : undefined;
@@ -37,7 +39,9 @@ export function ArticleList({type, userPosition, onOpenArticle}: ArticleListProp
     <FlatList
       {...scrollProps}
       data={articles.filter(article => article !== localGuide)}
-      numColumns={2}
+      // A FlatList cannot change its column count while it is mounted.
+      key={columnCount}
+      numColumns={columnCount}
       initialNumToRender={4}
       ListEmptyComponent={emptyContent}
       ListHeaderComponent={
@@ -61,9 +65,9 @@ export function ArticleList({type, userPosition, onOpenArticle}: ArticleListProp
           )}
         </Box>
       }
-      columnWrapperStyle={styles.gridRow}
+      columnWrapperStyle={columnCount > 1 ? styles.gridRow : undefined}
       renderItem={({item: article}) => (
-        <Box width="48.3%" marginBottom="md">
+        <Box width={columnCount > 1 ? '48.3%' : '100%'} marginBottom="md">
           <ArticleCard article={article} onPress={() => onOpenArticle(article)} />
         </Box>
       )}

@@ -1,14 +1,11 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
 import {Box, EmptyState, IconTile, ListRow, ModalSheet, PlaceRow, SearchField} from '@components';
-import {useArticles} from '@domain/Article/useCases/useArticles';
-import {usePlaceSearch} from '@domain/Search/useCases/usePlaceSearch';
 import type {LatLon, Place} from '@types';
 import {CAPITAL_POSITION} from '@utils/geo';
 
-const MIN_QUERY_LENGTH = 2;
+import {useCityPicker} from './useCityPicker';
 
 interface CityPickerSheetProps {
   userPosition: LatLon | null;
@@ -17,17 +14,11 @@ interface CityPickerSheetProps {
   onClose(): void;
 }
 
-/** Lists the guide's destinations, or the towns that match the typed text. */
 export function CityPickerSheet({userPosition, onSelect, onClose}: CityPickerSheetProps) {
   const {t} = useTranslation();
-  const [query, setQuery] = useState('');
-  const {data: guides} = useArticles('guide');
-  const {data: results} = usePlaceSearch(query, userPosition ?? CAPITAL_POSITION);
-
-  const isSearching = query.trim().length >= MIN_QUERY_LENGTH;
-  const cities = isSearching
-    ? results?.places.filter(({kind, category}) => kind === 'place' && category !== 'province')
-    : guides?.flatMap(({destination}) => destination?.place ?? []);
+  const {query, cities, isSearching, isSearchComplete, setQuery} = useCityPicker(
+    userPosition ?? CAPITAL_POSITION,
+  );
 
   return (
     <ModalSheet isFullHeight title={t('explore.pois.chooseCity')} onClose={onClose}>
@@ -52,8 +43,12 @@ export function CityPickerSheet({userPosition, onSelect, onClose}: CityPickerShe
           ) : null
         }
         ListEmptyComponent={
-          isSearching && results?.query === query ? (
-            <EmptyState icon="search-off" title={t('explore.pois.noCity')} />
+          isSearchComplete ? (
+            <EmptyState
+              icon="search-off"
+              title={t('explore.pois.noCity')}
+              message={t('explore.pois.noCityMessage')}
+            />
           ) : null
         }
         renderItem={({item: city, index}) => (

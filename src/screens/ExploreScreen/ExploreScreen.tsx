@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Box, Screen, SegmentedControl, Tag} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 
 import type {TabScreenProps} from '../screenParams';
 import {ArticleList} from './ArticleList';
@@ -16,14 +17,17 @@ const SECTIONS = [
 export function ExploreScreen(props: TabScreenProps<'Explore'>) {
   const {t} = useTranslation();
   const {section, userPosition, ...actions} = useExploreScreen(props);
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen
       title={t('explore.title')}
       headerAccessory={
-        <Box maxWidth="45%" marginRight="xs">
-          <Tag label={t('explore.worksOffline')} icon="offline-pin" tone="success" />
-        </Box>
+        !isLargeText && (
+          <Box maxWidth="50%" marginRight="xs">
+            <Tag label={t('explore.worksOffline')} icon="offline-pin" tone="success" />
+          </Box>
+        )
       }>
       <SegmentedControl
         options={SECTIONS.map(option => ({...option, label: t(`explore.tabs.${option.value}`)}))}

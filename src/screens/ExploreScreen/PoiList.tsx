@@ -6,19 +6,15 @@ import {
   Chip,
   ChipRow,
   EmptyState,
-  Icon,
   ListFallback,
   PlaceRow,
   PoiGroupIcon,
-  PressableBox,
-  Row,
-  Text,
 } from '@components';
 import {useScrollProps} from '@hooks/useScrollProps';
-import {sizes} from '@theme/metrics';
 import type {LatLon, Place, PoiGroup} from '@types';
 
 import {CityPickerSheet} from './CityPickerSheet';
+import {PoiOriginRow} from './PoiOriginRow';
 import {usePoiList} from './usePoiList';
 
 const GROUPS: PoiGroup[] = [
@@ -44,6 +40,7 @@ export function PoiList({userPosition, onOpenPlace, onShowOnMap}: PoiListProps) 
   const {t} = useTranslation();
   const scrollProps = useScrollProps();
   const {places, ...list} = usePoiList(userPosition);
+  const showOnMap = () => onShowOnMap(t(`category.groups.${list.group}`), places);
 
   const emptyContent = (
     <ListFallback status={list.status} onRetry={list.reloadPlaces}>
@@ -68,33 +65,19 @@ export function PoiList({userPosition, onOpenPlace, onShowOnMap}: PoiListProps) 
           />
         ))}
       </ChipRow>
-      <Row gap="sm" justifyContent="space-between" paddingHorizontal="lg">
-        <PressableBox
-          aria-label={t('explore.pois.changeCity', {name: list.originName})}
-          onPress={() => list.setIsPickingCity(true)}
-          flexDirection="row"
-          alignItems="center"
-          flexShrink={1}
-          minHeight={sizes.touchTarget}>
-          <Text variant="section" numberOfLines={1} flexShrink={1}>
-            {list.originName}
-          </Text>
-          <Icon name="expand-more" color="primary" />
-        </PressableBox>
-        {places.length > 0 && (
-          <Chip
-            label={t('explore.showOnMap')}
-            leading={<Icon name="map" color="primary" size={18} />}
-            onPress={() => onShowOnMap(t(`category.groups.${list.group}`), places)}
-          />
-        )}
-      </Row>
       <FlatList
         {...scrollProps}
         key={`${list.group} ${list.originName}`}
         testID="poi-list"
         data={places}
         onEndReached={list.loadNextPage}
+        ListHeaderComponent={
+          <PoiOriginRow
+            originName={list.originName}
+            onChangeCity={() => list.setIsPickingCity(true)}
+            onShowOnMap={places.length > 0 ? showOnMap : undefined}
+          />
+        }
         ListEmptyComponent={emptyContent}
         renderItem={({item: place, index}) => (
           <CardListItem index={index} itemCount={places.length}>
@@ -109,7 +92,7 @@ export function PoiList({userPosition, onOpenPlace, onShowOnMap}: PoiListProps) 
       />
       {list.isPickingCity && (
         <CityPickerSheet
-          userPosition={userPosition}
+          userPosition={list.anchoredPosition}
           onSelect={list.selectCity}
           onClose={() => list.setIsPickingCity(false)}
         />

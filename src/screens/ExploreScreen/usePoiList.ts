@@ -29,6 +29,7 @@ export function usePoiList(userPosition: LatLon | null) {
   return {
     group,
     origin,
+    anchoredPosition,
     originName: city?.name ?? t(userPosition ? 'explore.pois.nearMe' : 'explore.pois.capital'),
     places: query.data?.pages.flat() ?? [],
     status: query.status,

@@ -4,7 +4,6 @@ import {
   Button,
   Card,
   HeroScreen,
-  IconTile,
   ListRow,
   Logo,
   PackDownloadOffer,
@@ -49,7 +48,7 @@ export function FirstRunScreen() {
           <ListRow
             title={t(`mapPack.${screen.packProblem}Title`)}
             subtitle={t('mapPack.dataIsSafe')}
-            leading={<IconTile icon="map" tone="danger" size={48} />}
+            tile={{icon: 'map', tone: 'danger', size: 48}}
           />
         </Card>
         {screen.hasInstallError && <PackErrorBanner />}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Card, Divider, Icon, IconTile, ListRow, Row, Text} from '@components';
+import {Card, Divider, Icon, ListRow, Row, Text} from '@components';
 
 export function LocationCard() {
   const {t} = useTranslation();
@@ -11,7 +11,7 @@ export function LocationCard() {
         paddingHorizontal="lg"
         title={t('mapPack.firstRun.locationTitle')}
         subtitle={t('mapPack.firstRun.locationMessage')}
-        leading={<IconTile icon="near-me" tone="success" size={48} />}
+        tile={{icon: 'near-me', tone: 'success', size: 48}}
       />
       <Divider marginHorizontal="lg" marginTop="xs" />
       <Row gap="sm" paddingHorizontal="lg" paddingVertical="md">

@@ -1,24 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  Banner,
-  Box,
-  Chip,
-  ChipRow,
-  EmptyState,
-  ListSkeleton,
-  Screen,
-  ScreenScrollView,
-  Text,
-} from '@components';
-import {HOTEL_SORT_ORDERS} from '@domain/Hotel/hotelService';
+import {Banner, EmptyState, ListSkeleton, Screen, ScreenScrollView} from '@components';
 import {countNights} from '@domain/Hotel/stay';
 import {getPlaceTitle} from '@i18n/placeText';
-import {joinDetails} from '@utils/text';
 
 import type {StackScreenProps} from '../screenParams';
 import {MappedHotelList} from './MappedHotelList';
-import {OfferCard} from './OfferCard';
+import {OfferList} from './OfferList';
+import {SortChips} from './SortChips';
 import {StayCard} from './StayCard';
 import {useHotelsScreen} from './useHotelsScreen';
 
@@ -31,20 +20,11 @@ export function HotelsScreen(props: StackScreenProps<'Hotels'>) {
       title={t('hotels.title')}
       subtitle={t('hotels.near', {name: getPlaceTitle(place, t)})}
       onBack={screen.goBack}>
-      {state !== 'unavailable' && <StayCard stay={screen.stay} onChange={screen.setStay} />}
-      {(state === 'loading' || state === 'loaded') && (
-        <ChipRow>
-          {HOTEL_SORT_ORDERS.map(order => (
-            <Chip
-              key={order}
-              label={t(`hotels.sort.${order}`)}
-              isSelected={order === screen.sortOrder}
-              onPress={() => screen.setSortOrder(order)}
-            />
-          ))}
-        </ChipRow>
-      )}
       <ScreenScrollView>
+        {state !== 'unavailable' && <StayCard stay={screen.stay} onChange={screen.setStay} />}
+        {(state === 'loading' || state === 'loaded') && (
+          <SortChips sortOrder={screen.sortOrder} onChange={screen.setSortOrder} />
+        )}
         {state === 'loading' && <ListSkeleton />}
         {state === 'empty' && (
           <EmptyState
@@ -54,28 +34,19 @@ export function HotelsScreen(props: StackScreenProps<'Hotels'>) {
           />
         )}
         {state === 'loaded' && (
-          <Box gap="md">
-            {offers.map(offer => (
-              <OfferCard
-                key={offer.id}
-                offer={offer}
-                center={place}
-                onBook={() => screen.bookOffer(offer)}
-              />
-            ))}
-            <Text variant="detail" color="textSecondary" textAlign="center">
-              {joinDetails(
-                t('hotels.offerCount', {count: offers.length}),
-                t('hotels.nightCount', {count: countNights(screen.stay)}),
-              )}
-            </Text>
-          </Box>
+          <OfferList
+            offers={offers}
+            center={place}
+            nightCount={countNights(screen.stay)}
+            onBook={screen.bookOffer}
+          />
         )}
         {state === 'needs_connection' && (
           <Banner
             icon="cloud-off"
+            marginTop="md"
             title={t('hotels.needsConnection')}
-            message={t('hotels.contactDirectly')}
+            message={t('hotels.mappedHotelsHint')}
             action={{label: t('common.retry'), icon: 'refresh', onPress: screen.retrySearch}}
           />
         )}
@@ -84,7 +55,7 @@ export function HotelsScreen(props: StackScreenProps<'Hotels'>) {
             icon="info"
             tone="primary"
             title={t('hotels.unavailable')}
-            message={t('hotels.contactDirectly')}
+            message={t('hotels.mappedHotelsHint')}
           />
         )}
         {(state === 'needs_connection' || state === 'unavailable') && (

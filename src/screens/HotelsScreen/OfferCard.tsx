@@ -2,10 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import {Box, Button, Card, Icon, Row, Text} from '@components';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import type {HotelOffer, LatLon} from '@types';
 import {getDistanceM} from '@utils/geo';
 
 import {HotelIllustration} from './HotelIllustration';
+
+const BOOK_BUTTON_MIN_WIDTH = 76;
 
 interface OfferCardProps {
   offer: HotelOffer;
@@ -16,10 +19,11 @@ interface OfferCardProps {
 export function OfferCard({offer, center, onBook}: OfferCardProps) {
   const {t} = useTranslation();
   const {formatDistance, formatPrice} = useFormatter();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card flexDirection="row" gap="md" padding="md">
-      <HotelIllustration offerId={offer.id} />
+      {!isLargeText && <HotelIllustration offerId={offer.id} />}
       <Box flex={1} gap="sm" justifyContent="space-between">
         <Box>
           <Text variant="action">{offer.name}</Text>
@@ -44,6 +48,8 @@ export function OfferCard({offer, center, onBook}: OfferCardProps) {
           <Button
             variant="tonal"
             isCompact
+            paddingHorizontal="md"
+            minWidth={isLargeText ? '100%' : BOOK_BUTTON_MIN_WIDTH}
             label={t('hotels.book')}
             aria-label={t('hotels.bookNamed', {name: offer.name})}
             onPress={onBook}

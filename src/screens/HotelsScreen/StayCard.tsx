@@ -2,14 +2,14 @@ import {startOfToday} from 'date-fns/startOfToday';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Card, Icon, PressableBox, Row, Text} from '@components';
+import {Card} from '@components';
 import {changeCheckIn, changeCheckOut, getEarliestCheckOut, type Stay} from '@domain/Hotel/stay';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useServices} from '@hooks/useServices';
-import {sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import {GuestsDialog} from './GuestsDialog';
+import {StayField} from './StayField';
 
 interface StayCardProps {
   stay: Stay;
@@ -20,6 +20,7 @@ export function StayCard({stay, onChange}: StayCardProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const {DatePicker} = useServices();
+  const isLargeText = useIsLargeText();
   const [editedField, setEditedField] = useState<'checkIn' | 'checkOut' | 'guests' | null>(null);
   const closeEditor = () => setEditedField(null);
 
@@ -35,31 +36,19 @@ export function StayCard({stay, onChange}: StayCardProps) {
   ] as const;
 
   return (
-    <Card flexDirection="row" marginHorizontal="lg" marginVertical="xs" paddingVertical="sm">
+    <Card
+      flexDirection={isLargeText ? 'column' : 'row'}
+      paddingHorizontal={isLargeText ? 'lg' : 'none'}
+      paddingVertical={isLargeText ? 'xs' : 'sm'}>
       {fields.map(({name, icon, value}, index) => (
-        <PressableBox
+        <StayField
           key={name}
-          aria-label={`${t(`hotels.${name}`)}: ${value}`}
+          label={t(`hotels.${name}`)}
+          value={value}
+          icon={icon}
+          hasDivider={index > 0}
           onPress={() => setEditedField(name)}
-          flex={1}
-          alignItems="center"
-          justifyContent="center"
-          minHeight={sizes.touchTarget}
-          borderLeftWidth={index > 0 ? 1 : 0}
-          borderColor="divider">
-          <Text
-            variant="micro"
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-            {t(`hotels.${name}`)}
-          </Text>
-          <Row gap="xs">
-            <Icon name={icon} color="primary" size={18} />
-            <Text variant="itemTitle" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-              {value}
-            </Text>
-          </Row>
-        </PressableBox>
+        />
       ))}
       {editedField === 'checkIn' && (
         <DatePicker

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {
   type HotelSortOrder,
@@ -8,6 +9,7 @@ import {
 import {createDefaultStay} from '@domain/Hotel/stay';
 import {useHotelOffers} from '@domain/Hotel/useCases/useHotelOffers';
 import {useIsOnline} from '@hooks/useIsOnline';
+import {useToast} from '@hooks/useToast';
 import type {HotelOffer, Place} from '@types';
 
 import type {StackScreenProps} from '../screenParams';
@@ -26,6 +28,9 @@ function getSearchState({data, error}: ReturnType<typeof useHotelOffers>, isOnli
 }
 
 export function useHotelsScreen({navigation, route}: StackScreenProps<'Hotels'>) {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
   const {place} = route.params;
   const [stay, setStay] = useState(() => createDefaultStay(new Date()));
   const [sortOrder, setSortOrder] = useState<HotelSortOrder>('nearest');
@@ -35,11 +40,12 @@ export function useHotelsScreen({navigation, route}: StackScreenProps<'Hotels'>)
     place,
     stay,
     sortOrder,
-    state: getSearchState(query, useIsOnline()),
+    state: getSearchState(query, isOnline),
     offers: sortHotelOffers(query.data ?? [], sortOrder, place),
     setStay,
     setSortOrder,
-    retrySearch: () => query.refetch(),
+    retrySearch: () =>
+      isOnline ? query.refetch() : showToast({message: t('hotels.stillOffline')}),
     bookOffer: ({name, bookingUrl}: HotelOffer) =>
       navigation.navigate('Booking', {hotelName: name, url: bookingUrl}),
     planRoute: (destination: Place) => navigation.navigate('RoutePlanner', {destination}),

@@ -5,7 +5,6 @@ import {
   Box,
   Card,
   Divider,
-  IconTile,
   ListRow,
   PackDownloadOffer,
   PackErrorBanner,
@@ -17,6 +16,7 @@ import {
   Tag,
   Text,
 } from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 
 import type {StackScreenProps} from '../screenParams';
 import {useMapPackScreen} from './useMapPackScreen';
@@ -24,6 +24,7 @@ import {useMapPackScreen} from './useMapPackScreen';
 export function MapPackScreen(props: StackScreenProps<'MapPack'>) {
   const {t} = useTranslation();
   const screen = useMapPackScreen(props);
+  const isLargeText = useIsLargeText();
 
   function renderUpdateSection() {
     if (screen.activity === 'installing') {
@@ -47,7 +48,7 @@ export function MapPackScreen(props: StackScreenProps<'MapPack'>) {
           <ListRow
             title={screen.region}
             subtitle={t(screen.isReleasePack ? 'mapPack.wholeCountry' : 'mapPack.notForNavigation')}
-            leading={<IconTile icon="map" size={48} />}
+            tile={{icon: 'map', size: 48}}
           />
           <Box gap="md" padding="md" paddingTop="xs">
             <Row>
@@ -59,17 +60,19 @@ export function MapPackScreen(props: StackScreenProps<'MapPack'>) {
             </Row>
             <Divider />
             {screen.details.map(({label, value}) => (
-              <Row
+              <Box
                 key={label}
                 accessible
-                flexWrap="wrap"
+                flexDirection={isLargeText ? 'column' : 'row'}
                 justifyContent="space-between"
                 columnGap="md">
                 <Text variant="detail" color="textSecondary">
                   {label}
                 </Text>
-                <Text variant="label">{value}</Text>
-              </Row>
+                <Text variant="label" flexShrink={1}>
+                  {value}
+                </Text>
+              </Box>
             ))}
           </Box>
         </Card>

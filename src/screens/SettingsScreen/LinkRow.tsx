@@ -1,4 +1,4 @@
-import {Icon, type IconName, IconTile, ListRow, type ListRowProps} from '@components';
+import {Icon, type IconName, ListRow, type ListRowProps} from '@components';
 import type {Tone} from '@theme/tones';
 
 interface LinkRowProps extends ListRowProps {
@@ -9,7 +9,7 @@ interface LinkRowProps extends ListRowProps {
 export function LinkRow({icon, tone, ...rowProps}: LinkRowProps) {
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={tone} />}
+      tile={{icon, tone}}
       trailing={<Icon name="chevron-right" color="outline" />}
       {...rowProps}
     />

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Card, Icon, IconTile, ListRow, Row, Text} from '@components';
+import {Card, Icon, ListRow, Row, Text} from '@components';
 import {FREE_TRACK_LIMIT} from '@domain/Entitlement/featureLocks';
 
 const PAID_FEATURES = [
@@ -22,7 +22,7 @@ export function FeatureList({isAdvanced}: {isAdvanced: boolean}) {
             key={name}
             title={t(`upgrade.features.${name}.title`)}
             subtitle={t(`upgrade.features.${name}.description`, {limit: FREE_TRACK_LIMIT})}
-            leading={<IconTile icon={icon} tone={tone} size={44} />}
+            tile={{icon, tone, size: 44}}
             trailing={
               <Icon
                 name={isAdvanced ? 'check-circle' : 'lock'}

@@ -24,14 +24,15 @@ export function UpgradeScreen(props: StackScreenProps<'Upgrade'>) {
       />
       <Row
         gap="xs"
-        marginTop="xl"
+        maxWidth="100%"
+        marginTop="xxl"
         marginBottom="md"
         paddingHorizontal="sm"
         paddingVertical="xs"
         borderRadius="tag"
         backgroundColor="accent">
         <Icon name="workspace-premium" color="onAccent" size={16} />
-        <Text variant="label" color="onAccent">
+        <Text variant="label" color="onAccent" flexShrink={1}>
           {t('upgrade.productName')}
         </Text>
       </Row>
