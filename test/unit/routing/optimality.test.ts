@@ -8,7 +8,7 @@ import {createGreatCircleBound, createHierarchyBound} from '@domain/Routing/sear
 import {findPath} from '@domain/Routing/search/pathSearch';
 import {snapToRoad} from '@domain/Routing/search/snapping';
 import {hasFlag, RoadFlag} from '@infra/routing/road';
-import {NODE_INDEX_BITS, NODES_PER_PAGE} from '@infra/routing/routingFormat';
+import {NODE_INDEX_BITS} from '@infra/routing/routingFormat';
 import {runInSlices} from '@utils/computation';
 import {getAngleDifferenceDeg, projectOntoSegment} from '@utils/geo';
 import {getCumulativeDistancesM} from '@utils/polyline';
@@ -108,8 +108,10 @@ it.each([...AVOID_COMBINATIONS.map(avoid => ['car', avoid]), ['walk', []], ['wal
 );
 
 it('snaps to the point that a scan of every eligible edge finds', () => {
-  const shapes = [0, NODES_PER_PAGE]
-    .flatMap(firstNode => graph.getEdgeIds(firstNode, NODES_PER_PAGE))
+  const shapes = graph
+    .findBlocks({west: -180, east: 180, south: -90, north: 90})
+    .flatMap(({id}) => graph.getBlockNodes(id))
+    .flatMap(node => graph.getEdgeIds(node))
     .map(id => graph.getEdge(id))
     .filter(({road}) => hasFlag(road, RoadFlag.Unpaved))
     .map(edge => graph.getEdgeShape(edge));

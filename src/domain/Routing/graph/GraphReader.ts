@@ -9,6 +9,7 @@ import {
   EDGE_INDEX_MASK,
   NODE_INDEX_BITS,
   NODE_INDEX_MASK,
+  NODES_PER_BLOCK,
 } from '@infra/routing/routingFormat';
 import type {PackDatabase} from '@services';
 import type {Bounds, LatLon} from '@types';
@@ -28,14 +29,17 @@ import {
 /** Mapping the file saves a system call and a copy for every 4 KB of a page. */
 const MEMORY_MAP_BYTES = 256 * 1024 * 1024;
 
-export interface Edge {
+export interface EdgeStart {
+  road: Road;
+  startBearingDeg: number;
+}
+
+export interface Edge extends EdgeStart {
   id: number;
   twinId: number;
   tail: number;
   head: number;
-  road: Road;
   lengthDm: number;
-  startBearingDeg: number;
   endBearingDeg: number;
 }
 
@@ -92,16 +96,37 @@ export class GraphReader {
     return decodeRoutingPosition(origin[0] + nodeXs[index], origin[1] + nodeYs[index]);
   }
 
-  /** Returns the IDs of the edges that leave `nodeCount` consecutive nodes of one page. */
-  getEdgeIds(firstNode: number, nodeCount = 1): number[] {
-    const {index: pageIndex, firstEdges} = this.getGraphPage(firstNode >> NODE_INDEX_BITS);
-    const nodeIndex = firstNode & NODE_INDEX_MASK;
-    const endIndex = firstEdges[Math.min(nodeIndex + nodeCount, firstEdges.length - 1)];
+  getBlockNodes(blockId: number): number[] {
+    const firstNode = blockId * NODES_PER_BLOCK;
+    const {nodeKinds} = this.getGraphPage(firstNode >> NODE_INDEX_BITS);
+    const length = Math.min(NODES_PER_BLOCK, nodeKinds.length - (firstNode & NODE_INDEX_MASK));
+    return Array.from({length}, (_, index) => firstNode + index);
+  }
+
+  /** Returns the IDs of the edges that leave `node`. */
+  getEdgeIds(node: number): number[] {
+    const {index: pageIndex, firstEdges} = this.getGraphPage(node >> NODE_INDEX_BITS);
+    const nodeIndex = node & NODE_INDEX_MASK;
+    const endIndex = firstEdges[nodeIndex + 1];
     const edgeIds = [];
     for (let edgeIndex = firstEdges[nodeIndex]; edgeIndex < endIndex; edgeIndex++) {
       edgeIds.push((pageIndex << EDGE_INDEX_BITS) | edgeIndex);
     }
     return edgeIds;
+  }
+
+  /** Unlike `getEdge`, this never reads the page of the edge's head. */
+  getEdgeStart(id: number): EdgeStart {
+    const page = this.getGraphPage(id >> EDGE_INDEX_BITS);
+    const edgeIndex = id & EDGE_INDEX_MASK;
+    return {
+      road: getRoad(page, edgeIndex),
+      startBearingDeg: page.bearings[edgeIndex] * DEGREES_PER_BEARING_UNIT,
+    };
+  }
+
+  getEdgeLengthDm(id: number): number {
+    return this.getGraphPage(id >> EDGE_INDEX_BITS).lengthsDm[id & EDGE_INDEX_MASK];
   }
 
   getEdge(id: number): Edge {

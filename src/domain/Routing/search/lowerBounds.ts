@@ -7,7 +7,7 @@ import {
   NODES_PER_PAGE,
 } from '@infra/routing/routingFormat';
 import type {Computation} from '@utils/computation';
-import {getDistanceM} from '@utils/geo';
+import {getHaversineM} from '@utils/geo';
 
 import type {GraphReader} from '../graph/GraphReader';
 import {getHead, type HierarchyPage} from '../graph/pages';
@@ -29,8 +29,10 @@ export function createGreatCircleBound(
   {minPace}: Profile,
   target: Snap,
 ): GetLowerBound {
+  const {lat, lon} = target.position;
   return node => {
-    const distanceM = getDistanceM(graph.getNodePosition(node), target.position);
+    const position = graph.getNodePosition(node);
+    const distanceM = getHaversineM(position.lat, position.lon, lat, lon);
     return Math.floor(((distanceM - TARGET_TOLERANCE_M) * minPace) / 1000);
   };
 }

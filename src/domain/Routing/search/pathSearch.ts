@@ -1,5 +1,3 @@
-import FlatQueue from 'flatqueue';
-
 import {hasFlag, type NodeKind, type Road} from '@infra/routing/road';
 import {
   DEGREES_PER_BEARING_UNIT,
@@ -14,6 +12,8 @@ import {getAngleDifferenceDeg} from '@utils/geo';
 import type {GraphReader} from '../graph/GraphReader';
 import {type ForbiddenPaths, getHead, getRoad, type GraphPage} from '../graph/pages';
 import type {Profile} from '../profile';
+import {type BucketItem, BucketQueue} from './BucketQueue';
+import {advancePaths, collectForbiddenPaths, hasCompletedPath} from './forbiddenPaths';
 import {type GetLowerBound, UNREACHABLE} from './lowerBounds';
 import type {Anchor, Snap} from './snapping';
 
@@ -43,7 +43,7 @@ export interface Path {
 }
 
 /** A path from the source to the end of an edge. */
-interface Label {
+interface Label extends BucketItem<Label> {
   parent: Label | null;
   edgeId: number;
   road: Road;
@@ -57,31 +57,17 @@ interface Label {
   isSuperseded: boolean;
 }
 
-function getForbiddenPaths(page: GraphPage, label: Label): ForbiddenPaths | undefined {
-  const newPaths = page.forbiddenPaths.get(label.edgeId);
-  return newPaths ? newPaths.concat(label.forbiddenPaths ?? []) : label.forbiddenPaths;
-}
-
-function isEmpty(path: readonly number[]): boolean {
-  return path.length === 0;
-}
-
-/** Returns the remainders of the `paths` that start with `edgeId`, or undefined if none does. */
-function advancePaths(paths: ForbiddenPaths, edgeId: number): ForbiddenPaths | undefined {
-  const remainders = paths.filter(path => path[0] === edgeId).map(path => path.slice(1));
-  return remainders.length > 0 ? remainders : undefined;
-}
-
 /** A* whose states are edges for a car. A walker keeps only the best arrival at each node. */
 class PathSearch {
   settledCount = 0;
-  readonly queue = new FlatQueue<Label>();
+  readonly queue = new BucketQueue<Label>();
   private readonly bestLabels = new Map<number | string, Label>();
   private readonly graph: GraphReader;
   private readonly profile: Profile;
   private readonly getLowerBound: GetLowerBound;
   private readonly isCar: boolean;
   private readonly targetOffsetsDm: Map<number, number>;
+  private readonly targetTails: Set<number>;
   /** A usable road has the access flag and no other flag of this mask. */
   private readonly usabilityMask: number;
 
@@ -91,6 +77,7 @@ class PathSearch {
     this.getLowerBound = getLowerBound;
     this.isCar = profile.mode === 'car';
     this.targetOffsetsDm = new Map(target.anchors.map(({edge, offsetDm}) => [edge.id, offsetDm]));
+    this.targetTails = new Set(target.anchors.map(({edge}) => edge.tail));
     // When the main network does not lead to the target, searching it would only delay failure.
     const isReachable = target.anchors.some(({edge}) => hasFlag(edge.road, profile.reachableFlag));
     this.usabilityMask = profile.accessFlag | (isReachable ? 0 : profile.reachableFlag);
@@ -107,7 +94,7 @@ class PathSearch {
   /** Settles up to `labelCount` labels. Returns the label of the target once it is settled. */
   settleLabels(labelCount: number): Label | null {
     for (let count = 0; count < labelCount && this.queue.length > 0; count++) {
-      const label = this.queue.pop()!;
+      const label = this.queue.pop();
       if (label.node === TARGET_NODE) {
         return label;
       }
@@ -120,6 +107,7 @@ class PathSearch {
   }
 
   private expandLabel(label: Label): void {
+    const {isCar, bestLabels} = this;
     const {accessFlag, nodeCosts, getUTurnCost, getTurnCost} = this.profile;
     const page = this.graph.getGraphPage(label.node >> NODE_INDEX_BITS);
     const nodeIndex = label.node & NODE_INDEX_MASK;
@@ -127,9 +115,16 @@ class PathSearch {
     const firstIndex = page.firstEdges[nodeIndex];
     const endIndex = page.firstEdges[nodeIndex + 1];
     const twinIndex = firstIndex + label.twinSlot;
-    const paths = this.isCar ? getForbiddenPaths(page, label) : undefined;
+    const paths = isCar
+      ? collectForbiddenPaths(page, label.edgeId, label.forbiddenPaths)
+      : undefined;
+    const isHeadTheState = !isCar && !this.targetTails.has(label.node);
 
     for (let edgeIndex = firstIndex; edgeIndex < endIndex; edgeIndex++) {
+      // Half of a walker's edges lead back to a cheaper node, and need no cost computed.
+      if (isHeadTheState && (bestLabels.get(getHead(page, edgeIndex))?.cost ?? Infinity) <= cost) {
+        continue;
+      }
       const road = getRoad(page, edgeIndex);
       if ((road.flags & this.usabilityMask) !== accessFlag) {
         continue;
@@ -161,7 +156,7 @@ class PathSearch {
     const {profile, bestLabels, queue} = this;
     const edgeId = (page.index << EDGE_INDEX_BITS) | edgeIndex;
     const forbiddenPaths = activePaths && advancePaths(activePaths, edgeId);
-    if (forbiddenPaths?.some(isEmpty)) {
+    if (forbiddenPaths && hasCompletedPath(forbiddenPaths)) {
       return;
     }
     const targetDm = this.targetOffsetsDm.get(edgeId);
@@ -193,6 +188,7 @@ class PathSearch {
         lowerBound,
         forbiddenPaths,
         isSuperseded: false,
+        nextInBucket: undefined,
       };
       bestLabels.set(stateKey, label);
       queue.push(label, cost + lowerBound);

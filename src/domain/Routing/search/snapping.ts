@@ -1,5 +1,5 @@
 import {hasFlag, RoadFlag, RoadRank} from '@infra/routing/road';
-import {DECIMETERS_PER_METER, NODES_PER_BLOCK} from '@infra/routing/routingFormat';
+import {DECIMETERS_PER_METER} from '@infra/routing/routingFormat';
 import type {LatLon} from '@types';
 import type {Computation} from '@utils/computation';
 import {
@@ -68,10 +68,6 @@ function projectOntoShape(pin: LatLon, shape: LatLon[]) {
 
 /** Returns the point nearest to `pin` on `edge` and on its twin, if within `maxDistanceM`. */
 function findAnchors(graph: GraphReader, edge: Edge, pin: LatLon, maxDistanceM: number): Anchor[] {
-  const tailDistanceM = getDistanceM(pin, graph.getNodePosition(edge.tail));
-  if (tailDistanceM - edge.lengthDm / DECIMETERS_PER_METER > maxDistanceM) {
-    return [];
-  }
   const shape = graph.getEdgeShape(edge);
   const {shapeIndex, fraction, distanceM} = projectOntoShape(pin, shape);
   if (distanceM > maxDistanceM) {
@@ -115,6 +111,10 @@ function getScoreM(
   return distanceM + (isBesideMotorway ? MOTORWAY_PENALTY_M : 0);
 }
 
+function compareDistances(first: {distanceM: number}, second: {distanceM: number}): number {
+  return first.distanceM - second.distanceM;
+}
+
 /** Yields the IDs of the blocks within `getMaxDistanceM()` of `pin`, nearest first. */
 function* iterateNearestBlocks(graph: GraphReader, pin: LatLon, getMaxDistanceM: () => number) {
   let innerRadiusM = 0;
@@ -126,7 +126,7 @@ function* iterateNearestBlocks(graph: GraphReader, pin: LatLon, getMaxDistanceM:
       const lat = clampNumber(pin.lat, south, north);
       return {id, distanceM: getDistanceM(pin, {lat, lon: clampNumber(pin.lon, west, east)})};
     });
-    for (const {id, distanceM} of blocks.sort((a, b) => a.distanceM - b.distanceM)) {
+    for (const {id, distanceM} of blocks.sort(compareDistances)) {
       if (distanceM >= innerRadiusM && distanceM < Math.min(radiusM, getMaxDistanceM())) {
         yield id;
       }
@@ -135,15 +135,28 @@ function* iterateNearestBlocks(graph: GraphReader, pin: LatLon, getMaxDistanceM:
   }
 }
 
-/** Returns one of each pair of twins in the block where either has `flag`. */
-function getBlockEdges(graph: GraphReader, blockId: number, flag: RoadFlag): Edge[] {
-  return graph
-    .getEdgeIds(blockId * NODES_PER_BLOCK, NODES_PER_BLOCK)
-    .map(edgeId => graph.getEdge(edgeId))
-    .filter(
-      ({id, twinId, road}) =>
-        id < twinId && (hasFlag(road, flag) || hasFlag(graph.getEdge(twinId).road, flag)),
-    );
+/**
+ * Yields one of each pair of twins in the block that may come within `getMaxDistanceM()` of `pin`.
+ * The nearest tails come first, so that the distance shrinks at once.
+ */
+function* iterateBlockEdges(
+  graph: GraphReader,
+  blockId: number,
+  pin: LatLon,
+  getMaxDistanceM: () => number,
+) {
+  const tails = graph
+    .getBlockNodes(blockId)
+    .map(node => ({node, distanceM: getDistanceM(pin, graph.getNodePosition(node))}));
+  for (const {node, distanceM} of tails.sort(compareDistances)) {
+    const minLengthDm = (distanceM - getMaxDistanceM()) * DECIMETERS_PER_METER;
+    for (const edgeId of graph.getEdgeIds(node)) {
+      const edge = graph.getEdgeLengthDm(edgeId) >= minLengthDm && graph.getEdge(edgeId);
+      if (edge && edge.id < edge.twinId) {
+        yield edge;
+      }
+    }
+  }
 }
 
 /** Finds the nearest point of a road that has `requiredFlag`, or null if none is in range. */
@@ -155,7 +168,7 @@ export function* snapToRoad(graph: GraphReader, query: SnapQuery): Computation<S
   const getRangeM = () => bestScoreM + SAME_POINT_TOLERANCE_M;
 
   for (const blockId of iterateNearestBlocks(graph, pin, getRangeM)) {
-    for (const edge of getBlockEdges(graph, blockId, requiredFlag)) {
+    for (const edge of iterateBlockEdges(graph, blockId, pin, getRangeM)) {
       const anchors = findAnchors(graph, edge, pin, getRangeM());
       for (const anchor of anchors.filter(({edge: {road}}) => hasFlag(road, requiredFlag))) {
         const scoreM = getScoreM(anchor, query);

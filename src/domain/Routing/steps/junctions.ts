@@ -3,7 +3,7 @@ import type {LaneDirection, Side, Step} from '@types';
 import {findMinimum} from '@utils/findMinimum';
 import {getAngleDifferenceDeg} from '@utils/geo';
 
-import type {Edge, GraphReader} from '../graph/GraphReader';
+import type {Edge, EdgeStart, GraphReader} from '../graph/GraphReader';
 import {isCarriagewayUTurn, type Profile} from '../profile';
 
 const MAX_STRAIGHT_ANGLE_DEG = 35;
@@ -21,7 +21,7 @@ interface Branch {
   angleDeg: number;
 }
 
-export function getTurnAngleDeg(from: Edge, to: Edge): number {
+export function getTurnAngleDeg(from: Edge, to: EdgeStart): number {
   return getAngleDifferenceDeg(from.endBearingDeg, to.startBearingDeg);
 }
 
@@ -47,7 +47,7 @@ export function getOtherBranches(
   const branches = [];
   for (const edgeId of graph.getEdgeIds(from.head)) {
     if (edgeId !== from.twinId && edgeId !== to.id) {
-      const edge = graph.getEdge(edgeId);
+      const edge = graph.getEdgeStart(edgeId);
       if ((edge.road.flags & (accessFlag | restrictedFlag)) === accessFlag) {
         branches.push({road: edge.road, angleDeg: getTurnAngleDeg(from, edge)});
       }
