@@ -8,12 +8,9 @@ export interface PreviewServer {
 
 const SERVER_SCRIPT_PATH = path.resolve(__dirname, '../web/serve.mts');
 
-/** Starts the preview on a free loopback port. It exits with this process. */
-export function startPreviewServer(
-  packDirectory: string,
-  flags: string[] = [],
-): Promise<PreviewServer> {
-  const child = fork(SERVER_SCRIPT_PATH, ['--pack', packDirectory, '--port', '0', ...flags], {
+/** Runs `npm run dev -- ...flags` on a free loopback port. It exits with this process. */
+export function startPreviewServer(flags: string[]): Promise<PreviewServer> {
+  const child = fork(SERVER_SCRIPT_PATH, ['--port', '0', ...flags], {
     execArgv: ['--import', 'tsx'],
     // Under Jest's "test", libraries in the page would switch to their mocks.
     env: {...process.env, NODE_ENV: 'development'},

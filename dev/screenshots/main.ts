@@ -11,7 +11,6 @@ import {runCommand} from '../../tools/common/runCommand';
 import {openAppPage} from '../browser/appPage';
 import {launchChromium} from '../browser/launchChromium';
 import {startPreviewServer} from '../browser/previewServer';
-import {ensureSamplePack} from '../sample/ensureSamplePack';
 import {auditControls} from './auditControls';
 import type {Scene} from './scene';
 import {allScenes} from './scenes/allScenes';
@@ -117,7 +116,8 @@ runCommand(async () => {
       options.language.flatMap(language => options.size.map(size => ({scene, language, size}))),
     );
 
-  const server = await startPreviewServer(options.pack ?? (await ensureSamplePack()), ['--bundle']);
+  const packFlags = options.pack ? ['--pack', options.pack] : ['--sample'];
+  const server = await startPreviewServer([...packFlags, '--bundle']);
   const browserCount = Math.ceil(availableParallelism() / 2);
   await Promise.all(
     Array.from({length: browserCount}, () => drainCaptures(captures, server.url, options)),

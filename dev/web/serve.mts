@@ -30,13 +30,14 @@ async function serveBundle(config: InlineConfig) {
 const {values: options} = parseArgs({
   options: {
     pack: {type: 'string'},
+    sample: {type: 'boolean'},
     port: {type: 'string', default: '5173'},
     bundle: {type: 'boolean'},
   },
 });
 
-const packDirectory =
-  options.pack ?? (existsSync('pack/manifest.json') ? 'pack' : prepareSamplePack());
+const isSample = options.sample || !existsSync('pack/manifest.json');
+const packDirectory = options.pack ?? (isSample ? prepareSamplePack() : 'pack');
 const address = {host: '127.0.0.1', port: Number(options.port)};
 const serverConfig = mergeConfig(viteConfig, {
   plugins: [createPackRoutes(packDirectory)],
