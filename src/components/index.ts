@@ -26,6 +26,7 @@ export * from './Logo/Logo';
 export * from './ManeuverIcon/LaneIcon';
 export * from './ManeuverIcon/ManeuverIcon';
 export * from './MapCanvas/MapCanvas';
+export * from './MapCanvas/MapCredit';
 export * from './MapLayout/MapCornerButton';
 export * from './MapLayout/MapLayout';
 export * from './MapPanel/MapPanel';

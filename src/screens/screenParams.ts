@@ -28,9 +28,11 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With `waypointIndex`, a result returns to the Route planner instead of opening the map. */
-  Search: {query?: string; biasPosition?: LatLon; waypointIndex?: number} | undefined;
+  Search:
+    | {query?: string; biasPosition?: LatLon; waypointIndex?: number; waypointPosition?: LatLon}
+    | undefined;
   /** Returns the position under a crosshair to the Route planner. */
-  PinPicker: {waypointIndex: number};
+  PinPicker: {waypointIndex: number; initialPosition?: LatLon};
   RoutePlanner: {
     destination?: Place;
     pickedWaypoint?: {waypointIndex: number; place: Place | 'current_location'};

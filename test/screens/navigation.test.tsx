@@ -3,7 +3,13 @@ import {BackHandler, Platform} from 'react-native';
 
 import {FIX_TIMEOUT_MS} from '@domain/Navigation/motion';
 
-import {pickPlace, pressStart, renderGuidance, renderPlannedRoute} from '../support/plannerActions';
+import {
+  pickPlace,
+  pressStart,
+  renderGuidance,
+  renderPlannedRoute,
+  spyOnRouting,
+} from '../support/plannerActions';
 import {pressButton} from '../support/renderApp';
 import {dragMap, getMapProps, getOverlayFeatures} from '../support/testMapRenderer';
 
@@ -88,6 +94,37 @@ describe('location', () => {
   });
 });
 
+describe('rerouting', () => {
+  async function leaveRoute(app) {
+    await app.simulateTravel(60);
+    app.leaveRoute();
+    await app.simulateTravel(11);
+  }
+
+  it('names no road to follow before the new route is found', async () => {
+    const app = await renderGuidance();
+    spyOnRouting(app).mockReturnValue(new Promise(() => {}));
+
+    await leaveRoute(app);
+
+    expect(screen.getByText('Keep going')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{maneuver: 'straight', streetName: 'Avenida Córdoba'}, 'Keep going on Av. Córdoba'],
+    [{maneuver: 'u_turn'}, 'Make a U-turn'],
+  ])('advises the first step of the new route, %o', async (departure, expected) => {
+    const app = await renderGuidance();
+    const route = app.container.navigationStore.getState().getGuidedRoute();
+    const steps = route.steps.with(0, {...route.steps[0], ...departure});
+    spyOnRouting(app).mockResolvedValue({...route, steps});
+
+    await leaveRoute(app);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
 describe('map', () => {
   it('does not resend the route geometry on a fix', async () => {
     const app = await renderGuidance();
@@ -130,6 +167,12 @@ describe('map', () => {
 
     await pressButton('Re-centre');
     expect(getMapProps().camera.center).not.toEqual(center);
+  });
+
+  it("keeps OpenStreetMap's credit visible", async () => {
+    await renderGuidance();
+
+    expect(screen.getByText('© OpenStreetMap')).toBeOnTheScreen();
   });
 
   it('shows the overview flat and north up', async () => {

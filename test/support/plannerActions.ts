@@ -35,6 +35,10 @@ export async function openPlanner(destinationName: string) {
   await pressButton('Route');
 }
 
+export function spyOnRouting({container}: {container: AppContainer}) {
+  return jest.spyOn(container.mapPackStore.getState().pack!.routingService, 'findRoute');
+}
+
 export const waitForRoute = () => screen.findByRole('tab', {name: 'Steps'});
 
 export async function renderPlannedRoute(destinationName: string, options?: Options) {

@@ -1,3 +1,5 @@
+import {MIN_REROUTING_NOTICE_MS} from '@domain/Navigation/guidanceDisplay';
+
 import {PALERMO, RIO_GALLEGOS, USHUAIA} from '../../../tools/common/positions';
 import type {AppPage} from '../../browser/appPage';
 import {openPlanner, startGuidance} from '../../browser/plannerActions';
@@ -43,6 +45,7 @@ const travelFor =
   app =>
     app.simulateTravel(durationS);
 const waitForRoute: SceneStep = app => app.waitForText(app.t('planner.tab.steps'));
+const expandSteps: SceneStep = app => app.openTab(app.t('planner.tab.steps'));
 const selectWalk: SceneStep = app => app.getControl('radio', app.t('planner.mode.walk')).click();
 
 async function pickPlace(app: AppPage, fieldLabel: string, name: string) {
@@ -67,8 +70,18 @@ function replaceRouting(outcome: 'pending' | 'failed'): SceneStep {
   };
 }
 
+/** Drops the timer that would dismiss the notice before the capture. */
+const holdReroutingNotice: SceneStep = app =>
+  app.page.evaluate(`{
+    const schedule = setTimeout;
+    window.setTimeout = (handler, delayMs) =>
+      delayMs === ${MIN_REROUTING_NOTICE_MS} ? 0 : schedule(handler, delayMs);
+    undefined;
+  }`);
+
 async function scrubPreview(app: AppPage) {
   await app.openTab(app.t('planner.tab.preview'));
+  await app.waitForMaps();
   await app.getControl('slider', app.t('planner.preview.position')).click();
 }
 
@@ -88,8 +101,10 @@ const leaveRoute: SceneStep[] = [app => app.leaveRoute(), travelFor(12)];
 
 export const navigationScenes: Scene[] = [
   createScene('planner-steps', planCityRoute),
+  createScene('planner-steps-expanded', [...planCityRoute, expandSteps]),
   createScene('planner-step-selected', [
     ...planCityRoute,
+    expandSteps,
     app => app.page.getByRole('button', {name: /· \d/}).nth(1).click(),
   ]),
   createScene('planner-preview', [...planCityRoute, scrubPreview]),
@@ -125,6 +140,7 @@ export const navigationScenes: Scene[] = [
   createScene('planner-failed', [replaceRouting('failed'), planTo(TEATRO_COLON)]),
   createScene('planner-same-point', [planTo({name: 'Plaza Serrano', ...PALERMO})]),
   createScene('planner-outside-map', [planTo(SAO_PAULO)]),
+  createScene('planner-abroad', [planTo(TEATRO_COLON)], {conditions: {position: SAO_PAULO}}),
   createScene('planner-walk-too-long', [planTo(USHUAIA_PLACE), selectWalk]),
   createScene('planner-locating', [planTo(TEATRO_COLON)], {conditions: {hasGpsSignal: false}}),
   createScene('planner-location-off', [planTo(TEATRO_COLON)], {conditions: {permission: 'denied'}}),
@@ -154,6 +170,7 @@ export const navigationScenes: Scene[] = [
     travelFor(60),
   ]),
   createScene('navigation-rerouting', [...driveInCity, replaceRouting('pending'), ...leaveRoute]),
+  createScene('navigation-rerouted', [...driveInCity, holdReroutingNotice, ...leaveRoute]),
   createScene('navigation-reroute-failed', [
     ...driveInCity,
     replaceRouting('failed'),

@@ -6,6 +6,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {type CameraTarget, MAX_ZOOM, MIN_ZOOM, type ViewSize} from '@domain/MapStyle/camera';
 import type {Overlay} from '@domain/MapStyle/overlays/overlay';
 import {useAppColorScheme} from '@hooks/useAppColorScheme';
+import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {useServices} from '@hooks/useServices';
 import type {MapInsets, MapViewProps} from '@services';
 import {themes} from '@theme/theme';
@@ -35,6 +36,7 @@ export interface MapCanvasProps extends MapCallbacks {
   insets?: Partial<MapInsets>;
   /** Overrides the app's theme. */
   colorScheme?: ColorScheme;
+  /** Uses the guidance style, and leaves `MapCredit` for the screen to place among its controls. */
   isGuidance?: boolean;
   /** Draws the navigation puck at the camera's centre. */
   hasCenterPuck?: boolean;
@@ -59,9 +61,10 @@ export function MapCanvas({
   const appColorScheme = useAppColorScheme();
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<ViewSize>(windowSize);
+  const [creditHeight, measureCredit] = useMeasuredHeight();
   const colorScheme = colorSchemeOverride ?? appColorScheme;
   const insets = {...NO_INSETS, ...partialInsets};
-  const {camera, releaseTarget} = useMapCamera(target, size, insets);
+  const {camera, releaseTarget} = useMapCamera(target, size, insets, isGuidance ? 0 : creditHeight);
   const layers = useMapLayers(
     overlays.flatMap(overlay => overlay || []),
     colorScheme,
@@ -99,11 +102,10 @@ export function MapCanvas({
           bottom={insets.bottom}
           gap="xs"
           paddingHorizontal="lg"
-          paddingBottom="md"
           alignItems="flex-start"
           pointerEvents="none">
           {scaleBar}
-          <MapCredit />
+          {!isGuidance && <MapCredit paddingBottom="sm" onLayout={measureCredit} />}
         </Box>
       </Box>
     </ThemeProvider>

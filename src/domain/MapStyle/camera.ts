@@ -10,7 +10,7 @@ import {
 import {fromMercatorY, toMercatorY} from '@utils/mercator';
 import {clampNumber} from '@utils/number';
 
-export const MIN_ZOOM = 2;
+export const MIN_ZOOM = 1.5;
 export const MAX_ZOOM = 19;
 
 /** What a map shows until it has a camera target. */
@@ -25,7 +25,7 @@ const DEFAULT_MAX_FIT_ZOOM = 16.5;
 /** MapLibre's world is this wide at zoom 0. */
 const WORLD_SIZE_PX = 512;
 /** Room around fitted bounds for the pins and labels at their edges. */
-const FIT_MARGIN_PX = 48;
+const FIT_MARGINS: MapInsets = {top: 56, right: 48, bottom: 40, left: 48};
 const MIN_FIT_SIZE_PX = 48;
 
 interface CameraMovement {
@@ -48,6 +48,8 @@ export interface CenterTarget extends CameraMovement {
 export interface BoundsTarget extends CameraMovement {
   bounds: Bounds;
   maxZoom?: number;
+  /** Replaces the default room around the bounds, inside the padding. */
+  margins?: Partial<MapInsets>;
 }
 
 export type CameraTarget = CenterTarget | BoundsTarget;
@@ -63,31 +65,45 @@ export function getMetersPerPixel(lat: number, zoom: number): number {
 }
 
 function getFitZoom(spanInWorlds: number, availablePx: number): number {
-  const sizePx = Math.max(MIN_FIT_SIZE_PX, availablePx - 2 * FIT_MARGIN_PX);
-  return Math.log2(sizePx / (WORLD_SIZE_PX * spanInWorlds));
+  return Math.log2(Math.max(MIN_FIT_SIZE_PX, availablePx) / (WORLD_SIZE_PX * spanInWorlds));
 }
 
-function fitBounds(target: BoundsTarget, size: ViewSize, padding: MapInsets) {
+function fitBounds(target: BoundsTarget, area: ViewSize, creditHeight: number) {
   const {bounds, maxZoom = DEFAULT_MAX_FIT_ZOOM} = target;
+  const {top, right, left, ...margins} = {...FIT_MARGINS, ...target.margins};
+  const bottom = margins.bottom + creditHeight;
   const northY = toMercatorY(bounds.north);
   const southY = toMercatorY(bounds.south);
-  const zoom = Math.min(
-    getFitZoom((bounds.east - bounds.west) / 360, size.width - padding.left - padding.right),
-    getFitZoom(northY - southY, size.height - padding.top - padding.bottom),
+  const fitZoom = Math.min(
+    getFitZoom((bounds.east - bounds.west) / 360, area.width - left - right),
+    getFitZoom(northY - southY, area.height - top - bottom),
   );
-  return {
-    center: {lat: fromMercatorY((northY + southY) / 2), lon: (bounds.west + bounds.east) / 2},
-    zoom: clampNumber(zoom, MIN_ZOOM, maxZoom),
-    bearingDeg: 0,
-    pitchDeg: 0,
+  const zoom = clampNumber(fitZoom, MIN_ZOOM, maxZoom);
+  const worldSizePx = WORLD_SIZE_PX * 2 ** zoom;
+  const center = {
+    lat: fromMercatorY((northY + southY + (top - bottom) / worldSizePx) / 2),
+    lon: (bounds.west + bounds.east + (360 * (right - left)) / worldSizePx) / 2,
   };
+  return {center, zoom, bearingDeg: 0, pitchDeg: 0};
 }
 
-/** Bounds are fitted here, not by the renderer, so that every platform frames them alike. */
-export function resolveCamera(target: CameraTarget, size: ViewSize, insets: MapInsets): MapCamera {
+/**
+ * Bounds are fitted here, not by the renderer, so that every platform frames them alike. They stay
+ * above the `creditHeight` at the bottom of the padded area.
+ */
+export function resolveCamera(
+  target: CameraTarget,
+  size: ViewSize,
+  insets: MapInsets,
+  creditHeight = 0,
+): MapCamera {
   const padding = {...insets, ...target.padding};
+  const area = {
+    width: size.width - padding.left - padding.right,
+    height: size.height - padding.top - padding.bottom,
+  };
   const movement = {padding, durationMs: target.durationMs ?? 0, easing: target.easing ?? 'ease'};
-  return {...('bounds' in target ? fitBounds(target, size, padding) : target), ...movement};
+  return {...('bounds' in target ? fitBounds(target, area, creditHeight) : target), ...movement};
 }
 
 /** Converts to MapLibre's option names. Both renderers test for a key, so none is undefined. */

@@ -5,7 +5,7 @@ import {KMH_PER_MPS} from '@utils/speed';
 import {getApproachM, getNextManeuver, getPreviousManeuver, isRenaming} from './maneuvers';
 import type {Announcement, NavSession} from './navigationTypes';
 import {hasFollowedRoute} from './progress';
-import {OFF_ROUTE_DISTANCE_M} from './routeMatching';
+import {startsOffRoad} from './routeMatching';
 
 const AT_TURN_TRIGGER_M = 0;
 const NEAR_TRIGGER_M = 150;
@@ -156,7 +156,6 @@ export function getRerouteAnnouncements(session: NavSession, route: Route): Anno
   if (hasFollowedRoute(session)) {
     return [{type: 'rerouted'}, ...departure];
   }
-  const isOffRoad = route.gaps[0].distanceM > OFF_ROUTE_DISTANCE_M;
   const repeatsUTurn = startsWithUTurn(route) && startsWithUTurn(session.indexedRoute.route);
-  return isOffRoad || repeatsUTurn ? [] : departure;
+  return startsOffRoad(route) || repeatsUTurn ? [] : departure;
 }

@@ -5,6 +5,8 @@ import {KMH_PER_MPS} from '@utils/speed';
 
 import type {NavSession} from './navigationTypes';
 
+export const MIN_REROUTING_NOTICE_MS = 1500;
+
 /** Above this speed a car's GPS course is steadier than a compass inside its steel body. */
 const MIN_DRIVING_SPEED_MPS = 2;
 /** Keeps the warning from flickering at a steady speed on the limit. */

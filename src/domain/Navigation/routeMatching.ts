@@ -1,11 +1,11 @@
-import type {LatLon} from '@types';
+import type {LatLon, Route} from '@types';
 import {getAngleDifferenceDeg, getDistanceM, projectOntoSegment} from '@utils/geo';
 import {findSegmentIndex} from '@utils/polyline';
 
 import {getLegRange, locateOnRoute} from './indexedRoute';
 import type {IndexedRoute, Motion, NavSession} from './navigationTypes';
 
-export const OFF_ROUTE_DISTANCE_M = 40;
+const OFF_ROUTE_DISTANCE_M = 40;
 /** A ferry does not keep to its mapped line. */
 const OFF_FERRY_DISTANCE_M = 2000;
 /**
@@ -100,6 +100,11 @@ export function matchRouteOffsetM(session: NavSession, {fix, courseDeg}: Motion)
   const match =
     projections.find(({offsetM}) => offsetM <= maxOffsetM) ?? projections.find(isAlongCourse);
   return match?.offsetM ?? null;
+}
+
+/** Whether the route was requested from a point that is on no mapped road. */
+export function startsOffRoad({gaps}: Route): boolean {
+  return gaps[0].distanceM > OFF_ROUTE_DISTANCE_M;
 }
 
 /** Whether the user is between the pin where the leg starts, such as a car park, and the road. */

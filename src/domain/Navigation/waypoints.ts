@@ -4,6 +4,15 @@ import type {RouteRequest} from '../Routing/routingTypes';
 
 export type Waypoint = Place | 'current_location';
 
+/** Returns null when `waypoint` is the current location and `userPosition` is unknown. */
+export function getWaypointPosition(
+  waypoint: Waypoint,
+  userPosition: LatLon | null,
+): LatLon | null {
+  const position = waypoint === 'current_location' ? userPosition : waypoint;
+  return position && {lat: position.lat, lon: position.lon};
+}
+
 /** Replaces the waypoint at `index`. An index past the end adds a stop before the destination. */
 export function setWaypoint(waypoints: Waypoint[], index: number, waypoint: Waypoint): Waypoint[] {
   return index < waypoints.length
@@ -11,15 +20,14 @@ export function setWaypoint(waypoints: Waypoint[], index: number, waypoint: Wayp
     : waypoints.toSpliced(-1, 0, waypoint);
 }
 
-/** Returns null when a waypoint is the current location and `userPosition` is unknown. */
+/** Returns null while the position of a waypoint is unknown. */
 export function getRoutePositions(
   waypoints: Waypoint[],
   userPosition: LatLon | null,
 ): Pick<RouteRequest, 'from' | 'via' | 'to'> | null {
   const positions = waypoints
-    .map(waypoint => (waypoint === 'current_location' ? userPosition : waypoint))
-    .filter(position => position !== null)
-    .map(({lat, lon}) => ({lat, lon}));
+    .map(waypoint => getWaypointPosition(waypoint, userPosition))
+    .filter(position => position !== null);
   return positions.length < waypoints.length
     ? null
     : {from: positions[0], via: positions.slice(1, -1), to: positions[positions.length - 1]};

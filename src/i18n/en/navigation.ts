@@ -43,7 +43,7 @@ export const navigation = {
     leftRoute: 'You left the route',
     keepGoing: 'Keep going',
     keepGoingOn: 'Keep going on {{road}}',
-    rerouteFailed: 'No route from here yet. Still trying',
+    rerouteFailed: 'No route from here. Still trying…',
     lanes: 'Use lane {{lanes}} of {{laneCount}}, counting from the left',
   },
   status: {

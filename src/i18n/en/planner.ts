@@ -44,6 +44,7 @@ export const planner = {
     confirm: 'Route from here',
   },
   choosePlace: 'Choose a place instead',
+  changeOrigin: 'Change start',
   changeDestination: 'Change destination',
   goByCar: 'Go by car',
   calculateAgain: 'Calculate again',
@@ -93,6 +94,7 @@ export const planner = {
   },
   pinPicker: {
     title: 'Choose on map',
+    moving: 'Finding the address…',
     hint: 'Move the map to place the pin',
     confirm: 'Use this point',
   },

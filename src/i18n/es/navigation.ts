@@ -38,14 +38,14 @@ export const navigation: typeof english = {
     description: 'La guía sigue con la pantalla bloqueada',
   },
   banner: {
-    then: 'Después',
+    then: 'Luego',
     now: 'Ahora',
     rerouting: 'Recalculando…',
     leftRoad: 'Dejaste {{road}}',
     leftRoute: 'Te desviaste del recorrido',
     keepGoing: 'Seguí avanzando',
     keepGoingOn: 'Seguí por {{road}}',
-    rerouteFailed: 'Todavía no hay ruta desde acá. Reintentando',
+    rerouteFailed: 'Sin ruta desde acá. Reintentando…',
     lanes: 'Usá el carril {{lanes}} de {{laneCount}}, contando desde la izquierda',
   },
   status: {

@@ -46,6 +46,7 @@ export const planner: typeof english = {
     confirm: 'Salir desde acá',
   },
   choosePlace: 'Elegir un lugar',
+  changeOrigin: 'Cambiar el origen',
   changeDestination: 'Cambiar el destino',
   goByCar: 'Ir en auto',
   calculateAgain: 'Calcular de nuevo',
@@ -86,7 +87,8 @@ export const planner: typeof english = {
   },
   pinPicker: {
     title: 'Elegir en el mapa',
-    hint: 'Mové el mapa para ubicar el marcador',
+    moving: 'Buscando la dirección…',
+    hint: 'Mové el mapa para elegir el punto',
     confirm: 'Usar este punto',
   },
 };

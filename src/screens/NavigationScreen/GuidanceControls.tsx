@@ -1,73 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
-import {Box, Button, IconButton, IconTile, Row} from '@components';
-import {useIsFeatureLocked} from '@domain/Entitlement/useCases/useIsFeatureLocked';
+import {Box, MapCredit} from '@components';
 import {getSpeedLimitKmh} from '@domain/Navigation/indexedRoute';
 import type {NavSession} from '@domain/Navigation/navigationTypes';
-import {useSettings} from '@hooks/useSettings';
-import {shadows, sizes} from '@theme/metrics';
 
+import {GuidanceButton} from './GuidanceButton';
 import {HeadingGauge} from './HeadingGauge';
 import {SpeedGauge} from './SpeedGauge';
-import {useGuidanceState} from './useGuidanceState';
 import type {CameraMode} from './useNavigationScreen';
-
-/** Larger than other map buttons, for a phone at arm's length in a moving car. */
-const BUTTON_PROPS = {
-  variant: 'floating',
-  width: sizes.button,
-  height: sizes.button,
-  borderRadius: 'card',
-} as const;
-/** Room below the speed for the map's credit. */
-const CREDIT_HEIGHT = 32;
-
-function VoiceButton({onUpgrade}: {onUpgrade(): void}) {
-  const {t} = useTranslation();
-  const {isMuted, setMuted} = useGuidanceState();
-  const {settings, updateSettings} = useSettings();
-  const isLocked = useIsFeatureLocked({name: 'voice_guidance'});
-
-  function unmuteVoice(): void {
-    setMuted(false);
-    if (!settings.voice) {
-      updateSettings({voice: true});
-    }
-  }
-
-  if (isLocked) {
-    return (
-      <Box>
-        <IconButton
-          {...BUTTON_PROPS}
-          icon="volume-off"
-          color="textSecondary"
-          label={t('navigation.voice.locked')}
-          onPress={onUpgrade}
-        />
-        <Box position="absolute" top={-4} right={-4} pointerEvents="none">
-          <IconTile icon="lock" tone="accent" size={24} isRound />
-        </Box>
-      </Box>
-    );
-  }
-  return isMuted || !settings.voice ? (
-    <IconButton
-      {...BUTTON_PROPS}
-      icon="volume-off"
-      color="danger"
-      label={t('navigation.voice.unmute')}
-      onPress={unmuteVoice}
-    />
-  ) : (
-    <IconButton
-      {...BUTTON_PROPS}
-      icon="volume-up"
-      label={t('navigation.voice.mute')}
-      onPress={() => setMuted(true)}
-    />
-  );
-}
+import {VoiceButton} from './VoiceButton';
 
 interface GuidanceControlsProps {
   session: NavSession;
@@ -77,6 +19,7 @@ interface GuidanceControlsProps {
   onUpgrade(): void;
 }
 
+/** Fills the free map area. On a short one, the buttons wrap into a second column. */
 export function GuidanceControls({
   session,
   hasFixTimedOut,
@@ -89,40 +32,39 @@ export function GuidanceControls({
   const hasLimit = isOnRoute && indexedRoute.route.mode === 'car';
 
   return (
-    <Row
-      alignItems="flex-end"
-      justifyContent="space-between"
-      paddingHorizontal="lg"
-      paddingBottom="md"
-      pointerEvents="box-none">
-      <Box gap="sm" alignItems="flex-start" pointerEvents="box-none">
-        {cameraMode !== 'follow' && (
-          <Button
-            isCompact
-            icon="navigation"
-            label={t('navigation.recentre')}
-            style={shadows.floating}
-            onPress={() => onCameraModeChange('follow')}
-          />
-        )}
+    <Box flex={1} gap="sm" paddingHorizontal="lg" paddingVertical="sm" pointerEvents="box-none">
+      <Box flex={1} justifyContent="flex-end" alignItems="flex-start" pointerEvents="box-none">
         <SpeedGauge
           speedMps={hasFixTimedOut ? null : motion?.speedMps ?? null}
           limitKmh={hasLimit ? getSpeedLimitKmh(indexedRoute, offsetM) : null}
         />
-        <Box height={CREDIT_HEIGHT} />
+        <Box
+          style={StyleSheet.absoluteFill}
+          flexDirection="column-reverse"
+          flexWrap="wrap-reverse"
+          alignContent="flex-start"
+          gap="sm"
+          pointerEvents="box-none">
+          <HeadingGauge session={session} />
+          <VoiceButton onUpgrade={onUpgrade} />
+          {cameraMode === 'follow' ? (
+            <GuidanceButton
+              icon="route"
+              label={t('navigation.overview')}
+              onPress={() => onCameraModeChange('overview')}
+            />
+          ) : (
+            <GuidanceButton
+              icon="navigation"
+              color="onPrimary"
+              backgroundColor="primary"
+              label={t('navigation.recentre')}
+              onPress={() => onCameraModeChange('follow')}
+            />
+          )}
+        </Box>
       </Box>
-      <Box gap="sm" pointerEvents="box-none">
-        {cameraMode !== 'overview' && (
-          <IconButton
-            {...BUTTON_PROPS}
-            icon="route"
-            label={t('navigation.overview')}
-            onPress={() => onCameraModeChange('overview')}
-          />
-        )}
-        <VoiceButton onUpgrade={onUpgrade} />
-        <HeadingGauge session={session} />
-      </Box>
-    </Row>
+      <MapCredit />
+    </Box>
   );
 }

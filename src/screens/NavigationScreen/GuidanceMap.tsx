@@ -15,7 +15,7 @@ import {createRouteDrawing} from '@domain/Navigation/routeDrawing';
 import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {getPlaceTitle} from '@i18n/placeText';
 import type {MapInsets} from '@services';
-import type {ColorScheme} from '@types';
+import type {Bounds, ColorScheme} from '@types';
 import {getBounds} from '@utils/geo';
 
 import type {CameraMode} from './useNavigationScreen';
@@ -23,7 +23,9 @@ import type {CameraMode} from './useNavigationScreen';
 /** Distance from the puck to the bottom of the free map area. */
 const PUCK_CLEARANCE = 120;
 /** Keeps the overview clear of the buttons at the right and the speed at the bottom. */
-const CONTROLS_SIZE = 48;
+const OVERVIEW_MARGINS = {top: 52, right: 96, bottom: 112, left: 40};
+/** The summary's pin has no label below it. */
+const SUMMARY_MARGINS = {bottom: 16};
 const CAMERA_DURATION_MS = 700;
 const SUMMARY_ZOOM = 16;
 const ROAD_LABEL_OFFSET_M = 35;
@@ -40,21 +42,18 @@ interface GuidanceMapProps {
 function useGuidanceCamera(
   session: NavSession,
   cameraMode: CameraMode,
-  {right, bottom}: MapInsets,
+  overviewBounds: Bounds | undefined,
+  {bottom}: MapInsets,
 ) {
   const {height} = useSafeAreaFrame();
-  const {indexedRoute, currentStep} = session;
-  const isOverview = cameraMode === 'overview';
   const overviewCamera = useMemo(
     () =>
-      isOverview
-        ? {
-            bounds: getRemainingBounds(indexedRoute, currentStep),
-            padding: {right: right + CONTROLS_SIZE, bottom: bottom + 2 * CONTROLS_SIZE},
-            durationMs: CAMERA_DURATION_MS,
-          }
-        : undefined,
-    [isOverview, indexedRoute, currentStep, right, bottom],
+      overviewBounds && {
+        bounds: overviewBounds,
+        margins: OVERVIEW_MARGINS,
+        durationMs: CAMERA_DURATION_MS,
+      },
+    [overviewBounds],
   );
 
   return useMemo((): CameraTarget | undefined => {
@@ -62,7 +61,12 @@ function useGuidanceCamera(
       const {position} = predictPose(session, 0);
       const positions =
         session.state === 'arrived' ? [position, session.indexedRoute.route.to] : [position];
-      return {bounds: getBounds(positions), maxZoom: SUMMARY_ZOOM, durationMs: CAMERA_DURATION_MS};
+      return {
+        bounds: getBounds(positions),
+        margins: SUMMARY_MARGINS,
+        maxZoom: SUMMARY_ZOOM,
+        durationMs: CAMERA_DURATION_MS,
+      };
     }
     const padding = {top: Math.max(0, height - bottom - 2 * PUCK_CLEARANCE)};
     return cameraMode === 'follow' ? {...getFollowCamera(session), padding} : overviewCamera;
@@ -71,12 +75,17 @@ function useGuidanceCamera(
 
 export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: GuidanceMapProps) {
   const {t} = useTranslation();
-  const {indexedRoute, remainingVia} = session;
+  const {indexedRoute, currentStep, remainingVia} = session;
   const isActive = isSessionActive(session);
   const isFollowing = isActive && cameraMode === 'follow';
-  const nextStep = getNextManeuver(indexedRoute.route, session.currentStep);
+  const nextStep = getNextManeuver(indexedRoute.route, currentStep);
   const nextTurn = session.state === 'guiding' && nextStep.maneuver !== 'arrive' ? nextStep : null;
-  const camera = useGuidanceCamera(session, cameraMode, mapProps.insets);
+  const isOverview = cameraMode === 'overview';
+  const overviewBounds = useMemo(
+    () => (isOverview ? getRemainingBounds(indexedRoute, currentStep) : undefined),
+    [isOverview, indexedRoute, currentStep],
+  );
+  const camera = useGuidanceCamera(session, cameraMode, overviewBounds, mapProps.insets);
   const {position, bearingDeg} = predictPose(session, 0);
 
   const {line, gapOverlay} = useMemo(() => createRouteDrawing(indexedRoute.route), [indexedRoute]);
@@ -90,18 +99,20 @@ export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: Guida
       position: locateOnRoute(indexedRoute, offsetM + ROAD_LABEL_OFFSET_M).position,
       label: nextTurn.streetName ? shortenRoadName(nextTurn.streetName) : nextTurn.routeRef,
     };
-    return [line.getManeuverOverlay(offsetM), createMarkerOverlay([label], 'nextRoad')];
+    return [line.getManeuverOverlay(offsetM), createMarkerOverlay([label], {id: 'nextRoad'})];
   }, [indexedRoute, line, nextTurn]);
   const markerOverlay = useMemo(() => {
     const {stops, destination} = itinerary;
     const firstStopNumber = stops.length - remainingVia.length + 1;
-    return createMarkerOverlay([
+    const label = isActive ? getPlaceTitle(destination, t) : undefined;
+    const markers: Marker[] = [
       ...remainingVia.map(
         (stop, index): Marker => ({kind: 'stop', number: firstStopNumber + index, position: stop}),
       ),
-      {kind: 'destination', position: destination, label: getPlaceTitle(destination, t)},
-    ]);
-  }, [itinerary, remainingVia, t]);
+      {kind: 'destination', position: destination, label},
+    ];
+    return createMarkerOverlay(markers, {bounds: overviewBounds});
+  }, [itinerary, remainingVia, isActive, overviewBounds, t]);
 
   return (
     <MapCanvas
@@ -113,7 +124,7 @@ export function GuidanceMap({session, itinerary, cameraMode, ...mapProps}: Guida
         gapOverlay,
         line.overlay,
         ...line.getDrivenOverlays(getMidwayOffsetM(session)),
-        ...(cameraMode === 'overview' ? [] : turnOverlays),
+        ...(isOverview ? [] : turnOverlays),
         markerOverlay,
         !isFollowing && session.state !== 'arrived' && createPuckOverlay(position, bearingDeg),
       ]}

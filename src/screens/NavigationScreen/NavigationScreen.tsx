@@ -2,7 +2,7 @@ import {ThemeProvider} from '@shopify/restyle';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Box, Dialog, MapPanel, ScreenStatusBar, useMapPanelInsets} from '@components';
+import {Box, Button, Dialog, MapPanel, ScreenStatusBar, useMapPanelInsets} from '@components';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {getPlaceTitle} from '@i18n/placeText';
 import {themes} from '@theme/theme';
@@ -52,12 +52,7 @@ export function NavigationScreen(props: StackScreenProps<'Navigation'>) {
             onLayout={measureBanner}>
             <GuidanceBanner session={session} itinerary={itinerary} />
           </Box>
-          <Box
-            position="absolute"
-            {...mapInsets}
-            justifyContent="flex-end"
-            pointerEvents="box-none">
-            <GuidanceWarnings />
+          <Box position="absolute" {...mapInsets} pointerEvents="box-none">
             <GuidanceControls
               session={session}
               hasFixTimedOut={screen.hasFixTimedOut}
@@ -65,10 +60,15 @@ export function NavigationScreen(props: StackScreenProps<'Navigation'>) {
               onCameraModeChange={screen.setCameraMode}
               onUpgrade={() => props.navigation.navigate('Upgrade')}
             />
+            <GuidanceWarnings />
           </Box>
         </>
       )}
-      <MapPanel onLayout={measurePanel}>
+      <MapPanel
+        onLayout={measurePanel}
+        footer={
+          !screen.isActive && <Button label={t('common.done')} onPress={screen.returnToMap} />
+        }>
         {screen.isActive ? (
           <TripProgress
             session={session}
@@ -81,7 +81,6 @@ export function NavigationScreen(props: StackScreenProps<'Navigation'>) {
             session={session}
             destination={itinerary.destination}
             navigation={props.navigation}
-            onDone={screen.returnToMap}
           />
         )}
       </MapPanel>

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 
-import {Box, Button, Icon, Row, StatRow, Text} from '@components';
+import {Button, Row, StatRow} from '@components';
 import {useGuideEntry} from '@domain/Article/useCases/useGuideEntry';
 import {useBookmarkAt} from '@domain/Bookmark/useCases/useBookmarkAt';
 import {getArrivalAnnouncement} from '@domain/Navigation/arrival';
@@ -14,12 +14,7 @@ import {getCompassPoint} from '@utils/compassPoint';
 
 import type {StackScreenProps} from '../screenParams';
 import {getDurationMeasure} from './durationMeasure';
-
-const BADGE_SIZE = 68;
-const BADGES = {
-  arrived: {icon: 'check', fill: 'success', ring: 'successContainer', content: 'onSuccess'},
-  ended: {icon: 'flag', fill: 'primary', ring: 'primaryContainer', content: 'onPrimary'},
-} as const;
+import {TripHeadline} from './TripHeadline';
 
 function getHeadline(
   {state, indexedRoute, offsetM}: NavSession,
@@ -52,39 +47,19 @@ function getHeadline(
 interface TripSummaryProps extends Pick<StackScreenProps<'Navigation'>, 'navigation'> {
   session: NavSession;
   destination: Place;
-  onDone(): void;
 }
 
-export function TripSummary({session, destination, navigation, onDone}: TripSummaryProps) {
+export function TripSummary({session, destination, navigation}: TripSummaryProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const bookmark = useBookmarkAt(destination);
   const articleId = useGuideEntry(destination);
-  const {title, detail} = getHeadline(session, getPlaceTitle(destination, t), t, formatter);
-  const badge = BADGES[session.state === 'arrived' ? 'arrived' : 'ended'];
+  const headline = getHeadline(session, getPlaceTitle(destination, t), t, formatter);
   const {travelledM, elapsedS} = session;
 
   return (
     <>
-      <Box alignItems="center" paddingBottom="sm">
-        <Box
-          width={BADGE_SIZE}
-          height={BADGE_SIZE}
-          alignItems="center"
-          justifyContent="center"
-          borderRadius="pill"
-          borderWidth={6}
-          borderColor={badge.ring}
-          backgroundColor={badge.fill}>
-          <Icon name={badge.icon} color={badge.content} size={30} />
-        </Box>
-        <Text role="heading" variant="display" textAlign="center" marginTop="xs">
-          {title}
-        </Text>
-        <Text color="textSecondary" textAlign="center">
-          {detail}
-        </Text>
-      </Box>
+      <TripHeadline {...headline} hasArrived={session.state === 'arrived'} />
       <StatRow
         marginBottom="sm"
         stats={[
@@ -118,7 +93,6 @@ export function TripSummary({session, destination, navigation, onDone}: TripSumm
           />
         )}
       </Row>
-      <Button label={t('common.done')} onPress={onDone} />
     </>
   );
 }

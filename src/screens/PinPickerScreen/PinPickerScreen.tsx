@@ -8,14 +8,14 @@ import {
   Icon,
   IconButton,
   IconTile,
-  ListRow,
   MapCanvas,
   MapPanel,
+  Row,
   Text,
   useMapPanelInsets,
 } from '@components';
+import {useLocationOverlay} from '@hooks/useLocationOverlay';
 import {getPlaceTitle} from '@i18n/placeText';
-import {formatCoordinates} from '@utils/geo';
 
 import type {StackScreenProps} from '../screenParams';
 import {usePinPickerScreen} from './usePinPickerScreen';
@@ -24,15 +24,17 @@ const PIN_SIZE = 48;
 
 export function PinPickerScreen(props: StackScreenProps<'PinPicker'>) {
   const {t} = useTranslation();
-  const {camera, place, ...actions} = usePinPickerScreen(props);
   const {left} = useSafeAreaInsets();
   const {insets, measurePanel} = useMapPanelInsets();
+  const {camera, place, ...actions} = usePinPickerScreen(props, insets);
+  const locationOverlay = useLocationOverlay();
 
   return (
     <Box flex={1}>
       <MapCanvas
         camera={camera}
         insets={insets}
+        overlays={[locationOverlay]}
         onUserGesture={actions.clearPosition}
         onViewportIdle={actions.updatePosition}
       />
@@ -63,19 +65,27 @@ export function PinPickerScreen(props: StackScreenProps<'PinPicker'>) {
           {t('planner.pinPicker.title')}
         </Text>
       </Card>
-      <MapPanel onLayout={measurePanel}>
-        <ListRow
-          title={place ? getPlaceTitle(place, t) : t('planner.pinPicker.hint')}
-          subtitle={place && formatCoordinates(place)}
-          leading={<IconTile icon="place" tone="danger" isRound />}
-          numberOfLines={1}
-          paddingHorizontal="none"
-        />
-        <Button
-          label={t('planner.pinPicker.confirm')}
-          disabled={!place}
-          onPress={actions.confirmPlace}
-        />
+      <MapPanel
+        onLayout={measurePanel}
+        footer={
+          <Button
+            label={t('planner.pinPicker.confirm')}
+            disabled={!place}
+            onPress={actions.confirmPlace}
+          />
+        }>
+        <Row gap="md" paddingBottom="sm">
+          <IconTile icon="place" tone="danger" isRound />
+          <Box flex={1}>
+            {/* One line keeps the panel's height, and so the pin, still during a drag. */}
+            <Text variant="section" numberOfLines={1} aria-live="polite">
+              {place ? getPlaceTitle(place, t) : t('planner.pinPicker.moving')}
+            </Text>
+            <Text variant="detail" color="textSecondary">
+              {t('planner.pinPicker.hint')}
+            </Text>
+          </Box>
+        </Row>
       </MapPanel>
     </Box>
   );

@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 
+import type {CenterTarget} from '@domain/MapStyle/camera';
+import {isInCoverage} from '@domain/MapStyle/framing';
 import {useReverseGeocode} from '@domain/Search/useCases/useReverseGeocode';
-import {useContainer} from '@hooks/useContainer';
-import type {MapViewport} from '@services';
+import type {MapInsets, MapViewport} from '@services';
 import type {LatLon} from '@types';
 import {CAPITAL_POSITION} from '@utils/geo';
 
@@ -10,12 +11,20 @@ import type {StackScreenProps} from '../screenParams';
 
 const INITIAL_ZOOM = 15;
 
-export function usePinPickerScreen({navigation, route}: StackScreenProps<'PinPicker'>) {
-  const {locationStore} = useContainer();
-  const [camera] = useState(() => {
-    const {lat, lon} = locationStore.getState().fix ?? CAPITAL_POSITION;
-    return {center: {lat, lon}, zoom: INITIAL_ZOOM};
+export function usePinPickerScreen(
+  {navigation, route: {params}}: StackScreenProps<'PinPicker'>,
+  {top, right, bottom, left}: MapInsets,
+) {
+  const {waypointIndex, initialPosition} = params;
+  const viewportRef = useRef<CenterTarget>({
+    center: initialPosition && isInCoverage(initialPosition) ? initialPosition : CAPITAL_POSITION,
+    zoom: INITIAL_ZOOM,
   });
+  // The pin moves with the insets, as on rotation, so the chosen point is centred under it again.
+  const camera = useMemo(
+    () => ({...viewportRef.current, padding: {top, right, bottom, left}}),
+    [top, right, bottom, left],
+  );
   // Null while the map moves.
   const [position, setPosition] = useState<LatLon | null>(camera.center);
   const {data: place} = useReverseGeocode(position);
@@ -25,10 +34,13 @@ export function usePinPickerScreen({navigation, route}: StackScreenProps<'PinPic
     place,
     goBack: navigation.goBack,
     clearPosition: () => setPosition(null),
-    updatePosition: ({center}: MapViewport) => setPosition(center),
+    updatePosition(viewport: MapViewport) {
+      viewportRef.current = viewport;
+      setPosition(viewport.center);
+    },
     confirmPlace() {
       if (place) {
-        const pickedWaypoint = {waypointIndex: route.params.waypointIndex, place};
+        const pickedWaypoint = {waypointIndex, place};
         navigation.popTo('RoutePlanner', {pickedWaypoint}, {merge: true});
       }
     },

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {Box, Button, type IconName, IconTile, Row, Spinner, Text} from '@components';
 import {MAX_VIA_COUNT, MAX_WALK_DISTANCE_M} from '@domain/Routing/routingTypes';
 import {useFormatter} from '@hooks/useFormatter';
-import {sizes} from '@theme/metrics';
 import type {Tone} from '@theme/tones';
 
 import type {PlanStatus} from './useRoutePlan';
@@ -34,17 +33,14 @@ export function PlanStatusNotice({status, planner}: {status: NoticeStatus; plann
   return (
     <Box
       gap="md"
-      margin="lg"
-      marginTop="sm"
-      padding="lg"
+      marginHorizontal="lg"
+      marginTop="xs"
+      marginBottom="md"
+      padding="md"
       borderRadius="card"
       backgroundColor="background">
-      <Row gap="lg">
-        {symbol ? (
-          <IconTile {...symbol} size={sizes.touchTarget} isRound />
-        ) : (
-          <Spinner size="large" />
-        )}
+      <Row gap="md">
+        {symbol ? <IconTile {...symbol} isRound /> : <Spinner size="large" />}
         <Box flex={1} aria-live="polite">
           <Text variant="section">{t(`planner.status.${status}.title`)}</Text>
           <Text variant="detail" color="textSecondary">

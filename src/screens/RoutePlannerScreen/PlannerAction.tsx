@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components';
+import {isInCoverage} from '@domain/MapStyle/framing';
+import {getWaypointPosition} from '@domain/Navigation/waypoints';
 import {useLocationStatus} from '@hooks/useLocation';
 
 import type {RoutePlanner} from './useRoutePlannerScreen';
@@ -9,7 +11,17 @@ import type {RoutePlanner} from './useRoutePlannerScreen';
 export function PlannerAction({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
   const {status: locationStatus, enableLocation} = useLocationStatus();
+  const origin = getWaypointPosition(planner.waypoints[0], planner.userPosition);
 
+  if (planner.status === 'outside_coverage' && origin && !isInCoverage(origin)) {
+    return (
+      <Button
+        icon="search"
+        label={t('planner.changeOrigin')}
+        onPress={() => planner.pickWaypoint(0)}
+      />
+    );
+  }
   switch (planner.status) {
     case 'cancelled':
     case 'unknown':

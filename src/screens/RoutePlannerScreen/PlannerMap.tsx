@@ -13,6 +13,7 @@ import {
   getPreviewPose,
 } from '@domain/Navigation/routePreview';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsShortScreen} from '@hooks/useIsShortScreen';
 import {getPlaceTitle} from '@i18n/placeText';
 import type {MapInsets} from '@services';
 import {getBounds} from '@utils/geo';
@@ -22,15 +23,15 @@ import type {RoutePlanner} from './useRoutePlannerScreen';
 const STEP_ZOOM = 16.5;
 const CAMERA_DURATION_MS = 500;
 
+/** A short map has no room for the names, which the card above it shows anyway. */
+const SHORT_MAP_MARGINS = {top: 48, bottom: 8};
+
 const subscribeToNothing = () => () => {};
 
-function useMarkers({
-  waypoints,
-  userPosition,
-  indexedRoute,
-  playback,
-  selectedStep,
-}: RoutePlanner): Marker[] {
+function useMarkers(
+  {waypoints, userPosition, indexedRoute, playback, selectedStep}: RoutePlanner,
+  hasNames: boolean,
+): Marker[] {
   const {t} = useTranslation();
   const {formatDuration} = useFormatter();
   const isOverview = !playback && !selectedStep;
@@ -39,7 +40,7 @@ function useMarkers({
     const markers = waypoints.flatMap((waypoint, index): Marker[] => {
       const isPlace = waypoint !== 'current_location';
       const position = isPlace ? waypoint : userPosition;
-      const label = isPlace ? getPlaceTitle(waypoint, t) : undefined;
+      const label = isPlace && hasNames ? getPlaceTitle(waypoint, t) : undefined;
       if (position === null) {
         return [];
       }
@@ -57,7 +58,7 @@ function useMarkers({
       });
     }
     return markers;
-  }, [waypoints, userPosition, indexedRoute, isOverview, t, formatDuration]);
+  }, [waypoints, userPosition, indexedRoute, isOverview, hasNames, t, formatDuration]);
 }
 
 export function PlannerMap({planner, insets}: {planner: RoutePlanner; insets: Partial<MapInsets>}) {
@@ -65,11 +66,15 @@ export function PlannerMap({planner, insets}: {planner: RoutePlanner; insets: Pa
   const preview = useSyncExternalStore(playback?.subscribe ?? subscribeToNothing, () =>
     playback?.getState(),
   );
-  const markers = useMarkers(planner);
-  const markerOverlay = useMemo(() => createMarkerOverlay(markers), [markers]);
+  const isShortScreen = useIsShortScreen();
+  const markers = useMarkers(planner, !isShortScreen);
   const drawing = useMemo(
     () => indexedRoute && createRouteDrawing(indexedRoute.route),
     [indexedRoute],
+  );
+  const markerOverlay = useMemo(
+    () => createMarkerOverlay(markers, {bounds: drawing?.bounds}),
+    [markers, drawing],
   );
   const stepOverlay = useMemo(
     () =>
@@ -96,8 +101,9 @@ export function PlannerMap({planner, insets}: {planner: RoutePlanner; insets: Pa
       };
     }
     const bounds = drawing?.bounds ?? getBounds(markers.map(({position}) => position));
-    return markers.length > 0 ? {bounds, durationMs: CAMERA_DURATION_MS} : undefined;
-  }, [indexedRoute, cameraOffsetM, isPlaying, selectedStep, drawing, markers]);
+    const margins = isShortScreen ? SHORT_MAP_MARGINS : undefined;
+    return markers.length > 0 ? {bounds, margins, durationMs: CAMERA_DURATION_MS} : undefined;
+  }, [indexedRoute, cameraOffsetM, isPlaying, selectedStep, drawing, markers, isShortScreen]);
 
   function getPreviewOverlays() {
     if (!indexedRoute || !drawing || !preview) {

@@ -1,23 +1,24 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {FlatList} from 'react-native';
 
 import {Box, SHEET_HANDLE_HEIGHT} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
+import {useIsShortScreen} from '@hooks/useIsShortScreen';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
+import {sizes, spacing} from '@theme/metrics';
+import type {Step} from '@types';
 import {clampNumber} from '@utils/number';
 
-import {AvoidChips} from './AvoidChips';
-import {PlannerTabs} from './PlannerTabs';
-import {PlanStatusNotice} from './PlanStatusNotice';
-import {PreviewControls} from './PreviewControls';
+import {PlannerControls} from './PlannerControls';
 import {ResizableSheet} from './ResizableSheet';
-import {RouteFacts} from './RouteFacts';
 import {RouteSummary} from './RouteSummary';
 import {StepRow} from './StepRow';
-import type {RoutePlanner} from './useRoutePlannerScreen';
+import type {PlannerTab, RoutePlanner} from './useRoutePlannerScreen';
 
 const DEFAULT_SNAP_INDEX = 1;
-/** With less room than this, the preview hides the summary to leave some map. */
-const MIN_HEIGHT_WITH_PREVIEW_SUMMARY = 520;
+const EXPANDED_SNAP_INDEX = 2;
+/** A row of facts and the tabs. */
+const MIN_LIST_HEIGHT = sizes.tag + spacing.md + sizes.touchTarget;
 
 interface PlannerSheetProps {
   planner: RoutePlanner;
@@ -28,50 +29,54 @@ interface PlannerSheetProps {
   onHeightChange(height: number): void;
 }
 
-function SheetControls({planner}: {planner: RoutePlanner}) {
-  const {status, indexedRoute, playback} = planner;
-
-  return (
-    <>
-      {indexedRoute && !playback && <RouteFacts route={indexedRoute.route} />}
-      {planner.mode === 'car' && !playback && <AvoidChips />}
-      {status === 'ready' ? (
-        <PlannerTabs activeTab={planner.tab} onSelect={planner.selectTab} />
-      ) : (
-        <PlanStatusNotice status={status} planner={planner} />
-      )}
-      {indexedRoute && playback && (
-        <PreviewControls indexedRoute={indexedRoute} playback={playback} />
-      )}
-    </>
-  );
-}
-
 export function PlannerSheet({
   planner,
   defaultHeight,
   maxHeight,
   onHeightChange,
 }: PlannerSheetProps) {
+  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [controlsHeight, measureControls] = useMeasuredHeight();
   const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
   const {status, tab, indexedRoute, playback, selectedStep, selectStep} = planner;
-
-  // The sheet keeps its height through a recalculation, which usually takes a few frames.
-  const hasListHeight = tab === 'steps' && (status === 'ready' || status === 'calculating');
-  const hasSummary = !playback || maxHeight >= MIN_HEIGHT_WITH_PREVIEW_SUMMARY;
   const headerHeight = SHEET_HANDLE_HEIGHT + summaryHeight;
-  const contentHeight = hasListHeight ? defaultHeight : headerHeight + controlsHeight;
+
+  function getRestingHeight(): number {
+    const heightWithoutSteps = headerHeight + controlsHeight;
+    if (tab === 'steps' && status === 'ready') {
+      return Math.max(defaultHeight, headerHeight + MIN_LIST_HEIGHT);
+    }
+    // The sheet does not shrink for a recalculation, which usually takes a few frames.
+    return status === 'calculating'
+      ? Math.max(defaultHeight, heightWithoutSteps)
+      : heightWithoutSteps;
+  }
+
+  const restingHeight = clampNumber(getRestingHeight(), headerHeight, maxHeight);
   const snapHeights = useMemo(
-    () => [headerHeight, clampNumber(contentHeight, headerHeight, maxHeight), maxHeight],
-    [headerHeight, contentHeight, maxHeight],
+    () => [headerHeight, restingHeight, maxHeight],
+    [headerHeight, restingHeight, maxHeight],
   );
   const mapInset = snapHeights[Math.min(snapIndex, DEFAULT_SNAP_INDEX)];
-
   useEffect(() => onHeightChange(mapInset), [mapInset, onHeightChange]);
-  // A pressed step and the preview are shown on the map, which an expanded sheet covers.
-  useEffect(() => setSnapIndex(DEFAULT_SNAP_INDEX), [tab, selectedStep]);
+
+  /** Steps expands the sheet where the list needs it, and toggles it without a drag. */
+  function selectTab(nextTab: PlannerTab): void {
+    const expandsList =
+      nextTab === 'steps' && (isCompact || tab === 'steps') && snapIndex !== EXPANDED_SNAP_INDEX;
+    setSnapIndex(expandsList ? EXPANDED_SNAP_INDEX : DEFAULT_SNAP_INDEX);
+    planner.selectTab(nextTab);
+  }
+
+  const showStepOnMap = useCallback(
+    (step: Step) => {
+      setSnapIndex(DEFAULT_SNAP_INDEX);
+      selectStep(step);
+    },
+    [selectStep],
+  );
 
   return (
     <ResizableSheet
@@ -79,18 +84,20 @@ export function PlannerSheet({
       snapIndex={snapIndex}
       onSnapIndexChange={setSnapIndex}
       header={
-        <Box onLayout={measureSummary}>{hasSummary && <RouteSummary planner={planner} />}</Box>
+        <Box onLayout={measureSummary}>
+          {!(playback && isCompact) && <RouteSummary planner={planner} />}
+        </Box>
       }>
       <FlatList
         data={tab === 'steps' ? indexedRoute?.route.steps : undefined}
         extraData={selectedStep}
         keyExtractor={step => String(step.index)}
         renderItem={({item}) => (
-          <StepRow step={item} isSelected={item === selectedStep} onSelect={selectStep} />
+          <StepRow step={item} isSelected={item === selectedStep} onSelect={showStepOnMap} />
         )}
         ListHeaderComponent={
           <Box onLayout={measureControls}>
-            <SheetControls planner={planner} />
+            <PlannerControls planner={planner} isCompact={isCompact} onSelectTab={selectTab} />
           </Box>
         }
       />

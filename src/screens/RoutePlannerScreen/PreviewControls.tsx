@@ -4,8 +4,8 @@ import {useStore} from 'zustand';
 import {Box, Icon, IconButton, PressableBox, Row, SegmentedControl, Text} from '@components';
 import type {IndexedRoute} from '@domain/Navigation/navigationTypes';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import {PreviewScrubber} from './PreviewScrubber';
 import type {Playback} from './usePreviewPlayback';
@@ -24,13 +24,14 @@ export function PreviewControls({
 }) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatter();
+  const isLargeText = useIsLargeText();
   const {offsetM, isPlaying, rate, startPlayback, pausePlayback, seekToOffset, setRate} =
     useStore(playback);
 
   return (
     <Box paddingHorizontal="lg" paddingTop="xs" paddingBottom="md">
       <PreviewScrubber indexedRoute={indexedRoute} offsetM={offsetM} onSeek={seekToOffset} />
-      <Row>
+      <Row flexWrap="wrap" rowGap="sm">
         <PressableBox
           aria-label={t(isPlaying ? 'planner.preview.pause' : 'planner.preview.play')}
           onPress={isPlaying ? pausePlayback : startPlayback}
@@ -47,18 +48,9 @@ export function PreviewControls({
           label={t('planner.preview.restart')}
           onPress={() => seekToOffset(0)}
         />
-        <Box flex={1}>
-          <Text
-            variant="section"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-            {formatDistance(offsetM)}
-          </Text>
-          <Text
-            variant="detail"
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+        <Box flexGrow={1}>
+          <Text variant="section">{formatDistance(offsetM)}</Text>
+          <Text variant="detail" color="textSecondary">
             {t('planner.preview.ofTotal', {distance: formatDistance(indexedRoute.lengthM)})}
           </Text>
         </Box>
@@ -67,6 +59,7 @@ export function PreviewControls({
           options={RATE_OPTIONS}
           value={rate}
           onChange={setRate}
+          width={isLargeText ? '100%' : undefined}
         />
       </Row>
     </Box>

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 
 import {Row, Tag} from '@components';
 import {getArrivalAnnouncement} from '@domain/Navigation/arrival';
@@ -10,6 +11,8 @@ import type {Formatter} from '@i18n/formatter';
 import type {AvoidOption, Route} from '@types';
 
 type Fact = ComponentProps<typeof Tag>;
+
+const TONES_BY_URGENCY: Fact['tone'][] = ['danger', 'accent', undefined, 'success'];
 
 function getFacts(route: Route, t: TFunction, {formatDistance}: Formatter): Fact[] {
   const {tolls, ferries, borders, fuelGap, unpavedM, unmappedSurfaceM, isFullyPaved} = route.facts;
@@ -63,18 +66,37 @@ function getFacts(route: Route, t: TFunction, {formatDistance}: Formatter): Fact
         t('planner.fact.roadEnds', {distance: formatDistance(arrival.distanceM)}),
       ),
   ];
-  return facts.filter(fact => fact !== false);
+  return facts
+    .filter(fact => fact !== false)
+    .sort(
+      (first, second) =>
+        TONES_BY_URGENCY.indexOf(first.tone) - TONES_BY_URGENCY.indexOf(second.tone),
+    );
 }
 
-export function RouteFacts({route}: {route: Route}) {
+export function RouteFacts({route, isSingleRow}: {route: Route; isSingleRow: boolean}) {
   const {t} = useTranslation();
   const facts = getFacts(route, t, useFormatter());
+  if (facts.length === 0) {
+    return null;
+  }
 
-  return facts.length === 0 ? null : (
-    <Row flexWrap="wrap" gap="sm" paddingHorizontal="lg" paddingVertical="xs">
+  const tags = (
+    <Row
+      flexWrap={isSingleRow ? 'nowrap' : 'wrap'}
+      gap="sm"
+      paddingHorizontal="lg"
+      paddingVertical="xs">
       {facts.map(fact => (
         <Tag key={fact.icon} {...fact} />
       ))}
     </Row>
+  );
+  return isSingleRow ? (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {tags}
+    </ScrollView>
+  ) : (
+    tags
   );
 }

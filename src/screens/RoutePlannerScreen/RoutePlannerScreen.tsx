@@ -17,9 +17,9 @@ import {PreviewStepCard, StepCard} from './StepCard';
 import {type RoutePlanner, useRoutePlannerScreen} from './useRoutePlannerScreen';
 import {WaypointCard} from './WaypointCard';
 
-/** Shares of a portrait screen: the sheet with the footer by default, and the least for the map. */
+/** The default share of a portrait screen for the sheet with the footer. */
 const PANEL_HEIGHT_FRACTION = 0.56;
-const MIN_MAP_HEIGHT_FRACTION = 0.26;
+const MIN_MAP_HEIGHT = 204;
 
 function HeaderCard({planner}: {planner: RoutePlanner}) {
   const {indexedRoute, playback, selectedStep, showWholeRoute} = planner;
@@ -55,7 +55,7 @@ export function RoutePlannerScreen(props: StackScreenProps<'RoutePlanner'>) {
 
   const panelHeight = Math.min(
     height * PANEL_HEIGHT_FRACTION,
-    height * (1 - MIN_MAP_HEIGHT_FRACTION) - safeArea.top - headerHeight,
+    height - safeArea.top - headerHeight - MIN_MAP_HEIGHT,
   );
   const maxSheetHeight = height - footerHeight - safeArea.top - spacing.sm;
 

@@ -1,47 +1,41 @@
 import {isToday} from 'date-fns/isToday';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
-import {Box, Row, SegmentedControl, Text} from '@components';
+import {Box, Row, Text} from '@components';
 import {useFormatter} from '@hooks/useFormatter';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import type {Route} from '@types';
 import {joinDetails} from '@utils/text';
 
+import {TravelModeControl} from './TravelModeControl';
 import type {RoutePlanner} from './useRoutePlannerScreen';
 
 const SECONDS_PER_HOUR = 3600;
 const SUMMARY_HEIGHT = 56;
-const MIN_WIDTH_WITH_MODE_ICONS = 375;
-const MODES = [
-  {value: 'car', icon: 'directions-car'},
-  {value: 'walk', icon: 'directions-walk'},
-] as const;
 
 function RouteTotals({route: {distanceM, durationS}}: {route: Route}) {
   const {t} = useTranslation();
   const {formatDate, formatDistance, formatDuration} = useFormatter();
   const arrivalMs = Date.now() + durationS * 1000;
-  const time = formatDate(arrivalMs, isToday(arrivalMs) ? 'H:mm' : 'EEE H:mm');
+  const time = formatDate(arrivalMs, isToday(arrivalMs) ? 'H:mm' : 'EEE\u00A0H:mm');
 
   return (
     <>
-      <Text
-        role="heading"
-        variant={durationS < SECONDS_PER_HOUR ? 'display' : 'title'}
-        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text role="heading" variant={durationS < SECONDS_PER_HOUR ? 'display' : 'title'}>
         {formatDuration(durationS)}
       </Text>
-      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text variant="detail" color="textSecondary">
         {joinDetails(formatDistance(distanceM), t('planner.arriveAt', {time}))}
       </Text>
     </>
   );
 }
 
-export function RouteSummary({planner: {indexedRoute, mode, setMode}}: {planner: RoutePlanner}) {
+/** With large text, the totals take the whole row and `PlannerControls` shows the mode. */
+export function RouteSummary({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
-  const hasModeIcons = useSafeAreaFrame().width >= MIN_WIDTH_WITH_MODE_ICONS;
+  const isLargeText = useIsLargeText();
+  const {indexedRoute} = planner;
 
   return (
     <Row gap="sm" paddingHorizontal="lg" paddingBottom="xs">
@@ -49,21 +43,12 @@ export function RouteSummary({planner: {indexedRoute, mode, setMode}}: {planner:
         {indexedRoute ? (
           <RouteTotals route={indexedRoute.route} />
         ) : (
-          <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+          <Text role="heading" variant="title">
             {t('planner.title')}
           </Text>
         )}
       </Box>
-      <SegmentedControl
-        aria-label={t('planner.mode.label')}
-        options={MODES.map(({value, icon}) => ({
-          value,
-          label: t(`planner.mode.${value}`),
-          icon: hasModeIcons ? icon : undefined,
-        }))}
-        value={mode}
-        onChange={setMode}
-      />
+      {!isLargeText && <TravelModeControl planner={planner} />}
     </Row>
   );
 }

@@ -1,15 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions} from 'react-native';
+import {ScrollView} from 'react-native';
 
 import {Box, Card, Divider, Icon, IconButton, PressableBox, Row, Text} from '@components';
 import {MAX_VIA_COUNT} from '@domain/Routing/routingTypes';
 import {useReverseGeocode} from '@domain/Search/useCases/useReverseGeocode';
+import {useIsShortScreen} from '@hooks/useIsShortScreen';
 import {getPlaceTitle} from '@i18n/placeText';
 import {sizes} from '@theme/metrics';
 
 import type {RoutePlanner} from './useRoutePlannerScreen';
 
-const MAX_HEIGHT_FRACTION = 0.26;
+/** The last row is cut, which shows that the list scrolls. */
+const MAX_ROW_COUNTS = {short: 2.6, tall: 4.6};
 const SYMBOL_SIZE = 22;
 
 function WaypointSymbol({index, isLast}: {index: number; isLast: boolean}) {
@@ -83,13 +85,13 @@ function WaypointRow({planner, index}: {planner: RoutePlanner; index: number}) {
 
 export function WaypointCard({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const maxRowCount = useIsShortScreen() ? MAX_ROW_COUNTS.short : MAX_ROW_COUNTS.tall;
   const {waypoints} = planner;
 
   return (
     <Card isFloating flexDirection="row" alignItems="center">
       <IconButton icon="arrow-back" label={t('common.back')} onPress={planner.goBack} />
-      <Box flex={1} maxHeight={Math.max(maxHeight, 2 * sizes.touchTarget)}>
+      <Box flex={1} maxHeight={maxRowCount * sizes.touchTarget}>
         <ScrollView bounces={false} persistentScrollbar>
           {waypoints.map((_waypoint, index) => (
             <WaypointRow key={index} planner={planner} index={index} />

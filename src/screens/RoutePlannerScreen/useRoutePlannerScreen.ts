@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useStartGuidance} from '@domain/Navigation/useCases/useStartGuidance';
-import {setWaypoint, type Waypoint} from '@domain/Navigation/waypoints';
+import {getWaypointPosition, setWaypoint, type Waypoint} from '@domain/Navigation/waypoints';
 import {useBackButton} from '@hooks/useBackButton';
 import {useContainer} from '@hooks/useContainer';
 import {useToast} from '@hooks/useToast';
@@ -61,6 +61,12 @@ export function useRoutePlannerScreen({
   const showWholeRoute = () => selectTab('steps');
   useBackButton(playback || selectedStep ? showWholeRoute : null);
 
+  function pickWaypoint(waypointIndex: number): void {
+    const waypoint = waypoints.at(waypointIndex) ?? 'current_location';
+    const waypointPosition = getWaypointPosition(waypoint, plan.userPosition) ?? undefined;
+    navigation.push('Search', {waypointIndex, waypointPosition});
+  }
+
   function startNavigation(): void {
     const [origin] = waypoints;
     const {fix} = locationStore.getState();
@@ -96,7 +102,7 @@ export function useRoutePlannerScreen({
     showWholeRoute,
     startNavigation,
     goBack: navigation.goBack,
-    pickWaypoint: (waypointIndex: number) => navigation.push('Search', {waypointIndex}),
+    pickWaypoint,
     removeWaypoint: (index: number) => setWaypoints(waypoints.toSpliced(index, 1)),
     reverseWaypoints: () => setWaypoints(waypoints.toReversed()),
     dismissDistantOrigin: () => setDistantOrigin(null),

@@ -69,7 +69,8 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
         {pickedWaypoint: {waypointIndex, place: 'current_location'}},
         {merge: true},
       ),
-    onPickOnMap: () => navigation.navigate('PinPicker', {waypointIndex}),
+    onPickOnMap: () =>
+      navigation.navigate('PinPicker', {waypointIndex, initialPosition: params?.waypointPosition}),
   };
 
   return {

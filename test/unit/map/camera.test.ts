@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {getMetersPerPixel, resolveCamera, toCameraOptions} from '@domain/MapStyle/camera';
 import {getScaleBar} from '@domain/MapStyle/scaleBar';
 import {createFormatter} from '@i18n/formatter';
-import {CAPITAL_POSITION, getBounds, offsetPosition} from '@utils/geo';
+import {CAPITAL_POSITION, getBounds, getDistanceM, offsetPosition} from '@utils/geo';
 
 const SIZE = {width: 396, height: 844};
 const INSETS = {top: 148, right: 0, bottom: 400, left: 0};
@@ -27,6 +27,18 @@ describe('camera', () => {
     const {center, zoom} = fitLine(0, 6000);
 
     expect(6000 / getMetersPerPixel(center.lat, zoom)).toBeCloseTo(200, 0);
+  });
+
+  it('keeps the bounds above the credit', () => {
+    const bounds = getBounds([CAPITAL_POSITION, offsetPosition(CAPITAL_POSITION, 0, 6000)]);
+    const target = {bounds, margins: {bottom: 0}};
+
+    const {center, zoom} = resolveCamera(target, SIZE, INSETS, 24);
+
+    const halfHeight = (SIZE.height - INSETS.top - INSETS.bottom) / 2;
+    const southEdgePx =
+      getDistanceM(center, CAPITAL_POSITION) / getMetersPerPixel(center.lat, zoom);
+    expect(halfHeight - southEdgePx).toBeCloseTo(24, 0);
   });
 
   it('fits a single point at street zoom', () => {

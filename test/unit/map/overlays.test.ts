@@ -6,7 +6,7 @@ import {createMarkerOverlay} from '@domain/MapStyle/overlays/markerOverlay';
 import {createTrackOverlay} from '@domain/MapStyle/overlays/pathOverlays';
 import {createBookmarkOverlay, hideBookmark} from '@domain/MapStyle/overlays/placeOverlays';
 import {createRouteLine} from '@domain/MapStyle/overlays/routeOverlays';
-import {CAPITAL_POSITION, offsetPosition} from '@utils/geo';
+import {CAPITAL_POSITION, getBounds, offsetPosition} from '@utils/geo';
 import {getCumulativeDistancesM} from '@utils/polyline';
 
 /** 100 km due south, with a point every 100 m. */
@@ -23,8 +23,8 @@ function getDrawnFeatures(overlay) {
   return overlay.data.features.filter(feature => filter({zoom: 15}, feature));
 }
 
-function getLabels(markers) {
-  return createMarkerOverlay(markers)
+function getLabels(markers, options = {}) {
+  return createMarkerOverlay(markers, options)
     .data.features.map(({properties}) => properties)
     .filter(({anchor}) => anchor);
 }
@@ -74,6 +74,17 @@ describe('markers', () => {
     ]);
 
     expect(labels.map(({anchor}) => anchor)).toEqual(['bottom-left', 'top-right']);
+  });
+
+  it('extends a lone label towards the middle of the given bounds', () => {
+    const bounds = getBounds([offsetPosition(CAPITAL_POSITION, 315, 5000), CAPITAL_POSITION]);
+
+    const [label] = getLabels(
+      [{kind: 'destination', position: CAPITAL_POSITION, label: 'Obelisco'}],
+      {bounds},
+    );
+
+    expect(label.anchor).toBe('top-right');
   });
 
   it('shortens a long label', () => {

@@ -3,7 +3,7 @@ import type {Feature} from 'geojson';
 
 import type {MapOverlayLayer} from '@services';
 import {darkColors, lightColors} from '@theme/colors';
-import type {Category, LatLon} from '@types';
+import type {Bounds, Category, LatLon} from '@types';
 import {getBounds} from '@utils/geo';
 
 import {hasKind} from '../expressions';
@@ -23,6 +23,8 @@ type MarkerShape =
 export type Marker = MarkerShape & {position: LatLon; label?: string};
 
 const MAX_LABEL_LENGTH = 28;
+/** A longer label wraps, so that it fits in half of a narrow screen. */
+const MAX_LABEL_WIDTH_EM = 12;
 const LABEL_OFFSET_EM = 1.6;
 const PIN_HEAD_OFFSET_EM = 3.6;
 
@@ -90,7 +92,7 @@ function createBubbleLayer(kind: string, spriteName: string, textColor: string):
       'text-field': ['get', 'label'],
       'text-font': OVERLAY_FONT,
       'text-size': 13,
-      'text-max-width': MAX_LABEL_LENGTH,
+      'text-max-width': MAX_LABEL_WIDTH_EM,
       'text-anchor': ['get', 'anchor'],
       'text-radial-offset': ['get', 'offsetEm'],
     },
@@ -161,9 +163,19 @@ function createMarkerLayers({colorScheme}: MapFlavor): MapOverlayLayer[] {
   ];
 }
 
-/** Rings, numbered stops, pins and label bubbles. A second overlay on one map needs its own `id`. */
-export function createMarkerOverlay(markers: readonly Marker[], id = 'markers'): Overlay {
-  const {south, west, north, east} = getBounds(markers.map(({position}) => position));
+interface MarkerOverlayOptions {
+  /** A second overlay on one map needs its own. */
+  id?: string;
+  /** What the camera shows, if that is more than the markers. Labels extend towards its middle. */
+  bounds?: Bounds;
+}
+
+/** Rings, numbered stops, pins and label bubbles. */
+export function createMarkerOverlay(
+  markers: readonly Marker[],
+  {id = 'markers', bounds}: MarkerOverlayOptions = {},
+): Overlay {
+  const {south, west, north, east} = bounds ?? getBounds(markers.map(({position}) => position));
   const middle = {lat: (south + north) / 2, lon: (west + east) / 2};
   const features = markers.flatMap(marker => [
     ...createShapeFeatures(marker),
