@@ -49,7 +49,9 @@ interface NativeCameraProps {
 /** Moves through the ref: the declarative props ignore a movement that equals the previous one. */
 function NativeCamera({camera, minZoom, maxZoom, isMapLoaded}: NativeCameraProps) {
   const cameraRef = useRef<CameraRef>(null);
-  const appliedCameraRef = useRef(camera);
+  // iOS gives a pitched first camera the zoom of a flat one, so it must be applied again.
+  const isZoomWrong = Platform.OS === 'ios' && Boolean(camera.pitchDeg);
+  const appliedCameraRef = useRef(isZoomWrong ? {...camera, pitchDeg: 0} : camera);
   const [initialViewState] = useState(() => toCameraOptions(camera));
 
   useEffect(() => {

@@ -99,6 +99,14 @@ it('changes the pitch before the zoom on iOS', async () => {
   ]);
 });
 
+it('applies a pitched first camera again on iOS', async () => {
+  renderMap({camera: {...CAMERA, pitchDeg: 50}});
+
+  await emitMapEvent('onDidFinishLoadingStyle');
+
+  expect(getStops().at(-1)).toMatchObject({pitch: 50, zoom: 15});
+});
+
 it('hands every overlay layer to the native map, below its slot', () => {
   const overlays = createAllOverlays();
   const expected = overlays.flatMap(({id: source, layers, beforeLayerId: beforeId}) =>
