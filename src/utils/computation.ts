@@ -1,8 +1,9 @@
-import {type FrameCallbackType, unstable_LowPriority, unstable_scheduleCallback} from 'scheduler';
+import {unstable_LowPriority, unstable_now, unstable_scheduleCallback} from 'scheduler';
 
 import {CodedError} from './CodedError';
 
-const SLICE_DURATION_MS = 4;
+/** React's own slice. After a shorter one, Node's and the browser's scheduler would run another. */
+const SLICE_DURATION_MS = 5;
 
 /** A long calculation that yields wherever it can be paused. */
 export type Computation<Result> = Generator<void, Result, void>;
@@ -18,22 +19,23 @@ export function runInSlices<Result>(
   signal?: AbortSignal,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const runSlice: FrameCallbackType = () => {
+    const runSlice = (): void => {
       if (signal?.aborted) {
         return reject(new CodedError('cancelled', 'the request was aborted through its signal'));
       }
-      const deadlineMs = Date.now() + SLICE_DURATION_MS;
+      const deadlineMs = unstable_now() + SLICE_DURATION_MS;
       try {
         do {
           const progress = computation.next();
           if (progress.done) {
             return resolve(progress.value);
           }
-        } while (Date.now() < deadlineMs);
+        } while (unstable_now() < deadlineMs);
       } catch (error) {
         return reject(error);
       }
-      return runSlice;
+      // A continuation would keep the first slice's expiry, and after 10 s run ahead of touches.
+      unstable_scheduleCallback(unstable_LowPriority, runSlice);
     };
     unstable_scheduleCallback(unstable_LowPriority, runSlice);
   });
