@@ -9,7 +9,7 @@ function isFatalStatus(statusCode: number): boolean {
   return statusCode === 404 || statusCode >= 500;
 }
 
-/** The page gets no message bridge (there is no `onMessage`), no files and no location. */
+/** The page gets no message bridge (there is no `onMessage`) and no file but those the user picks. */
 export function NativeWebView({url, isUrlAllowed, onUrlChange, onProgress, onError}: WebViewProps) {
   const webViewRef = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
