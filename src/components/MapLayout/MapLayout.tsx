@@ -1,7 +1,8 @@
-import {type PropsWithChildren, type ReactNode, useState} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomInset} from '@hooks/useBottomInset';
+import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
 import type {MapInsets} from '@services';
 import {spacing} from '@theme/metrics';
@@ -22,7 +23,7 @@ export function MapLayout({renderMap, topControls, maxPanelHeight, children}: Ma
   const safeArea = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const sideWidth = useSidePanelWidth();
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [panelHeight, measurePanel] = useMeasuredHeight();
   const insets = sideWidth
     ? {...safeArea, left: sideWidth, bottom: bottomInset}
     : {...safeArea, bottom: panelHeight};
@@ -46,8 +47,7 @@ export function MapLayout({renderMap, topControls, maxPanelHeight, children}: Ma
         maxHeight={sideWidth ? '100%' : maxPanelHeight}
         paddingTop="lg"
         style={{marginTop: safeArea.top + spacing.sm, paddingLeft: safeArea.left}}
-        // A hidden screen reports a height of zero, which must not move the camera.
-        onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setPanelHeight(layout.height)}>
+        onLayout={measurePanel}>
         {children}
       </SheetPanel>
     </Box>

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {Box, Card, LaneIcon, ManeuverIcon, Row} from '@components';
 import {getApproachM, getNextManeuver} from '@domain/Navigation/maneuvers';
@@ -18,6 +19,8 @@ const NOW_DISTANCE_M = 10;
 const LANE_DISTANCE_M = 600;
 /** A longer road name is set in smaller type, so that it fits in two lines. */
 const MAX_LARGE_NAME_LENGTH = 18;
+/** With less window height per unit of font scale, the "Then" row would cover the road ahead. */
+const MIN_HEIGHT_WITH_FOOTER = 340;
 
 function LaneRow({lanes, maneuver}: {lanes: Lane[]; maneuver: Maneuver}) {
   const {t} = useTranslation();
@@ -45,6 +48,7 @@ function LaneRow({lanes, maneuver}: {lanes: Lane[]; maneuver: Maneuver}) {
 export function ManeuverBanner({session, itinerary}: {session: NavSession; itinerary: Itinerary}) {
   const {t} = useTranslation();
   const {language, formatDistance, getDistanceMeasure} = useFormatter();
+  const {height, fontScale} = useWindowDimensions();
   const {route, stepOffsetsM} = session.indexedRoute;
   const step = getUpcomingStep(session);
   const followingStep = step.maneuver === 'arrive' ? null : getNextManeuver(route, step.index);
@@ -64,6 +68,7 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
     return road === null || isRoadSecondary ? action : shortenRoadName(road);
   }
 
+  const hasFooter = height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
   const title = getStepTitle(step);
   return (
     <Card isFloating backgroundColor="guidance">
@@ -91,7 +96,7 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
       {step.lanes && remainingM <= LANE_DISTANCE_M && (
         <LaneRow lanes={step.lanes} maneuver={step.maneuver} />
       )}
-      {followingStep && (
+      {followingStep && hasFooter && (
         <BannerFooter backgroundColor="guidanceVariant">
           <GuidanceText color="onGuidanceSecondary">{t('navigation.banner.then')}</GuidanceText>
           <ManeuverIcon step={followingStep} color="onGuidance" size={20} />

@@ -55,7 +55,9 @@ export function ReroutingBanner({session, newRoute}: ReroutingBannerProps) {
           <Spinner color="accent" size="large" />
         </Box>
         <Box flex={1}>
-          <GuidanceText variant="title">{t('navigation.banner.rerouting')}</GuidanceText>
+          <GuidanceText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {t('navigation.banner.rerouting')}
+          </GuidanceText>
           {!session.isOnRoute && (
             <GuidanceText color="textSecondary" numberOfLines={2}>
               {road
@@ -69,7 +71,7 @@ export function ReroutingBanner({session, newRoute}: ReroutingBannerProps) {
         <Box width={SYMBOL_COLUMN_WIDTH} paddingLeft="sm">
           <Icon name={advice.icon} color="accentText" size={20} />
         </Box>
-        <GuidanceText variant="itemTitle" numberOfLines={2} flex={1}>
+        <GuidanceText variant="itemTitle" flex={1}>
           {advice.label}
         </GuidanceText>
       </BannerFooter>

@@ -1,6 +1,5 @@
-import {Box, Icon, Row, Text, TitleBlock} from '@components';
-import {useIsLargeText} from '@hooks/useIsLargeText';
-import {useIsShortScreen} from '@hooks/useIsShortScreen';
+import {Box, Icon, Row, Text} from '@components';
+import {useIsCompactLayout} from '@hooks/useIsCompactLayout';
 
 const BADGES = {
   arrived: {icon: 'check', fill: 'success', ring: 'successContainer', content: 'onSuccess'},
@@ -32,13 +31,19 @@ interface TripHeadlineProps {
 }
 
 export function TripHeadline({title, detail, hasArrived}: TripHeadlineProps) {
-  const isShortScreen = useIsShortScreen();
-  const isCompact = useIsLargeText() || isShortScreen;
+  const isCompact = useIsCompactLayout();
 
   return isCompact ? (
     <Row gap="md" paddingBottom="xs">
       <OutcomeBadge hasArrived={hasArrived} size={56} />
-      <TitleBlock title={title} subtitle={detail} />
+      <Box flex={1}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {detail}
+        </Text>
+      </Box>
     </Row>
   ) : (
     <Box alignItems="center" paddingBottom="sm">

@@ -1,7 +1,7 @@
 import {isToday} from 'date-fns/isToday';
 import {useTranslation} from 'react-i18next';
 
-import {Box, Button, Divider, IconTile, Row, Skeleton} from '@components';
+import {Box, Divider, IconTile, Row, Skeleton} from '@components';
 import {getRemainingDurationS} from '@domain/Navigation/indexedRoute';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {getRemainingStops} from '@domain/Navigation/navSession';
@@ -10,6 +10,7 @@ import {getPlaceTitle} from '@i18n/placeText';
 
 import {getDurationMeasure} from './durationMeasure';
 import {GuidanceText} from './GuidanceText';
+import {TripAction} from './TripAction';
 
 function RemainingFigures({session: {indexedRoute, offsetM, state}}: {session: NavSession}) {
   const {t} = useTranslation();
@@ -84,7 +85,8 @@ export function TripProgress({session, itinerary, onSkipStop, onEnd}: TripProgre
                 {getPlaceTitle(nextStop, t)}
               </GuidanceText>
             </Box>
-            <Button
+            <TripAction
+              icon="skip-next"
               isCompact
               variant="tonal"
               label={t('navigation.skipStop')}
@@ -96,7 +98,7 @@ export function TripProgress({session, itinerary, onSkipStop, onEnd}: TripProgre
       )}
       <Row gap="sm">
         <RemainingFigures session={session} />
-        <Button variant="danger" label={t('navigation.end')} minWidth="24%" onPress={onEnd} />
+        <TripAction icon="close" variant="danger" label={t('navigation.end')} onPress={onEnd} />
       </Row>
     </>
   );

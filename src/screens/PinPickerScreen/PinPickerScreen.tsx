@@ -14,8 +14,10 @@ import {
   Text,
   useMapPanelInsets,
 } from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useLocationOverlay} from '@hooks/useLocationOverlay';
 import {getPlaceTitle} from '@i18n/placeText';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import type {StackScreenProps} from '../screenParams';
 import {usePinPickerScreen} from './usePinPickerScreen';
@@ -24,6 +26,7 @@ const PIN_SIZE = 48;
 
 export function PinPickerScreen(props: StackScreenProps<'PinPicker'>) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {left} = useSafeAreaInsets();
   const {insets, measurePanel} = useMapPanelInsets();
   const {camera, place, ...actions} = usePinPickerScreen(props, insets);
@@ -61,7 +64,11 @@ export function PinPickerScreen(props: StackScreenProps<'PinPicker'>) {
         paddingRight="xl"
         borderRadius="control">
         <IconButton icon="arrow-back" label={t('common.back')} onPress={actions.goBack} />
-        <Text role="heading" variant="section" flexShrink={1}>
+        <Text
+          role="heading"
+          variant="section"
+          flexShrink={1}
+          maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
           {t('planner.pinPicker.title')}
         </Text>
       </Card>
@@ -75,7 +82,7 @@ export function PinPickerScreen(props: StackScreenProps<'PinPicker'>) {
           />
         }>
         <Row gap="md" paddingBottom="sm">
-          <IconTile icon="place" tone="danger" isRound />
+          {!isLargeText && <IconTile icon="place" tone="danger" isRound />}
           <Box flex={1}>
             {/* One line keeps the panel's height, and so the pin, still during a drag. */}
             <Text variant="section" numberOfLines={1} aria-live="polite">

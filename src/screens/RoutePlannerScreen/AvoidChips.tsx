@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
 import {Chip, Row, Text} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useSettings} from '@hooks/useSettings';
 import {AVOID_OPTIONS, type AvoidOption} from '@types';
 
 export function AvoidChips() {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {
     settings: {avoid},
     updateSettings,
@@ -24,7 +26,11 @@ export function AvoidChips() {
       flexWrap="wrap"
       columnGap="sm"
       paddingHorizontal="lg">
-      <Text variant="detail" color="textSecondary" flexGrow={1}>
+      <Text
+        variant="detail"
+        color="textSecondary"
+        flexGrow={1}
+        width={isLargeText ? '100%' : undefined}>
         {t('planner.avoid.label')}
       </Text>
       {AVOID_OPTIONS.map(option => (

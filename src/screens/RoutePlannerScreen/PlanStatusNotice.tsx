@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, Button, type IconName, IconTile, Row, Spinner, Text} from '@components';
+import {Box, Button, type IconName, IconTile, Spinner, Text} from '@components';
 import {MAX_VIA_COUNT, MAX_WALK_DISTANCE_M} from '@domain/Routing/routingTypes';
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import type {Tone} from '@theme/tones';
 
 import type {PlanStatus} from './useRoutePlan';
@@ -27,6 +28,7 @@ const SYMBOLS: Record<NoticeStatus, {icon: IconName; tone: Tone} | null> = {
 export function PlanStatusNotice({status, planner}: {status: NoticeStatus; planner: RoutePlanner}) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatter();
+  const isLargeText = useIsLargeText();
   const symbol = SYMBOLS[status];
   const limits = {walkLimit: formatDistance(MAX_WALK_DISTANCE_M), stopLimit: MAX_VIA_COUNT};
 
@@ -39,15 +41,18 @@ export function PlanStatusNotice({status, planner}: {status: NoticeStatus; plann
       padding="md"
       borderRadius="card"
       backgroundColor="background">
-      <Row gap="md">
+      <Box
+        flexDirection={isLargeText ? 'column' : 'row'}
+        alignItems={isLargeText ? 'flex-start' : 'center'}
+        gap="md">
         {symbol ? <IconTile {...symbol} isRound /> : <Spinner size="large" />}
-        <Box flex={1} aria-live="polite">
+        <Box flexShrink={1} aria-live="polite">
           <Text variant="section">{t(`planner.status.${status}.title`)}</Text>
           <Text variant="detail" color="textSecondary">
             {t(`planner.status.${status}.message`, limits)}
           </Text>
         </Box>
-      </Row>
+      </Box>
       {status === 'calculating' && (
         <Button
           isCompact

@@ -23,7 +23,9 @@ export function PlannerControls({planner, isCompact, onSelectTab}: PlannerContro
     planner.mode === 'car' && (status === 'ready' || (status === 'calculating' && !isCompact));
   const options = !playback && (
     <>
-      {isLargeText && <TravelModeControl planner={planner} marginHorizontal="lg" marginTop="sm" />}
+      {isLargeText && (
+        <TravelModeControl planner={planner} marginHorizontal="lg" marginVertical="sm" />
+      )}
       {hasAvoidChips && <AvoidChips />}
     </>
   );

@@ -13,7 +13,7 @@ import {
   getPreviewPose,
 } from '@domain/Navigation/routePreview';
 import {useFormatter} from '@hooks/useFormatter';
-import {useIsShortScreen} from '@hooks/useIsShortScreen';
+import {useIsCompactLayout} from '@hooks/useIsCompactLayout';
 import {getPlaceTitle} from '@i18n/placeText';
 import type {MapInsets} from '@services';
 import {getBounds} from '@utils/geo';
@@ -23,8 +23,8 @@ import type {RoutePlanner} from './useRoutePlannerScreen';
 const STEP_ZOOM = 16.5;
 const CAMERA_DURATION_MS = 500;
 
-/** A short map has no room for the names, which the card above it shows anyway. */
-const SHORT_MAP_MARGINS = {top: 48, bottom: 8};
+/** A compact map has no room for the names, which the card above it shows anyway. */
+const COMPACT_MARGINS = {top: 48, bottom: 8};
 
 const subscribeToNothing = () => () => {};
 
@@ -66,8 +66,8 @@ export function PlannerMap({planner, insets}: {planner: RoutePlanner; insets: Pa
   const preview = useSyncExternalStore(playback?.subscribe ?? subscribeToNothing, () =>
     playback?.getState(),
   );
-  const isShortScreen = useIsShortScreen();
-  const markers = useMarkers(planner, !isShortScreen);
+  const isCompact = useIsCompactLayout();
+  const markers = useMarkers(planner, !isCompact);
   const drawing = useMemo(
     () => indexedRoute && createRouteDrawing(indexedRoute.route),
     [indexedRoute],
@@ -101,9 +101,9 @@ export function PlannerMap({planner, insets}: {planner: RoutePlanner; insets: Pa
       };
     }
     const bounds = drawing?.bounds ?? getBounds(markers.map(({position}) => position));
-    const margins = isShortScreen ? SHORT_MAP_MARGINS : undefined;
+    const margins = isCompact ? COMPACT_MARGINS : undefined;
     return markers.length > 0 ? {bounds, margins, durationMs: CAMERA_DURATION_MS} : undefined;
-  }, [indexedRoute, cameraOffsetM, isPlaying, selectedStep, drawing, markers, isShortScreen]);
+  }, [indexedRoute, cameraOffsetM, isPlaying, selectedStep, drawing, markers, isCompact]);
 
   function getPreviewOverlays() {
     if (!indexedRoute || !drawing || !preview) {

@@ -2,12 +2,10 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {FlatList} from 'react-native';
 
 import {Box, SHEET_HANDLE_HEIGHT} from '@components';
-import {useIsLargeText} from '@hooks/useIsLargeText';
-import {useIsShortScreen} from '@hooks/useIsShortScreen';
+import {useIsCompactLayout} from '@hooks/useIsCompactLayout';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {sizes, spacing} from '@theme/metrics';
 import type {Step} from '@types';
-import {clampNumber} from '@utils/number';
 
 import {PlannerControls} from './PlannerControls';
 import {ResizableSheet} from './ResizableSheet';
@@ -24,6 +22,8 @@ interface PlannerSheetProps {
   planner: RoutePlanner;
   /** Height of the sheet with the list of steps, until the user drags it. */
   defaultHeight: number;
+  /** Limit of the height until the user drags it, which keeps the card above in view. */
+  maxRestingHeight: number;
   maxHeight: number;
   /** Reports the height that the map must keep clear. */
   onHeightChange(height: number): void;
@@ -32,11 +32,11 @@ interface PlannerSheetProps {
 export function PlannerSheet({
   planner,
   defaultHeight,
+  maxRestingHeight,
   maxHeight,
   onHeightChange,
 }: PlannerSheetProps) {
-  const isShortScreen = useIsShortScreen();
-  const isCompact = useIsLargeText() || isShortScreen;
+  const isCompact = useIsCompactLayout();
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [controlsHeight, measureControls] = useMeasuredHeight();
   const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
@@ -54,7 +54,7 @@ export function PlannerSheet({
       : heightWithoutSteps;
   }
 
-  const restingHeight = clampNumber(getRestingHeight(), headerHeight, maxHeight);
+  const restingHeight = Math.max(headerHeight, Math.min(getRestingHeight(), maxRestingHeight));
   const snapHeights = useMemo(
     () => [headerHeight, restingHeight, maxHeight],
     [headerHeight, restingHeight, maxHeight],

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Box, Icon, PressableBox, Row, Text} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {sizes} from '@theme/metrics';
 import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
@@ -19,6 +20,7 @@ export function PlannerTabs({
   onSelect(tab: PlannerTab): void;
 }) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row role="tablist" paddingHorizontal="lg" borderBottomWidth={1} borderColor="divider">
@@ -38,7 +40,7 @@ export function PlannerTabs({
             justifyContent="center"
             gap="sm"
             minHeight={sizes.touchTarget}>
-            <Icon name={icon} color={color} size={20} />
+            {!isLargeText && <Icon name={icon} color={color} size={20} />}
             <Text
               variant="itemTitle"
               color={color}

@@ -20,6 +20,8 @@ import {WaypointCard} from './WaypointCard';
 /** The default share of a portrait screen for the sheet with the footer. */
 const PANEL_HEIGHT_FRACTION = 0.56;
 const MIN_MAP_HEIGHT = 204;
+/** Holds the map's credit between the card and the tallest notice. */
+const MIN_MAP_STRIP_HEIGHT = 48;
 
 function HeaderCard({planner}: {planner: RoutePlanner}) {
   const {indexedRoute, playback, selectedStep, showWholeRoute} = planner;
@@ -91,6 +93,9 @@ export function RoutePlannerScreen(props: StackScreenProps<'RoutePlanner'>) {
           <PlannerSheet
             planner={planner}
             defaultHeight={isLandscape ? maxSheetHeight : panelHeight - footerHeight}
+            maxRestingHeight={
+              maxSheetHeight - (isLandscape ? 0 : headerHeight + MIN_MAP_STRIP_HEIGHT)
+            }
             maxHeight={maxSheetHeight}
             onHeightChange={setSheetHeight}
           />

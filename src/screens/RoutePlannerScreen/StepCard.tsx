@@ -5,6 +5,7 @@ import {Box, Card, IconButton, Text} from '@components';
 import type {IndexedRoute} from '@domain/Navigation/navigationTypes';
 import {describeStep} from '@domain/Routing/stepText';
 import {useFormatter} from '@hooks/useFormatter';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {joinDetails} from '@utils/text';
 
 import {ManeuverTile} from './ManeuverTile';
@@ -29,10 +30,10 @@ export function StepCard({
       <IconButton icon="arrow-back" label={t('planner.backToRoute')} onPress={onBack} />
       <ManeuverTile step={step} isFilled />
       <Box flex={1} marginLeft="md">
-        <Text variant="itemTitle" numberOfLines={2}>
+        <Text variant="itemTitle" numberOfLines={3} maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
           {describeStep(step, language).sentence}
         </Text>
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
           {joinDetails(
             t('planner.stepOf', {stepNumber: stepIndex + 1, stepCount: route.steps.length}),
             step.distanceM > 0 && formatDistance(step.distanceM),

@@ -4,14 +4,16 @@ import {ScrollView} from 'react-native';
 import {Box, Card, Divider, Icon, IconButton, PressableBox, Row, Text} from '@components';
 import {MAX_VIA_COUNT} from '@domain/Routing/routingTypes';
 import {useReverseGeocode} from '@domain/Search/useCases/useReverseGeocode';
-import {useIsShortScreen} from '@hooks/useIsShortScreen';
+import {useIsCompactLayout} from '@hooks/useIsCompactLayout';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {getPlaceTitle} from '@i18n/placeText';
 import {sizes} from '@theme/metrics';
+import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 
 import type {RoutePlanner} from './useRoutePlannerScreen';
 
 /** The last row is cut, which shows that the list scrolls. */
-const MAX_ROW_COUNTS = {short: 2.6, tall: 4.6};
+const MAX_ROW_COUNTS = {compact: 2.6, regular: 4.6};
 const SYMBOL_SIZE = 22;
 
 function WaypointSymbol({index, isLast}: {index: number; isLast: boolean}) {
@@ -39,7 +41,8 @@ function WaypointRow({planner, index}: {planner: RoutePlanner; index: number}) {
   const {t} = useTranslation();
   const waypoint = planner.waypoints[index];
   const isCurrentLocation = waypoint === 'current_location';
-  const {data: address} = useReverseGeocode(isCurrentLocation ? planner.userPosition : null);
+  const hasAreaName = !useIsLargeText() && isCurrentLocation;
+  const {data: address} = useReverseGeocode(hasAreaName ? planner.userPosition : null);
   const areaName = address?.neighbourhood ?? address?.locality;
   const name = isCurrentLocation ? t('planner.myLocation') : getPlaceTitle(waypoint, t);
   const isLast = index === planner.waypoints.length - 1;
@@ -64,7 +67,11 @@ function WaypointRow({planner, index}: {planner: RoutePlanner; index: number}) {
         <Box width={SYMBOL_SIZE} alignItems="center">
           <WaypointSymbol index={index} isLast={isLast} />
         </Box>
-        <Text variant="itemTitle" numberOfLines={1} flex={1}>
+        <Text
+          variant="itemTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}
+          flex={1}>
           {name}
           {areaName ? (
             <Text variant="detail" color="textSecondary">{`\u2002${areaName}`}</Text>
@@ -85,7 +92,7 @@ function WaypointRow({planner, index}: {planner: RoutePlanner; index: number}) {
 
 export function WaypointCard({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
-  const maxRowCount = useIsShortScreen() ? MAX_ROW_COUNTS.short : MAX_ROW_COUNTS.tall;
+  const maxRowCount = useIsCompactLayout() ? MAX_ROW_COUNTS.compact : MAX_ROW_COUNTS.regular;
   const {waypoints} = planner;
 
   return (
