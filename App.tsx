@@ -1,5 +1,6 @@
 import {ThemeProvider} from '@shopify/restyle';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
@@ -9,6 +10,8 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorState, Screen, ToastHost} from '@components';
 import {useAppColorScheme} from '@hooks/useAppColorScheme';
 import {ContainerContext} from '@hooks/useContainer';
+import {useServices} from '@hooks/useServices';
+import {useSettings} from '@hooks/useSettings';
 import {RootRoute} from '@routes/RootRoute';
 import type {Services} from '@services';
 import {getAppContainer} from '@store/createAppContainer';
@@ -24,6 +27,10 @@ function ErrorFallback({resetErrorBoundary}: FallbackProps) {
 
 function ThemedApp() {
   const colorScheme = useAppColorScheme();
+  const {device} = useServices();
+  const {theme} = useSettings().settings;
+
+  useEffect(() => device.applyTheme(theme), [device, theme]);
 
   return (
     <ThemeProvider theme={themes[colorScheme]}>

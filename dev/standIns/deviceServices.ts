@@ -35,6 +35,7 @@ export function createDeviceServices(device: SimulatedDevice) {
     connectivity: {watchConnectivity: listener => watchCondition(device, 'isOnline', listener)},
     device: {
       getAppVersion: () => version,
+      applyTheme: theme => outputs.setState({theme}),
       getLanguageCodes: () => [conditions.getState().languageCode],
     },
     keepAwake: {setKeepAwake: isKeepingAwake => outputs.setState({isKeepingAwake})},

@@ -6,7 +6,7 @@ import type {
   LocationPermission,
   Unsubscribe,
 } from '@services';
-import type {LatLon} from '@types';
+import type {LatLon, Settings} from '@types';
 
 import type {BillingOutcome} from '../../test/support/fakeBilling';
 import type {HotelOutcome} from './fakeHotelSource';
@@ -43,6 +43,7 @@ export interface DeviceOutputs {
   isGpsActive: boolean;
   isCompassActive: boolean;
   isKeepingAwake: boolean;
+  theme: Settings['theme'];
   backgroundNotification: BackgroundNotification | null;
   spokenTexts: string[];
   openedUrls: string[];
@@ -93,6 +94,7 @@ export function createSimulatedDevice(
     isGpsActive: false,
     isCompassActive: false,
     isKeepingAwake: false,
+    theme: 'system',
     backgroundNotification: null,
     spokenTexts: [],
     openedUrls: [],

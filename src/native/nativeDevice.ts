@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
-import {AppState, Linking} from 'react-native';
+import {Appearance, AppState, Linking} from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import {getLocales} from 'react-native-localize';
 
@@ -15,6 +15,7 @@ import type {
 export const nativeDevice: DeviceService = {
   getAppVersion: () => DeviceInfo.getVersion(),
   getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
+  applyTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };
 
 export const nativeAppState: AppStateService = {
@@ -36,9 +37,6 @@ export const nativeClipboard: ClipboardService = {
   copyText: text => Clipboard.setString(text),
 };
 
-/** The system returns the launch URL again to every later watch. */
-let reportedLaunchUrl: string | null = null;
-
 export const nativeLinks: LinkService = {
   openUrl: url => Linking.openURL(url),
 
@@ -46,8 +44,7 @@ export const nativeLinks: LinkService = {
     let isWatching = true;
     const subscription = Linking.addEventListener('url', event => listener(event.url));
     Linking.getInitialURL().then(url => {
-      if (url && url !== reportedLaunchUrl && isWatching) {
-        reportedLaunchUrl = url;
+      if (url && isWatching) {
         listener(url);
       }
     });

@@ -1,9 +1,13 @@
+import type {Settings} from '@types';
+
 import type {Unsubscribe} from './subscription';
 
 export interface DeviceService {
   getAppVersion(): string;
   /** ISO 639 codes, in the user's order of preference. */
   getLanguageCodes(): string[];
+  /** For what the system draws inside the app: pickers, share sheets and bars. */
+  applyTheme(theme: Settings['theme']): void;
 }
 
 export interface AppStateService {

@@ -1,4 +1,4 @@
-import {AppState, Linking} from 'react-native';
+import {Appearance, AppState, Linking} from 'react-native';
 
 import {nativeAppState, nativeDevice, nativeLinks} from '@native/nativeDevice';
 
@@ -23,6 +23,17 @@ beforeEach(() => {
 
 it('lists the language codes in order of preference', () => {
   expect(nativeDevice.getLanguageCodes()).toEqual(['pt', 'es']);
+});
+
+it.each([
+  {theme: 'dark', expected: 'dark'},
+  {theme: 'system', expected: 'unspecified'},
+])('applies theme $theme as colour scheme $expected', ({theme, expected}) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  nativeDevice.applyTheme(theme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
 });
 
 it.each([
@@ -55,11 +66,14 @@ it('reports nothing for a launch with no URL', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('reports the launch URL only once', async () => {
+it('reports the launch URL again to the watch of a new activity', async () => {
   Linking.getInitialURL.mockResolvedValue('geo:-32.9,-68.8');
-  nativeLinks.watchIncomingUrls(listener);
+  const stopWatching = nativeLinks.watchIncomingUrls(listener);
+  await flushPromises();
+  stopWatching();
+
   nativeLinks.watchIncomingUrls(listener);
   await flushPromises();
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener).toHaveBeenCalledTimes(2);
 });

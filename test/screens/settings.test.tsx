@@ -48,6 +48,14 @@ describe('Settings', () => {
     expect(screen.getByRole('heading', {name: 'Settings'})).toHaveStyle({color: darkColors.text});
   });
 
+  it("applies the theme to the system's own controls", async () => {
+    const app = await openSettings();
+
+    await pressControl('radio', 'Dark');
+
+    expect(app.getOutputs().theme).toBe('dark');
+  });
+
   it('shows a failed write', async () => {
     const app = await openSettings();
     await app.setConditions({isDiskFull: true});
