@@ -5,7 +5,7 @@ import {saveSimulatedTrack} from '../../tools/common/saveSimulatedTrack';
 import {SIMULATION_START_MS} from '../../tools/common/simulateActivity';
 import {fillField, pressButton} from '../support/renderApp';
 import {getOverlayFeatures} from '../support/testMapRenderer';
-import {listTrackKeys, openTracks, seedTracks} from '../support/trackerFlows';
+import {listTrackKeys, openTracks, seedTracks, startRun} from '../support/trackerFlows';
 
 const withOneTrack = {seedStorage: seedTracks(1)};
 
@@ -59,6 +59,15 @@ describe('Tracks', () => {
     await returnAt(SIMULATION_START_MS + millisecondsInWeek);
 
     expect(screen.getByText('Last week')).toBeOnTheScreen();
+  });
+
+  it('leads back to a first recording that is still running', async () => {
+    await startRun();
+    await pressButton('Tracks');
+
+    await pressButton('Back to the recording');
+
+    expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
   });
 
   it('shows the empty state after the last track is deleted', async () => {

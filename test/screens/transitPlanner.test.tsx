@@ -71,7 +71,7 @@ describe('the planner', () => {
     await openTransit();
     await planTransitTrip(['Moreno', 'C'], ['San Juan', 'C']);
 
-    await pressButton(/^Ride 2 stops/);
+    await pressButton('Ride 2 stops');
 
     expect(screen.getByText('Independencia')).toBeOnTheScreen();
   });

@@ -105,6 +105,14 @@ export const trackerScenes: Scene[] = [
     },
   },
   {name: 'tracks-empty', reachState: openTracks},
+  {
+    name: 'tracks-empty-recording',
+    setup: withInterruptedRun,
+    async reachState(app) {
+      await resumeRun(app);
+      await app.pressButton(app.t('tracker.list.title'));
+    },
+  },
   {name: 'tracks-list', setup: trackSeedOptions, reachState: openTracks},
   {
     name: 'tracks-undo',

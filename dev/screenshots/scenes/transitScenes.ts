@@ -79,12 +79,16 @@ const planAgainstOneWayLine: Step = async app => {
 
 export const transitScenes: Scene[] = [
   createScene('subte', [
-    app => chooseStation(app, 'from', ['Las Heras', 'H']),
+    app => chooseStation(app, 'from', ['Facultad de Derecho', 'H']),
     app => chooseStation(app, 'to', ['San Juan', 'C']),
   ]),
   createScene('subte-free', [], {}),
   createScene('subte-zoomed-out', [zoomOut, zoomOut]),
   createScene('trains', [showTrains]),
+  createScene('trains-overview', [
+    app => chooseStation(app, 'to', ['Tigre', 'Mitre']),
+    ...Array<Step>(5).fill(zoomOut),
+  ]),
   createScene('station', [app => pressDiagramLabel(app, '9 de Julio')]),
   createScene('picker', [openPicker]),
   createScene('picker-results', [openPicker, createSearchStep('san')]),
@@ -121,7 +125,7 @@ export const transitScenes: Scene[] = [
   createScene('trip-expanded', [
     createTripStep(['Plaza Italia', 'D'], ['San Juan', 'C']),
     app => app.pressButton(app.t('common.sheet.expand')),
-    app => app.pressButton(new RegExp(app.t('transit.trip.ride', {count: 4}))),
+    app => app.pressButton(app.t('transit.trip.ride', {count: 4})),
   ]),
   createScene('trip-rail', [createTripStep(['Tigre', 'Mitre'], ['Morón', 'Sarmiento'])]),
   createScene('trip-same-station', [createTripStep(['Lima', 'A'], ['Lima', 'A'])]),

@@ -6,7 +6,7 @@ import {createSplitter, type Split} from './splits';
 import {addPointToTotals, EMPTY_TOTALS, getAverageSpeedMps} from './trackTotals';
 
 const MAX_SPLIT_COUNT = 100;
-const MAX_CHART_SAMPLE_COUNT = 60;
+const MAX_CHART_SAMPLE_COUNT = 32;
 const MAX_TOP_SPEED_SAMPLE_COUNT = 2000;
 /** Over a shorter distance, GPS noise dominates the speed. */
 const MIN_SPEED_SAMPLE_LENGTH_M = 50;

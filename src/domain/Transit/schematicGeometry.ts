@@ -5,7 +5,8 @@ import {
   LABEL_ROW_HEIGHT,
 } from '@infra/transit/schematicMetrics';
 import type {TransitIndex} from '@infra/transit/TransitIndex';
-import type {Schematic, SchematicNode, SchematicPoint} from '@types';
+import type {Schematic, SchematicBadge, SchematicNode, SchematicPoint} from '@types';
+import {groupBy} from '@utils/collections';
 import {findMinimum} from '@utils/findMinimum';
 
 import {searchStations} from './stations';
@@ -32,6 +33,18 @@ export function createRoundedPath(points: readonly SchematicPoint[]): string {
     return `L${formatPoint(entry)}Q${formatPoint(corner)} ${formatPoint(exit)}`;
   });
   return `M${formatPoint(points[0])}${bends.join('')}L${formatPoint(points[points.length - 1])}`;
+}
+
+/** Returns one badge for each line, at its point that is farthest from the diagram's focus. */
+export function getOverviewBadges({
+  paths,
+  focus,
+}: Pick<Schematic, 'paths' | 'focus'>): SchematicBadge[] {
+  return [...groupBy(paths, path => path.lineId)].flatMap(([lineId, linePaths]) => {
+    const points = linePaths.flatMap(path => path.points);
+    const end = findMinimum(points, point => -getPointDistance(point, focus));
+    return end ? {...end, lineId} : [];
+  });
 }
 
 /** Returns the node whose label is under `point`, or else the nearest one within reach. */

@@ -89,6 +89,8 @@ export const tracker = {
     trackCount_other: '{{count}} tracks',
     emptyTitle: 'No tracks yet',
     emptyMessage: 'Record a walk, a run or a ride, or import one from a GPX or KML file.',
+    recordingMessage: 'The one you are recording appears here when you finish it.',
+    showRecording: 'Back to the recording',
     deleted: 'Track deleted',
   },
   detail: {

@@ -36,6 +36,7 @@ export const transit = {
     to: 'To',
     field: '{{end}}: {{station}}',
     choose: 'Choose a station',
+    chooseShort: 'Choose',
     swap: 'Swap stations',
     go: 'Go',
     lockedHint: 'Opens the upgrade',

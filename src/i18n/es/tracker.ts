@@ -103,6 +103,8 @@ export const tracker: typeof english = {
     emptyTitle: 'Todavía no hay recorridos',
     emptyMessage:
       'Grabá una caminata, una carrera o una pedaleada, o importá un archivo GPX o KML.',
+    recordingMessage: 'El que estás grabando va a aparecer acá cuando lo termines.',
+    showRecording: 'Volver a la grabación',
     deleted: 'Recorrido eliminado',
   },
   detail: {

@@ -38,6 +38,7 @@ export const transit: typeof english = {
     to: 'Hasta',
     field: '{{end}}: {{station}}',
     choose: 'Elegí una estación',
+    chooseShort: 'Elegir',
     swap: 'Invertir estaciones',
     go: 'Ir',
     lockedHint: 'Abre la pantalla de compra',

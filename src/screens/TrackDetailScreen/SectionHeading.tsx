@@ -2,7 +2,7 @@ import {Row, Text} from '@components';
 
 export function SectionHeading({title, detail}: {title: string; detail: string}) {
   return (
-    <Row flexWrap="wrap" justifyContent="space-between" marginBottom="xs">
+    <Row flexWrap="wrap" columnGap="md" justifyContent="space-between" marginBottom="xs">
       <Text role="heading" variant="section">
         {title}
       </Text>

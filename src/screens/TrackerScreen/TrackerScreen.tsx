@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {Banner, Box, Button, Dialog, LocationRequiredBanner, MapLayout, Row} from '@components';
+import {Banner, Box, Dialog, LocationRequiredBanner, MapLayout} from '@components';
 
 import type {TrackerStackScreenProps} from '../screenParams';
 import {ActivityPicker} from './ActivityPicker';
 import {BatteryNoticeSheet} from './BatteryNoticeSheet';
 import {LiveStats} from './LiveStats';
+import {RecordingButtons} from './RecordingButtons';
 import {TrackerMap} from './TrackerMap';
 import {TrackerTopControls} from './TrackerTopControls';
 import {useTrackerScreen} from './useTrackerScreen';
@@ -15,14 +16,17 @@ export function TrackerScreen(props: TrackerStackScreenProps<'TrackerHome'>) {
   const {t} = useTranslation();
   const screen = useTrackerScreen(props);
   const {recording, signal} = screen;
-  const state = recording?.header.state;
 
   return (
     <MapLayout
-      maxPanelHeight="75%"
+      maxPanelHeight="70%"
       renderMap={insets => <TrackerMap recording={recording} fix={screen.fix} insets={insets} />}
       topControls={
-        <TrackerTopControls state={state} signal={signal} onOpenTracks={screen.openTracks} />
+        <TrackerTopControls
+          state={recording?.header.state}
+          signal={signal}
+          onOpenTracks={screen.openTracks}
+        />
       }>
       <ScrollView bounces={false}>
         <Box gap="md" paddingHorizontal="lg">
@@ -47,44 +51,7 @@ export function TrackerScreen(props: TrackerStackScreenProps<'TrackerHome'>) {
           )}
         </Box>
       </ScrollView>
-      <Row gap="sm" flexWrap="wrap" paddingHorizontal="lg" paddingTop="md" paddingBottom="lg">
-        {!recording && (
-          <Button
-            flexGrow={1}
-            icon="play-arrow"
-            label={t('tracker.start')}
-            disabled={signal === 'off'}
-            onPress={screen.requestStart}
-          />
-        )}
-        {state === 'recording' && (
-          <Button
-            flexGrow={1}
-            icon="pause"
-            label={t('tracker.pause')}
-            onPress={screen.pauseRecording}
-          />
-        )}
-        {state === 'paused' && (
-          <Button
-            flexGrow={1}
-            icon="play-arrow"
-            label={t('tracker.resume')}
-            disabled={signal === 'off'}
-            onPress={screen.resumeRecording}
-          />
-        )}
-        {recording && (
-          <Button
-            variant="danger"
-            icon="stop"
-            flexGrow={1}
-            paddingRight="xl"
-            label={t('tracker.stop')}
-            onPress={screen.requestStop}
-          />
-        )}
-      </Row>
+      <RecordingButtons screen={screen} />
       {screen.openModal === 'batteryNotice' && (
         <BatteryNoticeSheet onAccept={screen.acceptBatteryNotice} onDecline={screen.closeModal} />
       )}

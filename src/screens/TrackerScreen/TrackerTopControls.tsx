@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, Icon, PressableBox, Text} from '@components';
+import {Box, Icon, IconButton, PressableBox, Text} from '@components';
 import type {RecordingHeader} from '@domain/Track/recording';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {shadows, sizes} from '@theme/metrics';
 import {type Tone, tones} from '@theme/tones';
 import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
@@ -44,6 +45,7 @@ function getStatus(state: RecordingHeader['state'] | undefined, signal: GpsSigna
 
 export function TrackerTopControls({state, signal, onOpenTracks}: TrackerTopControlsProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const status = getStatus(state, signal);
   const {fill, content} = tones[STATUS_TONES[status]];
 
@@ -57,16 +59,26 @@ export function TrackerTopControls({state, signal, onOpenTracks}: TrackerTopCont
           {t(`tracker.statuses.${status}`)}
         </Text>
       </Box>
-      <PressableBox
-        aria-label={t('tracker.list.title')}
-        onPress={onOpenTracks}
-        {...PILL_PROPS}
-        gap="xs">
-        <Icon name="history" color="primary" size={22} />
-        <Text variant="itemTitle" color="primary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-          {t('tracker.list.title')}
-        </Text>
-      </PressableBox>
+      {isLargeText ? (
+        <IconButton
+          variant="floating"
+          icon="history"
+          color="primary"
+          label={t('tracker.list.title')}
+          onPress={onOpenTracks}
+        />
+      ) : (
+        <PressableBox
+          aria-label={t('tracker.list.title')}
+          onPress={onOpenTracks}
+          {...PILL_PROPS}
+          gap="xs">
+          <Icon name="history" color="primary" size={22} />
+          <Text variant="itemTitle" color="primary">
+            {t('tracker.list.title')}
+          </Text>
+        </PressableBox>
+      )}
     </>
   );
 }

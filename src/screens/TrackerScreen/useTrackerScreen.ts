@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import {useIsAdvanced} from '@domain/Entitlement/useCases/useIsAdvanced';
+import {useIsFeatureLocked} from '@domain/Entitlement/useCases/useIsFeatureLocked';
 import {useTracks} from '@domain/Track/useCases/useTracks';
 import {useContainer} from '@hooks/useContainer';
 import {useForegroundStore} from '@hooks/useForegroundStore';
@@ -10,12 +11,18 @@ import type {Activity} from '@types';
 import type {TrackerStackScreenProps} from '../screenParams';
 import {useGpsSignal} from './useGpsSignal';
 
+export type TrackerScreenState = ReturnType<typeof useTrackerScreen>;
+
 export function useTrackerScreen({navigation}: TrackerStackScreenProps<'TrackerHome'>) {
   const {recordingStore} = useContainer();
   const {recording, hasWriteError, ...actions} = useForegroundStore(recordingStore, state => state);
   const {settings, updateSettings} = useSettings();
   const {data: tracks = []} = useTracks();
   const isAdvanced = useIsAdvanced();
+  const isStartLocked = useIsFeatureLocked({
+    name: 'track_recording',
+    savedTrackCount: tracks.length,
+  });
   const {fix, signal} = useGpsSignal(recording?.header.state !== 'paused');
   const [selectedActivity, selectActivity] = useState<Activity | null>(null);
   const [openModal, setOpenModal] = useState<'batteryNotice' | 'stop' | null>(null);
@@ -52,6 +59,7 @@ export function useTrackerScreen({navigation}: TrackerStackScreenProps<'TrackerH
     signal,
     activity,
     openModal,
+    isStartLocked,
     usedFreeTrackCount: isAdvanced ? 0 : tracks.length,
     selectActivity,
     requestStart,

@@ -48,8 +48,14 @@ export function TracksScreen(props: TrackerStackScreenProps<'Tracks'>) {
             <EmptyState
               illustration={<TracksIllustration />}
               title={t('tracker.list.emptyTitle')}
-              message={t('tracker.list.emptyMessage')}
-              action={{label: t('tracker.title'), icon: 'play-arrow', onPress: screen.openTracker}}
+              message={t(
+                screen.isRecording ? 'tracker.list.recordingMessage' : 'tracker.list.emptyMessage',
+              )}
+              action={{
+                label: t(screen.isRecording ? 'tracker.list.showRecording' : 'tracker.title'),
+                icon: screen.isRecording ? undefined : 'play-arrow',
+                onPress: screen.openTracker,
+              }}
             />
           </ListFallback>
         }

@@ -1,8 +1,10 @@
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
 
 import {groupTracksByPeriod, summarizeWeek} from '@domain/Track/trackCalendar';
 import {useDeleteTrack} from '@domain/Track/useCases/useDeleteTrack';
 import {useTracks} from '@domain/Track/useCases/useTracks';
+import {useContainer} from '@hooks/useContainer';
 import type {Track} from '@types';
 
 import type {TrackerStackScreenProps} from '../screenParams';
@@ -11,6 +13,7 @@ import {useTodayMs} from './useTodayMs';
 export function useTracksScreen({navigation}: TrackerStackScreenProps<'Tracks'>) {
   const {data: tracks, status, refetch} = useTracks();
   const {mutate: deleteTrack} = useDeleteTrack();
+  const isRecording = useStore(useContainer().recordingStore, state => state.recording !== null);
   const todayMs = useTodayMs();
 
   const sections = useMemo(
@@ -31,6 +34,7 @@ export function useTracksScreen({navigation}: TrackerStackScreenProps<'Tracks'>)
     status,
     sections,
     week,
+    isRecording,
     deleteTrack,
     reloadTracks: refetch,
     openTrack: (track: Track) => navigation.navigate('TrackDetail', {track}),

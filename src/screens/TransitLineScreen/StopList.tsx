@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Box, LineBadgeRow, PressableBox, StopRow, Text} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {getLinesText} from '@i18n/transitText';
 import {sizes} from '@theme/metrics';
 import type {Place} from '@types';
@@ -10,6 +11,7 @@ import type {LineView} from './useTransitLineScreen';
 
 export function StopList({view, onSelect}: {view: LineView; onSelect(place: Place): void}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {line, stops} = view;
 
   return (
@@ -30,8 +32,14 @@ export function StopList({view, onSelect}: {view: LineView; onSelect(place: Plac
             isFirst={stopIndex === 0}
             isLast={stopIndex === stops.length - 1}
             minHeight={sizes.touchTarget}
-            paddingVertical="xs">
-            <Text variant={connections.length > 0 ? 'itemTitle' : 'body'} flex={1}>
+            paddingVertical="xs"
+            flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+            alignContent="center"
+            rowGap="none">
+            <Text
+              variant={connections.length > 0 ? 'itemTitle' : 'body'}
+              flexGrow={1}
+              flexShrink={1}>
               {place.name}
             </Text>
             <LineBadgeRow lines={connections} />

@@ -12,6 +12,7 @@ import {
   ScreenScrollView,
   TransitFallback,
 } from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {getLineTitle} from '@i18n/transitText';
 
 import type {TransitStackScreenProps} from '../screenParams';
@@ -20,6 +21,7 @@ import {useTransitLineScreen} from './useTransitLineScreen';
 
 export function TransitLineScreen(props: TransitStackScreenProps<'TransitLine'>) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const screen = useTransitLineScreen(props);
 
   if (!screen.view) {
@@ -34,7 +36,7 @@ export function TransitLineScreen(props: TransitStackScreenProps<'TransitLine'>)
           {branches.map((option, branchIndex) => (
             <Chip
               key={option.name}
-              label={option.name}
+              label={option.shortName}
               isSelected={option === branch}
               onPress={() => screen.selectBranch(branchIndex)}
             />
@@ -46,7 +48,7 @@ export function TransitLineScreen(props: TransitStackScreenProps<'TransitLine'>)
           <ListRow
             title={t('transit.line.direction', {terminus: headsign})}
             subtitle={t('transit.stationCount', {count: stops.length})}
-            leading={<LineBadge label={line.ref} color={line.color} size={32} />}
+            leading={!isLargeText && <LineBadge label={line.ref} color={line.color} size={32} />}
             trailing={
               branch.routes.length > 1 && (
                 <IconButton

@@ -1,19 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {Icon, PressableBox, Row, SegmentedControl, Text} from '@components';
 import {useIsLargeText} from '@hooks/useIsLargeText';
 import {sizes} from '@theme/metrics';
 
+import {useIsNarrow} from './useIsNarrow';
 import type {TransitScreenState} from './useTransitScreen';
-
-/** Below this window width, the city's name shrinks to fit beside the mode switch. */
-const NARROW_WIDTH = 360;
 
 export function CityHeader({cityName, screen}: {cityName: string; screen: TransitScreenState}) {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const {modes, schematic} = screen;
 
   return (
@@ -30,7 +27,7 @@ export function CityHeader({cityName, screen}: {cityName: string; screen: Transi
         alignItems="center"
         flexShrink={1}
         minHeight={sizes.touchTarget}>
-        <Text variant={width < NARROW_WIDTH ? 'section' : 'title'} flexShrink={1} numberOfLines={2}>
+        <Text variant={isNarrow ? 'section' : 'title'} flexShrink={1} numberOfLines={2}>
           {cityName}
         </Text>
         <Icon name="expand-more" color="primary" size={26} />

@@ -14,6 +14,9 @@ import {StationPickerSheet} from './sheets/StationPickerSheet';
 import {StationSheet} from './sheets/StationSheet';
 import type {TransitScreenState} from './useTransitScreen';
 
+/** Holds the floating buttons. With large text on a small phone, the planner scrolls instead. */
+const MIN_DIAGRAM_HEIGHT = 124;
+
 interface NetworkViewProps {
   transit: CityTransit;
   schematic: Schematic;
@@ -32,7 +35,7 @@ export function NetworkView({transit, schematic, screen}: NetworkViewProps) {
     <>
       <RefreshPrompt transit={transit} />
       <Box flex={1} overflow="hidden">
-        <Box flex={1}>
+        <Box flex={1} minHeight={MIN_DIAGRAM_HEIGHT}>
           <SchematicView
             key={schematic.mode}
             schematic={schematic}
@@ -53,7 +56,13 @@ export function NetworkView({transit, schematic, screen}: NetworkViewProps) {
             right={spacing.lg}
           />
         </Box>
-        <Box position={sideWidth ? 'absolute' : 'relative'} bottom={0} width={sideWidth || '100%'}>
+        <Box
+          position={sideWidth ? 'absolute' : 'relative'}
+          bottom={0}
+          flexShrink={1}
+          maxHeight="100%"
+          width={sideWidth || '100%'}
+          backgroundColor={sideWidth ? 'transparent' : 'surface'}>
           <PlannerCard index={index} screen={screen} />
         </Box>
       </Box>

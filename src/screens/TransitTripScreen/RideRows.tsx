@@ -8,7 +8,6 @@ import {useFormatter} from '@hooks/useFormatter';
 import {useIsLargeText} from '@hooks/useIsLargeText';
 import {getDirectionText, getLineTitle} from '@i18n/transitText';
 import {sizes} from '@theme/metrics';
-import {joinDetails} from '@utils/text';
 
 export function RideRows({segment}: {segment: TripSegment}) {
   const {t} = useTranslation();
@@ -19,11 +18,9 @@ export function RideRows({segment}: {segment: TripSegment}) {
   const {color} = line;
   const directionText = getDirectionText(segment.headsigns, t);
   const lineAndDirectionText = `${getLineTitle(line, t)} ${directionText}`;
-  const durationText = formatDuration(minutesToSeconds(segment.durationMinutes));
-  // Large text leaves no room for the duration beside the station's name.
-  const rideText = joinDetails(
-    t('transit.trip.ride', {count: segment.stopCount}),
-    isLargeText && durationText,
+  const rideText = t('transit.trip.ride', {count: segment.stopCount});
+  const duration = (
+    <Text variant="itemTitle">{formatDuration(minutesToSeconds(segment.durationMinutes))}</Text>
   );
 
   return (
@@ -32,8 +29,9 @@ export function RideRows({segment}: {segment: TripSegment}) {
         <Text variant="section" flex={1}>
           {segment.from.name}
         </Text>
-        {!isLargeText && <Text variant="itemTitle">{durationText}</Text>}
+        {!isLargeText && duration}
       </StopRow>
+      {isLargeText && <StopRow color={color}>{duration}</StopRow>}
       <StopRow accessible aria-label={lineAndDirectionText} color={color}>
         <LineBadge label={line.ref} color={color} size={22} />
         <Text variant="detail" color="textSecondary" flex={1}>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Box, Button, type IconName, IconTile, Row, Text} from '@components';
 import type {TripFailure} from '@domain/Transit/transitTypes';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 
 import {getStationPairText} from './stationPairText';
 import type {TripResult} from './useTransitTripScreen';
@@ -26,11 +27,12 @@ export function TripFailureNotice({
   onRouteByRoad,
 }: TripFailureNoticeProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Box gap="sm">
       <Row gap="md" alignItems="flex-start" paddingBottom="sm">
-        <IconTile icon={FAILURE_ICONS[failure]} tone="accent" size={48} />
+        {!isLargeText && <IconTile icon={FAILURE_ICONS[failure]} tone="accent" size={48} />}
         <Box flex={1} gap="xxs">
           <Text role="heading" variant="section">
             {t(`transit.trip.${failure}.title`)}

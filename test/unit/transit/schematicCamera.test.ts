@@ -20,6 +20,12 @@ it('stops a pan 80 points beyond the edge of the diagram', () => {
   expect(clampCamera({x: -900, y: 50, zoom: 1}, BOUNDS, VIEWPORT).x).toBe(120);
 });
 
+it('lets the bottom of a tall diagram be pulled above the zoom buttons', () => {
+  const {y} = clampCamera({x: 0, y: 9000, zoom: 1}, {...BOUNDS, height: 2000}, VIEWPORT);
+
+  expect(y + VIEWPORT.height / 2 - 2000).toBe(136);
+});
+
 it('centres the diagram on an axis where it fits', () => {
   expect(clampCamera({x: 500, y: 900, zoom: 1}, BOUNDS, VIEWPORT).y).toBe(50);
 });

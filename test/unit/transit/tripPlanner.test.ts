@@ -57,6 +57,12 @@ it('pairs the two directions of each branch', () => {
   ]);
 });
 
+it('leaves the origin that branches share out of their short names', () => {
+  const {index} = forkedLine;
+
+  expect(getBranches(index, index.lines[0]).map(branch => branch.shortName)).toEqual(['D', 'F']);
+});
+
 it('reports the same station', () => {
   expect(planBetween(forkedLine, 'a', 'a')).toEqual({status: 'same_station'});
 });

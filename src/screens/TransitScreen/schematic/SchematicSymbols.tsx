@@ -137,7 +137,7 @@ function getPillLabel({y, label}: SchematicNode): SchematicLabel {
   return {...label, x: label.x + (label.anchor === 'start' ? 2 : -2) * PILL_PADDING.x};
 }
 
-/** An end of the trip: a halo, and its label on a pill. */
+/** An end of the trip: its symbol in a halo, and its label on a pill. */
 export function ChosenNode({node, line}: NodeProps) {
   const {colors} = useAppTheme();
   const color = useLineColor(line);
@@ -146,6 +146,7 @@ export function ChosenNode({node, line}: NodeProps) {
   return (
     <>
       <Circle cx={node.x} cy={node.y} r={HALO_RADIUS} fill={color} fillOpacity={0.25} />
+      <NodeSymbol node={node} line={line} />
       <Rect
         x={label.x - PILL_PADDING.x}
         y={label.y - PILL_PADDING.y}

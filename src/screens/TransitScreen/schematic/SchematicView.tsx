@@ -4,16 +4,15 @@ import {type LayoutChangeEvent, StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import {Box, Card, Divider, IconButton} from '@components';
+import {Box} from '@components';
 import {findPressedNode, getPressedStationId} from '@domain/Transit/schematicGeometry';
-import {spacing} from '@theme/metrics';
 import type {SchematicPoint} from '@types';
 
 import {unprojectPoint, type Viewport} from './schematicCamera';
 import {type SchematicContent, SchematicDrawing} from './SchematicDrawing';
 import {useSchematicCamera} from './useSchematicCamera';
+import {ZoomButtons} from './ZoomButtons';
 
-const ZOOM_BUTTON_FACTOR = Math.SQRT2;
 const MAX_TAP_DISTANCE = 10;
 
 interface SchematicViewProps extends SchematicContent {
@@ -66,24 +65,7 @@ function InteractiveSchematic({
           </Animated.View>
         </Box>
       </GestureDetector>
-      <Card
-        isFloating
-        position="absolute"
-        right={spacing.lg}
-        bottom={spacing.md}
-        borderRadius="control">
-        <IconButton
-          icon="add"
-          label={t('transit.diagram.zoomIn')}
-          onPress={() => multiplyZoom(ZOOM_BUTTON_FACTOR)}
-        />
-        <Divider marginHorizontal="md" />
-        <IconButton
-          icon="remove"
-          label={t('transit.diagram.zoomOut')}
-          onPress={() => multiplyZoom(1 / ZOOM_BUTTON_FACTOR)}
-        />
-      </Card>
+      <ZoomButtons viewportHeight={viewport.height} onZoom={multiplyZoom} />
     </>
   );
 }

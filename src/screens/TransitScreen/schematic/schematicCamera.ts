@@ -17,6 +17,8 @@ const MIN_INITIAL_ZOOM = 0.9;
 const FIT_MARGIN = 16;
 /** Lets the edge of the diagram be pulled clear of the floating buttons. */
 const PAN_MARGIN = 80;
+/** The zoom buttons reach further from the bottom than `PAN_MARGIN`. */
+const EXTRA_BOTTOM_MARGIN = 56;
 const RENDER_STEPS_PER_OCTAVE = 4;
 const RENDER_CELL_SIZE = 120;
 /** Drawn beyond each side of the viewport, to cover a pan until the next redraw. */
@@ -50,7 +52,8 @@ export function clampCamera(
     bounds.height,
     (viewport.height - 2 * PAN_MARGIN) / zoom,
   );
-  return {x: Math.min(Math.max(x, minX), maxX), y: Math.min(Math.max(y, minY), maxY), zoom};
+  const lowestY = minY < maxY ? maxY + EXTRA_BOTTOM_MARGIN / zoom : maxY;
+  return {x: Math.min(Math.max(x, minX), maxX), y: Math.min(Math.max(y, minY), lowestY), zoom};
 }
 
 /** Starts at the size of the user's text, or a little smaller if the whole width then fits. */

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import {Icon, IconTile, ListRow, ModalSheet} from '@components';
+import {Icon, ListRow, ModalSheet} from '@components';
 import {useFormatter} from '@hooks/useFormatter';
 import type {TransitCity} from '@types';
 
@@ -28,12 +28,7 @@ export function CitySheet({cities, selectedCityId, onSelect, onClose}: CitySheet
         aria-checked={id === selectedCityId}
         title={name}
         subtitle={status}
-        leading={
-          <IconTile
-            icon={fetchedAt ? 'directions-subway' : 'download'}
-            tone={fetchedAt ? 'primary' : 'neutral'}
-          />
-        }
+        tile={fetchedAt ? {icon: 'directions-subway'} : {icon: 'download', tone: 'neutral'}}
         trailing={id === selectedCityId && <Icon name="check" color="primary" />}
         hasDivider={rowIndex > 0}
         paddingHorizontal="lg"

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {IconTile, LineBadgeRow, ListRow, Spinner} from '@components';
+import {LineBadgeRow, ListRow, Spinner} from '@components';
 import {findNearestStation} from '@domain/Transit/stations';
 import {useFormatter} from '@hooks/useFormatter';
 import {useLocationStatus, useUserPosition} from '@hooks/useLocation';
@@ -22,7 +22,7 @@ export function NearestStationRow({index, onSelect}: NearestStationRowProps) {
   const nearest = position && findNearestStation(index.stations, position);
   const rowProps = {
     title: t('transit.picker.nearest'),
-    leading: <IconTile icon="my-location" isRound />,
+    tile: {icon: 'my-location', isRound: true},
     paddingHorizontal: 'lg',
   } as const;
 
