@@ -9,8 +9,6 @@ import {createTransitLegOverlay, type TransitLeg} from '../MapStyle/overlays/pat
 import type {TripSegment} from './transitTypes';
 
 const MAX_ZOOM = 15;
-/** Extra room below the trip, which keeps its southern label clear of the map's credit. */
-const SOUTH_MARGIN_FRACTION = 0.25;
 
 function createLeg(index: TransitIndex, segment: TripSegment): TransitLeg {
   const stations = [segment.from, ...segment.intermediateStations, segment.to];
@@ -35,9 +33,8 @@ export function createTripMap(index: TransitIndex, ends: Station[], segments: Tr
     }),
   );
   const bounds = getBounds([...ends, ...legs.flatMap(leg => leg.positions)]);
-  const south = bounds.south - (bounds.north - bounds.south) * SOUTH_MARGIN_FRACTION;
   return {
-    camera: {bounds: {...bounds, south}, maxZoom: MAX_ZOOM},
+    camera: {bounds, maxZoom: MAX_ZOOM},
     overlays: [
       createTransitLegOverlay(legs),
       createMarkerOverlay([...transferMarkers, ...endMarkers]),

@@ -13,6 +13,9 @@ import {getBounds} from '@utils/geo';
 
 import type {StackScreenProps} from '../screenParams';
 
+/** A track has no labels below it, so it needs less room than the default. */
+const MAP_MARGINS = {bottom: 12};
+
 function createOverlays({segments, splits, splitLengthM}: TrackAnalysis, unitLengthM: number) {
   return [
     createTrackOverlay(segments),
@@ -39,7 +42,10 @@ export function useTrackDetailScreen({navigation, route}: StackScreenProps<'Trac
     [analysis, longUnitM],
   );
   const camera = useMemo<CameraTarget>(
-    () => ({bounds: getBounds([track.startPosition, ...(analysis?.segments.flat() ?? [])])}),
+    () => ({
+      bounds: getBounds([track.startPosition, ...(analysis?.segments.flat() ?? [])]),
+      margins: MAP_MARGINS,
+    }),
     [analysis, track.startPosition],
   );
 

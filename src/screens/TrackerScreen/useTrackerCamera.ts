@@ -11,6 +11,8 @@ const DEFAULT_ZOOM = 15;
 const MIN_FOLLOW_ZOOM = 11;
 /** The overview of a larger track hides the nearby streets. */
 const MAX_AUTO_OVERVIEW_SPAN_M = 4000;
+/** A track has no pins or labels, so it needs less room than the default. */
+const OVERVIEW_MARGINS = {top: 28, bottom: 12};
 const MOVE_DURATION_MS = 400;
 
 /** `auto` is `overview` while the track is small, and then `follow`. */
@@ -50,7 +52,12 @@ export function useTrackerCamera(recording: Recording | null, fix: Fix | null) {
       return undefined;
     }
     return isOverview
-      ? {bounds: getBounds(corners), maxZoom: DEFAULT_ZOOM, durationMs: MOVE_DURATION_MS}
+      ? {
+          bounds: getBounds(corners),
+          maxZoom: DEFAULT_ZOOM,
+          margins: OVERVIEW_MARGINS,
+          durationMs: MOVE_DURATION_MS,
+        }
       : {center, zoom, durationMs: MOVE_DURATION_MS};
   }, [center, corners, isOverview, mode, zoom]);
 
