@@ -28,7 +28,8 @@ function createLandLayers(flavor: MapFlavor): LayerSpecification[] {
     createLanduseLayer('foreign', ['foreign'], extras.foreignLand, {5.5: 1, 7: 0}),
     createLanduseLayer('farmland', ['farmland', 'orchard', 'vineyard'], landcover.farmland),
     createLanduseLayer('urban', ['residential'], landcover.urban_area, {10: 1, 13: 0}),
-    createLanduseLayer('protected', PROTECTED_KINDS, flavor.park_a, {4: 0.7, 10: 0.6, 14: 0.8}),
+    // A faint tint, so that the coast shows through a reserve that includes sea.
+    createLanduseLayer('protected', PROTECTED_KINDS, extras.parkOutline, {10: 0.26, 14: 0.36}),
     createLanduseLayer('scrub', ['scrub', 'grass', 'grassland', 'meadow'], flavor.scrub_a),
     createLanduseLayer(
       'park',
