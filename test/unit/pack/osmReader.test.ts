@@ -143,6 +143,24 @@ describe('areas', () => {
     ]);
   });
 
+  it('warns of a province in which only an island closes', () => {
+    const extract = new Extract();
+    const outer = [extract.addWay(createSquare(-60, -35, 1).slice(0, 3)), extract.addWay(square)];
+    extract.addRelation({outer}, {type: 'boundary', name: 'Chubut', 'ISO3166-2': 'AR-U'});
+
+    expect(listBoundaryWarnings(extract.createReader())).toEqual([
+      expect.stringContaining('Chubut'),
+    ]);
+  });
+
+  it('does not warn of a province whose ways join into a ring', () => {
+    const extract = new Extract();
+    const outer = [extract.addWay(square.slice(0, 3)), extract.addWay(square.slice(2))];
+    extract.addRelation({outer}, {type: 'boundary', name: 'Chubut', 'ISO3166-2': 'AR-U'});
+
+    expect(listBoundaryWarnings(extract.createReader())).toEqual([]);
+  });
+
   it('measures a square degree at 35° S as about 10,200 km²', () => {
     expect(getAreaM2([[square]]) / 1e9).toBeCloseTo(10.2, 1);
   });

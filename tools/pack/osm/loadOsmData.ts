@@ -3,10 +3,11 @@ import type {Bounds} from '@types';
 import {DETAILED_REGION} from '../coverage';
 import {InputError} from '../inputError';
 import {defineTask, type ReportProgress} from '../tasks/task';
+import {hasOpenChain} from './multipolygon';
 import {E7_PER_DEGREE, OsmDataBuilder} from './osmData';
 import {OsmReader} from './OsmReader';
 import {type PbfFile, readPbfBlocks} from './pbfFile';
-import type {OsmData, OsmElement} from './types';
+import type {OsmData, OsmElement, OsmRelation} from './types';
 
 /** Leaves out the nodes beyond the detailed region, such as the boundary that reaches the pole. */
 function getDataBounds({latsE7, lonsE7}: OsmData['nodes']): Bounds {
@@ -58,11 +59,18 @@ export function mergeOsmData(blocks: Iterable<OsmElement[]>, extraElements: OsmE
   return builder.build();
 }
 
+/** A province with a gap in its main ring still has an area: its islands. */
+function isBoundaryBroken(reader: OsmReader, relation: OsmRelation): boolean {
+  const outerWays = reader.getMemberWays(relation.members.filter(({role}) => role === 'outer'));
+  return hasOpenChain(outerWays) || !reader.getArea(relation);
+}
+
 /** The neighbours' provinces are always cut off, so only Argentina's are checked. */
 export function listBoundaryWarnings(reader: OsmReader): string[] {
   return [...reader.iterateRelations(['ISO3166-2'])]
-    .filter(relation => relation.tags['ISO3166-2']?.startsWith('AR-') && !reader.getArea(relation))
-    .map(({id, tags}) => `the boundary of ${tags.name} (relation ${id}) has no closed ring`);
+    .filter(({tags}) => tags['ISO3166-2']?.startsWith('AR-'))
+    .filter(relation => isBoundaryBroken(reader, relation))
+    .map(({id, tags}) => `the boundary of ${tags.name} (relation ${id}) does not close`);
 }
 
 function loadOsmData(

@@ -12,6 +12,19 @@ export function isClosed(nodeIndexes: ArrayLike<number>): boolean {
   );
 }
 
+/** Whether a way ends where no other continues it. */
+export function hasOpenChain(ways: readonly OsmWay[]): boolean {
+  const openEnds = new Set<number>();
+  for (const nodeIndexes of new Map(ways.map(way => [way.id, way.nodeIndexes])).values()) {
+    for (const endpoint of [nodeIndexes[0], nodeIndexes[nodeIndexes.length - 1]]) {
+      if (!openEnds.delete(endpoint)) {
+        openEnds.add(endpoint);
+      }
+    }
+  }
+  return openEnds.size > 0;
+}
+
 /** Joins ways end to end, in either direction. A chain that does not close is dropped. */
 function joinRings(ways: readonly OsmWay[]): number[][] {
   const unusedWays = new Set(new Map(ways.map(way => [way.id, way.nodeIndexes])).values());
