@@ -11,6 +11,7 @@ process.on('SIGTERM', () => abortController.abort());
 runPackCommand(process.argv.slice(2), {
   sourceUrls: {
     argentina: 'https://download.geofabrik.de/south-america/argentina-latest.osm.pbf',
+    malvinas: 'https://download.geofabrik.de/europe/united-kingdom/falklands-latest.osm.pbf',
     chile: 'https://download.geofabrik.de/south-america/chile-latest.osm.pbf',
     land: 'https://osmdata.openstreetmap.de/download/land-polygons-split-4326.zip',
   },

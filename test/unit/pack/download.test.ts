@@ -84,3 +84,14 @@ it('takes from Chile only the roads and the ferry of the corridor to Tierra del 
     'Corridor ferry',
   ]);
 });
+
+it("takes the corridor's fuel stations, mapped as points or as areas", () => {
+  const extract = new Extract();
+  extract.addNode([-69.29, -52.78], {amenity: 'fuel', name: 'Point'});
+  extract.addWay(createSquare(-69.28, -52.77, 0.001), {amenity: 'fuel', name: 'Area'});
+  extract.addNode([-70.65, -33.44], {amenity: 'fuel', name: 'Santiago'});
+
+  const elements = selectCorridorElements([extract.elements]);
+
+  expect(elements.flatMap(({tags}) => tags?.name ?? [])).toEqual(['Point', 'Area']);
+});

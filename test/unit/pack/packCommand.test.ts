@@ -19,6 +19,7 @@ function runCommand(args, signal?) {
   return runPackCommand([...args, '--output', resolvePath('pack')], {
     sourceUrls: {
       argentina: server.getUrl('argentina.pbf'),
+      malvinas: server.getUrl('malvinas.pbf'),
       chile: server.getUrl('chile.pbf'),
       land: server.getUrl('land.zip'),
     },
@@ -52,6 +53,11 @@ beforeAll(async () => {
     [-69.52, -52.14],
     [-69.7, -52.3],
   ]);
+  const malvinas = await writeRoadExtract('malvinas.pbf', 10, [
+    [-57.85, -51.7],
+    [-58.45, -51.82],
+  ]);
+  server.files.set('malvinas.pbf', {content: malvinas});
   server.files.set('argentina.pbf', {content: argentina, modifiedAt: '2026-03-05'});
   server.files.set('chile.pbf', {content: chile});
   server.files.set('land.zip', {content: createZippedShapefile(createSquare(-90, -65, 50))});
@@ -71,8 +77,8 @@ describe('with no --osm', () => {
     });
   });
 
-  it('covers Argentina and the corridor through Chile', () => {
-    expect(readManifest().bounds).toEqual({south: -52.3, west: -69.7, north: -51.6, east: -69.2});
+  it('covers the mainland, the Malvinas and the corridor through Chile', () => {
+    expect(readManifest().bounds).toEqual({south: -52.3, west: -69.7, north: -51.6, east: -57.85});
   });
 
   it('lists the size and the digest of every file', () => {

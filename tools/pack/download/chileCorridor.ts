@@ -1,4 +1,5 @@
 import {type BoundingBox, containsBox} from '../boundingBox';
+import {classifyPoi} from '../classification/pois';
 import {classifyRoad, ROAD_CLASSES} from '../classification/roads';
 import type {OsmElement, OsmTags} from '../osm/types';
 
@@ -10,13 +11,18 @@ const CORRIDOR_ROAD_CLASSES = new Set<string | undefined>([
   'ferry',
 ]);
 
-function isCorridorRoad(tags: OsmTags = {}): boolean {
-  return CORRIDOR_ROAD_CLASSES.has(classifyRoad(tags)?.roadClass);
+function isFuelStation(tags: OsmTags = {}): boolean {
+  return classifyPoi(tags) === 'fuel';
+}
+
+function isCorridorWay(tags: OsmTags = {}): boolean {
+  return CORRIDOR_ROAD_CLASSES.has(classifyRoad(tags)?.roadClass) || isFuelStation(tags);
 }
 
 /**
  * Selects, from the blocks of Chile's extract, the roads and the ferry that link the mainland to
- * Tierra del Fuego, with their nodes. Nodes must precede ways, as they do in every published extract.
+ * Tierra del Fuego, with their nodes and the fuel stations. Nodes must precede ways, as they do in
+ * every published extract.
  */
 export function selectCorridorElements(blocks: Iterable<OsmElement[]>): OsmElement[] {
   const nodesById = new Map<number, OsmElement>();
@@ -26,8 +32,11 @@ export function selectCorridorElements(blocks: Iterable<OsmElement[]>): OsmEleme
       if (element.type === 'node') {
         if (containsBox(CORRIDOR_BOX, [element.lon, element.lat, element.lon, element.lat])) {
           nodesById.set(element.id, element);
+          if (isFuelStation(element.tags)) {
+            selectedElements.add(element);
+          }
         }
-      } else if (element.type === 'way' && isCorridorRoad(element.tags)) {
+      } else if (element.type === 'way' && isCorridorWay(element.tags)) {
         const nodes = element.refs.flatMap(ref => nodesById.get(ref) ?? []);
         if (nodes.length >= 2) {
           [...nodes, element].forEach(selected => selectedElements.add(selected));
