@@ -16,6 +16,12 @@ it('lists a title match before matches in the text', () => {
   expect(listWikiIds('RIPIO')[0]).toBe('ripio');
 });
 
+it('lists a summary match before matches in the body', () => {
+  const guides = pack.articleService.listArticles({type: 'guide', language: 'en', text: 'glacier'});
+
+  expect(guides[0].title).toBe('El Calafate');
+});
+
 it('treats SQL in the filter as text', () => {
   expect(listWikiIds("%' OR 1=1 --")).toEqual([]);
 });

@@ -52,6 +52,14 @@ it('opens the article from the Guide entry of a place', async () => {
   expect(await screen.findByRole('heading', {name: 'Buenos Aires'})).toBeOnTheScreen();
 });
 
+it('shows no distances in the guide of a distant town', async () => {
+  await openExplore();
+
+  await pressButton('Bariloche');
+
+  expect(await screen.findByRole('button', {name: 'Centro Cívico'})).not.toHaveTextContent(/km/);
+});
+
 it('lists POIs around a chosen city', async () => {
   await openExplore('POIs');
   await pressControl('checkbox', 'Fuel');

@@ -11,7 +11,7 @@ import {SheetPanel} from '../Sheet/SheetPanel';
 import {Landscape, LANDSCAPE_HEIGHT} from './Landscape';
 
 /** A shorter window needs the space for the content. */
-const MIN_SCENERY_WINDOW_HEIGHT = 700;
+const MIN_SCENERY_WINDOW_HEIGHT = 760;
 
 interface HeroScreenProps extends PropsWithChildren {
   /** Centred in the sky. */

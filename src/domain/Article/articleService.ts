@@ -27,14 +27,14 @@ export function findGuideAt(
 
 export function createArticleService({searchDatabase}: Pick<OpenPack, 'searchDatabase'>) {
   return {
-    /** Lists the articles that contain `text`: title matches first, then by title. */
+    /** Lists the articles that contain `text`: title matches first, then the earliest mention. */
     listArticles({type, language, text}: ArticleFilter): ArticleSummary[] {
       const foldedText = foldText(text.trim());
       const rows = searchDatabase.selectRows<{summaryJson: string}>(
         `SELECT summary_json AS summaryJson FROM articles
          WHERE type = ? AND language = ? AND instr(folded_text, ?) > 0
-         ORDER BY instr(folded_title, ?) = 0, folded_title`,
-        [type, language, foldedText, foldedText],
+         ORDER BY instr(folded_title, ?) = 0, instr(folded_text, ?), folded_title`,
+        [type, language, foldedText, foldedText, foldedText],
       );
       return rows.map(row => JSON.parse(row.summaryJson));
     },

@@ -31,7 +31,7 @@ export const hotels = {
   call: 'Call',
   website: 'Website',
   booking: {
-    failedTitle: 'The booking page did not load',
+    failedTitle: 'The page did not load',
     failedMessage: 'Check your connection and try again.',
     insecureTitle: 'This booking link is not secure',
     insecureMessage: 'Baqueano only opens https pages. Choose another offer.',

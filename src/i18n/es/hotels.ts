@@ -33,7 +33,7 @@ export const hotels: typeof english = {
   call: 'Llamar',
   website: 'Sitio web',
   booking: {
-    failedTitle: 'No se pudo cargar la reserva',
+    failedTitle: 'No se pudo abrir la página',
     failedMessage: 'Revisá tu conexión y probá de nuevo.',
     insecureTitle: 'Este enlace de reserva no es seguro',
     insecureMessage: 'Baqueano solo abre páginas https. Elegí otra oferta.',

@@ -1,16 +1,23 @@
 import {useTranslation} from 'react-i18next';
 
 import {PlaceRow, Row, Text} from '@components';
-import type {LatLon, Place} from '@types';
+import {findGuideAt} from '@domain/Article/articleService';
+import type {Article, LatLon, Place} from '@types';
 
 interface ArticlePlacesProps {
-  places: Place[];
-  origin: LatLon | null;
+  article: Article;
+  userPosition: LatLon | null;
   onOpenPlace(place: Place): void;
 }
 
-export function ArticlePlaces({places, origin, onOpenPlace}: ArticlePlacesProps) {
+export function ArticlePlaces({article, userPosition, onOpenPlace}: ArticlePlacesProps) {
   const {t} = useTranslation();
+  const {places, destination} = article;
+  // From outside a guide's area, all its places are about equally far.
+  const hasDistances = userPosition && (!destination || findGuideAt([article], userPosition));
+  const distanceProps = hasDistances
+    ? {origin: userPosition}
+    : {origin: destination?.place ?? null, trailing: null};
 
   return (
     <>
@@ -31,7 +38,7 @@ export function ArticlePlaces({places, origin, onOpenPlace}: ArticlePlacesProps)
         <PlaceRow
           key={index}
           place={place}
-          origin={origin}
+          {...distanceProps}
           hasDivider={index > 0}
           paddingHorizontal="none"
           onPress={() => onOpenPlace(place)}

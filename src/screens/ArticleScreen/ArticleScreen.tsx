@@ -74,8 +74,8 @@ export function ArticleScreen(props: StackScreenProps<'Article'>) {
           <ArticleBody article={article} onOpenPlace={screen.openPlace} />
           {article.places.length > 0 && (
             <ArticlePlaces
-              places={article.places}
-              origin={screen.userPosition}
+              article={article}
+              userPosition={screen.userPosition}
               onOpenPlace={screen.openPlace}
             />
           )}
