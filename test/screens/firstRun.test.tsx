@@ -38,6 +38,12 @@ it('names the space that the pack needs when the disk is full', async () => {
   expect(screen.getByText(/It needs \d+ MB of free space/)).toBeOnTheScreen();
 });
 
+it('offers no download while the disk is full', async () => {
+  await renderApp({packBaseUrl: await startPackServer(), conditions: {isDiskFull: true}});
+
+  expect(screen.queryByRole('button', {name: 'Download the map again'})).toBeNull();
+});
+
 it('installs the pack on Retry once there is space', async () => {
   const app = await renderApp({isFreshInstall: true, conditions: {isDiskFull: true}});
   await app.setConditions({isDiskFull: false});

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 import {darkColors} from '@theme/colors';
 
-import {startPackServer, UPDATE_VERSION} from '../support/packServer';
+import {dropConnection, startPackServer, UPDATE_VERSION} from '../support/packServer';
 import {openTab, pressButton, pressControl, renderApp} from '../support/renderApp';
 
 async function openSettings(options) {
@@ -137,6 +137,16 @@ describe('Map pack', () => {
     await pressButton(/^Download [\d.]+ MB$/);
 
     expect(await screen.findByText(UPDATE_VERSION)).toBeOnTheScreen();
+  });
+
+  it('says that Retry continues an interrupted download', async () => {
+    await openSettings({packBaseUrl: await startPackServer({sendRoutingFile: dropConnection})});
+    await pressButton('Map pack');
+
+    await pressButton('Check for updates');
+    await pressButton(/^Download [\d.]+ MB$/);
+
+    expect(await screen.findByText(/Retry skips the files that already arrived/)).toBeOnTheScreen();
   });
 
   it('asks for a newer app when the published format is unknown', async () => {

@@ -1,5 +1,5 @@
-import type {Tone} from '@theme/tones';
-import {tones} from '@theme/tones';
+import {useIsLargeText} from '@hooks/useIsLargeText';
+import {type Tone, tones} from '@theme/tones';
 
 import {Box, type BoxProps} from '../Box/Box';
 import {Button, type ButtonProps} from '../Button/Button';
@@ -17,6 +17,8 @@ interface BannerProps extends BoxProps {
 
 /** An inline notice, with its action below the text. */
 export function Banner({icon, title, message, tone = 'accent', action, ...boxProps}: BannerProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Box
       gap="md"
@@ -25,7 +27,7 @@ export function Banner({icon, title, message, tone = 'accent', action, ...boxPro
       backgroundColor={tones[tone].fill}
       {...boxProps}>
       <Row gap="md" paddingLeft="xs">
-        <Icon name={icon} color={tones[tone].content} />
+        {!isLargeText && <Icon name={icon} color={tones[tone].content} />}
         <Box flex={1}>
           <Text variant="itemTitle">{title}</Text>
           {message ? (

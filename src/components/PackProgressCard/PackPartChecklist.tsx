@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {PACK_FILE_NAMES} from '@infra/packManifest';
 
@@ -6,6 +7,9 @@ import {Icon} from '../Icon/Icon';
 import {Row} from '../Row/Row';
 import {Spinner} from '../Spinner/Spinner';
 import {Text} from '../Text/Text';
+
+/** In a narrower window, at 100% text, the parts form two columns. */
+const SINGLE_LINE_MIN_WIDTH = 360;
 
 const PACK_PARTS = [
   {name: 'map', pathPrefix: PACK_FILE_NAMES.tiles},
@@ -21,6 +25,8 @@ interface PackPartChecklistProps {
 
 export function PackPartChecklist({pendingPaths}: PackPartChecklistProps) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const partMinWidth = width / fontScale < SINGLE_LINE_MIN_WIDTH ? '48%' : 0;
 
   function renderStatus(pathPrefix: string) {
     if (pendingPaths?.[0]?.startsWith(pathPrefix)) {
@@ -37,7 +43,7 @@ export function PackPartChecklist({pendingPaths}: PackPartChecklistProps) {
   return (
     <Row flexWrap="wrap" justifyContent="space-between" gap="xs">
       {PACK_PARTS.map(({name, pathPrefix}) => (
-        <Row key={name} gap="xs">
+        <Row key={name} gap="xs" minWidth={partMinWidth}>
           {renderStatus(pathPrefix)}
           <Text variant="label">{t(`mapPack.parts.${name}`)}</Text>
         </Row>

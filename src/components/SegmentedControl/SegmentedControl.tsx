@@ -1,3 +1,5 @@
+import {useWindowDimensions} from 'react-native';
+
 import {useIsLargeText} from '@hooks/useIsLargeText';
 import {shadows, sizes} from '@theme/metrics';
 
@@ -13,7 +15,7 @@ interface SegmentedControlProps<Value> extends BoxProps {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** One choice among a few. With large text, the segments drop their icons and wrap. */
+/** One choice among a few. Enlarged segments wrap, and with large text they drop their icons. */
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
@@ -21,12 +23,13 @@ export function SegmentedControl<Value extends string | number>({
   ...boxProps
 }: SegmentedControlProps<Value>) {
   const isLargeText = useIsLargeText();
+  const {fontScale} = useWindowDimensions();
 
   return (
     <Box
       role="radiogroup"
       flexDirection="row"
-      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+      flexWrap={fontScale > 1 ? 'wrap' : 'nowrap'}
       maxWidth="100%"
       borderRadius="control"
       backgroundColor="surfaceMuted"

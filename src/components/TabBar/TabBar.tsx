@@ -1,7 +1,9 @@
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {sizes} from '@theme/metrics';
 import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
+import {clampNumber} from '@utils/number';
 
 import {Box} from '../Box/Box';
 import {Icon, type IconName} from '../Icon/Icon';
@@ -9,12 +11,17 @@ import {PressableBox} from '../PressableBox/PressableBox';
 import {Row} from '../Row/Row';
 import {Text} from '../Text/Text';
 
+/** The width that the five labels need at 100% text, in Spanish. */
+const LABELS_WIDTH = 320;
+
 interface TabBarProps {
   tabs: {label: string; icon: IconName; isActive: boolean; onPress(): void}[];
 }
 
 export function TabBar({tabs}: TabBarProps) {
   const {bottom, left, right} = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
+  const maxFontScale = clampNumber(width / LABELS_WIDTH, 1, COMPACT_TEXT_MAX_SCALE);
 
   return (
     <Row
@@ -50,8 +57,7 @@ export function TabBar({tabs}: TabBarProps) {
             variant="micro"
             color={isActive ? 'primary' : 'textSecondary'}
             numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+            maxFontSizeMultiplier={maxFontScale}>
             {label}
           </Text>
         </PressableBox>

@@ -37,7 +37,7 @@ export const settings: typeof english = {
   importExport: 'Importar y exportar',
   importExportDescription: 'Archivos GPX, KML y KMZ',
   battery: 'Uso de batería',
-  batteryDescription: 'Cómo funciona el GPS en segundo plano',
+  batteryDescription: 'El GPS en segundo plano',
   upgrade: 'Pasate a Avanzado',
   upgradeDescription: 'Voz, recorridos, Subte y tren',
   about: {

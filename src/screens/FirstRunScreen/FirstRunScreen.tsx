@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {
+  Box,
   Button,
   Card,
   HeroScreen,
@@ -15,14 +17,18 @@ import {
 import {LocationCard} from './LocationCard';
 import {useFirstRunScreen} from './useFirstRunScreen';
 
+/** In a shorter window, the logo and the progress would hide the reason for the location request. */
+const FULL_LAYOUT_MIN_HEIGHT = 700;
+
 /** Shown on the first launch, and again whenever no usable pack is open. */
 export function FirstRunScreen() {
   const {t} = useTranslation();
   const screen = useFirstRunScreen();
+  const isShortWindow = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
 
   const hero = (
     <>
-      <Logo size={80} />
+      {!isShortWindow && <Logo size={80} />}
       <Text role="heading" variant="display" color="white" marginTop="md">
         {t('common.appName')}
       </Text>
@@ -37,12 +43,14 @@ export function FirstRunScreen() {
       <HeroScreen
         hero={hero}
         footer={
-          <Button
-            variant="text"
-            isCompact
-            label={t('mapPack.checkAgain')}
-            onPress={screen.checkPackAgain}
-          />
+          !screen.hasInstallError && (
+            <Button
+              variant="text"
+              isCompact
+              label={t('mapPack.checkAgain')}
+              onPress={screen.checkPackAgain}
+            />
+          )
         }>
         <Card padding="xs">
           <ListRow
@@ -52,7 +60,7 @@ export function FirstRunScreen() {
           />
         </Card>
         {screen.hasInstallError && <PackErrorBanner />}
-        <PackDownloadOffer />
+        {screen.canOfferDownload && <PackDownloadOffer />}
       </HeroScreen>
     );
   }
@@ -66,8 +74,10 @@ export function FirstRunScreen() {
 
   return (
     <HeroScreen hero={hero} footer={screen.isAskingForLocation && locationActions}>
-      <PackProgressCard />
-      {screen.isAskingForLocation && <LocationCard />}
+      <Box gap="md" flexDirection={isShortWindow ? 'column-reverse' : 'column'}>
+        <PackProgressCard />
+        {screen.isAskingForLocation && <LocationCard />}
+      </Box>
     </HeroScreen>
   );
 }

@@ -12,6 +12,8 @@ export function useFirstRunScreen() {
     packProblem: activity === 'idle' && (state === 'missing' || state === 'corrupt') ? state : null,
     // A damaged file is the problem itself, so it needs no second message.
     hasInstallError: failure !== null && failure.code !== 'damaged_file',
+    // A new download is no alternative to Retry when the space or the connection is what failed.
+    canOfferDownload: failure?.code !== 'insufficient_space' && failure?.code !== 'download_failed',
     isAskingForLocation: !settings.firstRunCompleted,
     checkPackAgain: loadPack,
     skipLocation: completeFirstRun,

@@ -11,6 +11,26 @@ const PAID_FEATURES = [
 
 const FREE_FEATURES = ['map', 'search', 'bookmarks', 'routes'] as const;
 
+function FreeFeatureList() {
+  const {t} = useTranslation();
+
+  return (
+    <>
+      <Text variant="label" color="textSecondary" textAlign="center" marginTop="sm">
+        {t('upgrade.alwaysFree')}
+      </Text>
+      <Row flexWrap="wrap" justifyContent="center" columnGap="md" rowGap="sm">
+        {FREE_FEATURES.map(name => (
+          <Row key={name} gap="xs">
+            <Icon name="check-circle" color="success" size={16} />
+            <Text variant="label">{t(`upgrade.free.${name}`)}</Text>
+          </Row>
+        ))}
+      </Row>
+    </>
+  );
+}
+
 export function FeatureList({isAdvanced}: {isAdvanced: boolean}) {
   const {t} = useTranslation();
 
@@ -34,17 +54,7 @@ export function FeatureList({isAdvanced}: {isAdvanced: boolean}) {
           />
         ))}
       </Card>
-      <Text variant="label" color="textSecondary" textAlign="center" marginTop="sm">
-        {t('upgrade.alwaysFree')}
-      </Text>
-      <Row flexWrap="wrap" justifyContent="center" columnGap="md" rowGap="sm">
-        {FREE_FEATURES.map(name => (
-          <Row key={name} gap="xs">
-            <Icon name="check-circle" color="success" size={16} />
-            <Text variant="label">{t(`upgrade.free.${name}`)}</Text>
-          </Row>
-        ))}
-      </Row>
+      {!isAdvanced && <FreeFeatureList />}
     </>
   );
 }
