@@ -244,6 +244,15 @@ describe('ending', () => {
   });
 });
 
+it('shows the distance to the next stop', async () => {
+  await renderPlannedRoute('Mendoza');
+  await pickPlace('Add a stop', 'Café Tortoni');
+
+  await pressStart();
+
+  expect(screen.getByText(/^Stop · \d\.\d km$/)).toBeOnTheScreen();
+});
+
 it('routes past a skipped stop', async () => {
   const {container} = await renderPlannedRoute('Obelisco');
   await pickPlace('Add a stop', 'Café Tortoni');

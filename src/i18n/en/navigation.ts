@@ -66,7 +66,7 @@ export const navigation = {
     arrival: 'arrival',
     label: 'Arrival {{arrival}}. {{duration}} and {{distance}} to go',
   },
-  nextStop: 'Next stop',
+  nextStop: 'Stop',
   skipStop: 'Skip stop',
   end: 'End',
   endDialog: {

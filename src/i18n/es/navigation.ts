@@ -68,7 +68,7 @@ export const navigation: typeof english = {
     arrival: 'llegada',
     label: 'Llegada {{arrival}}. Faltan {{duration}} y {{distance}}',
   },
-  nextStop: 'Próxima parada',
+  nextStop: 'Parada',
   skipStop: 'Saltear',
   end: 'Salir',
   endDialog: {

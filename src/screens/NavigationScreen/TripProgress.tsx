@@ -2,11 +2,12 @@ import {isToday} from 'date-fns/isToday';
 import {useTranslation} from 'react-i18next';
 
 import {Box, Divider, IconTile, Row, Skeleton} from '@components';
-import {getRemainingDurationS} from '@domain/Navigation/indexedRoute';
+import {getLegRange, getRemainingDurationS} from '@domain/Navigation/indexedRoute';
 import type {Itinerary, NavSession} from '@domain/Navigation/navigationTypes';
 import {getRemainingStops} from '@domain/Navigation/navSession';
 import {useFormatter} from '@hooks/useFormatter';
 import {getPlaceTitle} from '@i18n/placeText';
+import {joinDetails} from '@utils/text';
 
 import {getDurationMeasure} from './durationMeasure';
 import {GuidanceText} from './GuidanceText';
@@ -69,7 +70,9 @@ interface TripProgressProps {
 
 export function TripProgress({session, itinerary, onSkipStop, onEnd}: TripProgressProps) {
   const {t} = useTranslation();
+  const {formatDistance} = useFormatter();
   const nextStop = getRemainingStops(session, itinerary).at(0);
+  const stopDistanceM = getLegRange(session.indexedRoute, session.legIndex).endM - session.offsetM;
 
   return (
     <>
@@ -78,8 +81,11 @@ export function TripProgress({session, itinerary, onSkipStop, onEnd}: TripProgre
           <Row gap="md">
             <IconTile icon="place" />
             <Box flex={1}>
-              <GuidanceText variant="detail" color="textSecondary">
-                {t('navigation.nextStop')}
+              <GuidanceText variant="detail" color="textSecondary" numberOfLines={1}>
+                {joinDetails(
+                  t('navigation.nextStop'),
+                  session.state === 'guiding' && formatDistance(stopDistanceM),
+                )}
               </GuidanceText>
               <GuidanceText variant="itemTitle" numberOfLines={1}>
                 {getPlaceTitle(nextStop, t)}

@@ -5,8 +5,7 @@ import {MapCanvas} from '@components';
 import type {CameraTarget} from '@domain/MapStyle/camera';
 import {createMarkerOverlay, type Marker} from '@domain/MapStyle/overlays/markerOverlay';
 import {createPuckOverlay} from '@domain/MapStyle/overlays/positionOverlays';
-import {locateOnRoute} from '@domain/Navigation/indexedRoute';
-import {createRouteDrawing} from '@domain/Navigation/routeDrawing';
+import {createMidpointMarker, createRouteDrawing} from '@domain/Navigation/routeDrawing';
 import {
   getPreviewCamera,
   getPreviewCameraOffsetM,
@@ -50,12 +49,9 @@ function useMarkers(
       return [{kind: index === 0 ? 'ring' : 'destination', position, label}];
     });
     if (indexedRoute && isOverview) {
-      const {position} = locateOnRoute(indexedRoute, indexedRoute.lengthM / 2);
-      markers.push({
-        kind: 'primaryBubble',
-        position,
-        label: formatDuration(indexedRoute.route.durationS),
-      });
+      markers.push(
+        createMidpointMarker(indexedRoute, formatDuration(indexedRoute.route.durationS)),
+      );
     }
     return markers;
   }, [waypoints, userPosition, indexedRoute, isOverview, hasNames, t, formatDuration]);

@@ -4,7 +4,10 @@ import {
   isOverSpeedLimit,
   selectHeadingDeg,
 } from '@domain/Navigation/guidanceDisplay';
+import {createIndexedRoute} from '@domain/Navigation/indexedRoute';
+import {createMidpointMarker} from '@domain/Navigation/routeDrawing';
 import {getPreviewSpeedMps} from '@domain/Navigation/routePreview';
+import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {CAPITAL_POSITION, getDistanceM} from '@utils/geo';
 
 import {RIGHT_TURN_ROUTE, startGuidance, toPosition} from './guidanceFixtures';
@@ -74,4 +77,17 @@ it.each([1000, 3_000_000])('previews a route of %i m in 10 to 90 s', lengthM => 
 
   expect(durationS).toBeGreaterThan(10);
   expect(durationS).toBeLessThan(90);
+});
+
+it("puts the travel time's bubble outside the route's bend", () => {
+  const marker = createMidpointMarker(createIndexedRoute(RIGHT_TURN_ROUTE), '3 min');
+
+  expect(marker.labelBearingDeg).toBeCloseTo(-45, 0);
+});
+
+it.each([
+  ['Avenida Presidente Roque Sáenz Peña', 'Av. Pte. Roque Sáenz Peña'],
+  ['Generala', 'Generala'],
+])('shows "%s" as "%s"', (name, expected) => {
+  expect(shortenRoadName(name)).toBe(expected);
 });

@@ -4,6 +4,7 @@ import type {Feature} from 'geojson';
 import type {MapOverlayLayer} from '@services';
 import {darkColors, lightColors} from '@theme/colors';
 import type {Bounds, Category, LatLon} from '@types';
+import {getCompassPoint} from '@utils/compassPoint';
 import {getBounds} from '@utils/geo';
 
 import {hasKind} from '../expressions';
@@ -20,13 +21,28 @@ type MarkerShape =
   /** Only the label, on a neutral or a blue bubble. */
   | {kind: 'bubble' | 'primaryBubble'};
 
-export type Marker = MarkerShape & {position: LatLon; label?: string};
+export type Marker = MarkerShape & {
+  position: LatLon;
+  label?: string;
+  /** The direction from `position` to the label, on a map with north up. */
+  labelBearingDeg?: number;
+};
 
 const MAX_LABEL_LENGTH = 28;
 /** A longer label wraps, so that it fits in half of a narrow screen. */
 const MAX_LABEL_WIDTH_EM = 12;
 const LABEL_OFFSET_EM = 1.6;
 const PIN_HEAD_OFFSET_EM = 3.6;
+const ANCHORS_BY_DIRECTION = {
+  north: 'bottom',
+  northEast: 'bottom-left',
+  east: 'left',
+  southEast: 'top-left',
+  south: 'top',
+  southWest: 'top-right',
+  west: 'right',
+  northWest: 'bottom-right',
+};
 
 function createShapeFeatures(marker: Marker): Feature[] {
   const {position} = marker;
@@ -45,10 +61,16 @@ function createShapeFeatures(marker: Marker): Feature[] {
 }
 
 /**
- * A label extends horizontally towards `middle`, which keeps it on screen, and vertically away
+ * By default, a label extends horizontally towards `middle`, which keeps it on screen, and vertically away
  * from it, which keeps it off the line between the markers.
  */
-function getLabelPlacement({kind, position}: Marker, middle: LatLon) {
+function getLabelPlacement({kind, position, labelBearingDeg}: Marker, middle: LatLon) {
+  if (labelBearingDeg !== undefined) {
+    return {
+      anchor: ANCHORS_BY_DIRECTION[getCompassPoint(labelBearingDeg)],
+      offsetEm: LABEL_OFFSET_EM,
+    };
+  }
   const isPin = kind === 'destination' || kind === 'place';
   if (position.lon === middle.lon) {
     return {anchor: isPin ? 'top' : 'bottom', offsetEm: LABEL_OFFSET_EM};
