@@ -1,4 +1,5 @@
 import type {HotelSource} from '@services';
+import type {HotelOffer, LatLon} from '@types';
 import {CodedError} from '@utils/CodedError';
 import {offsetPosition} from '@utils/geo';
 
@@ -16,17 +17,21 @@ const HOTELS = [
   {id: 'h4', name: 'Casa Jacarandá', stars: 4, priceFrom: 98, bearingDeg: 310, distanceM: 900},
 ];
 
-export const HOTEL_OUTCOMES = ['offers', 'empty', 'timeout', 'unavailable'] as const;
+export const HOTEL_OUTCOMES = ['offers', 'insecure', 'empty', 'timeout', 'unavailable'] as const;
 export type HotelOutcome = (typeof HOTEL_OUTCOMES)[number];
 
+function createOffers(center: LatLon, protocol: 'http' | 'https'): HotelOffer[] {
+  return HOTELS.map(({bearingDeg, distanceM, ...hotel}) => ({
+    ...hotel,
+    ...offsetPosition(center, bearingDeg, distanceM),
+    currency: 'USD',
+    bookingUrl: `${protocol}://example.test/b/${hotel.id}`,
+  }));
+}
+
 const SEARCHES: Record<HotelOutcome, HotelSource['search']> = {
-  offers: async center =>
-    HOTELS.map(({bearingDeg, distanceM, ...hotel}) => ({
-      ...hotel,
-      ...offsetPosition(center, bearingDeg, distanceM),
-      currency: 'USD',
-      bookingUrl: `https://example.test/b/${hotel.id}`,
-    })),
+  offers: async center => createOffers(center, 'https'),
+  insecure: async center => createOffers(center, 'http'),
   empty: async () => [],
   timeout: () => new Promise(() => {}),
   unavailable: () =>

@@ -60,6 +60,16 @@ export const exploreScenes: Scene[] = [
         .evaluate(heading => heading.scrollIntoView({block: 'center'}));
     },
   },
+  {
+    name: 'explore-article-missing',
+    async reachState(app) {
+      await openSection(app, 'guide');
+      await app.page.evaluate(
+        'void (appContainer.mapPackStore.getState().pack.articleService.getArticle = () => null)',
+      );
+      await app.pressButton('Buenos Aires');
+    },
+  },
   {name: 'hotels-offers', reachState: openHotels},
   {
     name: 'hotels-guests',
@@ -85,6 +95,11 @@ export const exploreScenes: Scene[] = [
     reachState: openHotels,
   },
   {name: 'hotels-booking', reachState: openBooking},
+  {
+    name: 'hotels-booking-insecure',
+    setup: {conditions: {hotelOutcome: 'insecure'}},
+    reachState: openBooking,
+  },
   {
     name: 'hotels-booking-failed',
     setup: {conditions: {isWebPageFailing: true}},

@@ -17,6 +17,11 @@ async function checkForUpdate(app: AppPage): Promise<void> {
   await app.waitForText(app.t('mapPack.updateAvailable'));
 }
 
+async function checkPublishedManifest(app: AppPage, manifest: object): Promise<void> {
+  await app.page.route('**/published-pack/manifest.json', route => route.fulfill({json: manifest}));
+  await app.pressButton(app.t('mapPack.checkForUpdate'));
+}
+
 async function startPausedDownload(app: AppPage): Promise<void> {
   await checkForUpdate(app);
   await app.setConditions({isPackTransferPaused: true});
@@ -56,6 +61,34 @@ export const settingsScenes: Scene[] = [
   },
   {name: 'pack-ready', reachState: openMapPack},
   {name: 'pack-ready-offline', setup: {conditions: {isOnline: false}}, reachState: openMapPack},
+  {
+    name: 'pack-up-to-date',
+    async reachState(app) {
+      await openMapPack(app);
+      const manifest = await app.page.evaluate(
+        () => window.appContainer.mapPackStore.getState().pack!.manifest,
+      );
+      await checkPublishedManifest(app, manifest);
+      await app.waitForText(app.t('mapPack.upToDate'));
+    },
+  },
+  {
+    name: 'pack-check-failed',
+    async reachState(app) {
+      await openMapPack(app);
+      await checkPublishedManifest(app, {});
+      await app.waitForText(app.t('mapPack.checkFailedTitle'));
+    },
+  },
+  {
+    name: 'pack-switch-pending',
+    async reachState(app) {
+      await openMapPack(app);
+      await app.page.evaluate(() =>
+        window.appContainer.mapPackStore.setState({activity: 'switching'}),
+      );
+    },
+  },
   {name: 'pack-update-available', reachState: checkForUpdate},
   {name: 'pack-downloading', reachState: startPausedDownload},
   {

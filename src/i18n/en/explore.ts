@@ -22,6 +22,7 @@ export const explore = {
     placeCount_one: '{{count}} place',
     placeCount_other: '{{count}} places',
     missing: 'This article is not in your map',
+    missingMessage: 'Go back and choose another one.',
   },
   showOnMap: 'Show on map',
   pois: {

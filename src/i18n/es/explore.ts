@@ -24,6 +24,7 @@ export const explore: typeof english = {
     placeCount_one: '{{count}} lugar',
     placeCount_other: '{{count}} lugares',
     missing: 'Este artículo no está en tu mapa',
+    missingMessage: 'Volvé y elegí otro.',
   },
   showOnMap: 'Ver mapa',
   pois: {

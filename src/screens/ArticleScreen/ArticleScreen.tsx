@@ -38,7 +38,11 @@ export function ArticleScreen(props: StackScreenProps<'Article'>) {
       <Screen title="" onBack={screen.goBack}>
         <ScreenScrollView>
           <ListFallback status={screen.status} onRetry={screen.reloadArticle}>
-            <EmptyState icon="menu-book" title={t('explore.article.missing')} />
+            <EmptyState
+              icon="menu-book"
+              title={t('explore.article.missing')}
+              message={t('explore.article.missingMessage')}
+            />
           </ListFallback>
         </ScreenScrollView>
       </Screen>
