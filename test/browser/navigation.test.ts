@@ -6,8 +6,9 @@ import {expectVisibleText, openBrowserApp} from '../support/openBrowserApp';
 
 const OBELISCO = {name: 'Obelisco', lat: -34.6037, lon: -58.3816};
 
-async function openPlannedRoute() {
+async function openPlannedRoute(options = {}) {
   const app = await openBrowserApp({
+    ...options,
     isAdvanced: true,
     conditions: {position: PALERMO, isOnline: false},
   });
@@ -34,6 +35,18 @@ it('shows distance, time and steps for an offline car route to the Obelisco', as
   await expectVisibleText(app, /^\d+ min$/);
   await expectVisibleText(app, /^\d\.\d km · arrive /);
   await expectVisibleText(app, /^Turn (left|right)$/);
+});
+
+it('expands the list from the Steps tab on a short screen', async () => {
+  const app = await openPlannedRoute({viewport: {width: 320, height: 568}});
+
+  await app.openTab('Steps');
+
+  // A trial click waits until the sheet has stopped moving.
+  await app.getControl('tab', 'Steps').click({trial: true});
+  const firstStep = await app.getControl('button', /^Head /).boundingBox();
+  const startButton = await app.getControl('button', 'Start').boundingBox();
+  expect(firstStep.y + firstStep.height).toBeLessThan(startButton.y);
 });
 
 it('animates the preview marker from the start of the line to its end', async () => {

@@ -79,6 +79,11 @@ const holdReroutingNotice: SceneStep = app =>
     undefined;
   }`);
 
+const waitForNewRoute: SceneStep = app =>
+  app.page.waitForFunction(
+    () => window.appContainer.navigationStore.getState().session?.state === 'guiding',
+  );
+
 async function scrubPreview(app: AppPage) {
   await app.openTab(app.t('planner.tab.preview'));
   await app.waitForMaps();
@@ -170,7 +175,13 @@ export const navigationScenes: Scene[] = [
     travelFor(60),
   ]),
   createScene('navigation-rerouting', [...driveInCity, replaceRouting('pending'), ...leaveRoute]),
-  createScene('navigation-rerouted', [...driveInCity, holdReroutingNotice, ...leaveRoute]),
+  createScene('navigation-rerouted', [
+    ...driveInCity,
+    holdReroutingNotice,
+    ...leaveRoute,
+    waitForNewRoute,
+    travelFor(1),
+  ]),
   createScene('navigation-reroute-failed', [
     ...driveInCity,
     replaceRouting('failed'),

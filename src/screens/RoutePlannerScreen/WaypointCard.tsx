@@ -54,7 +54,15 @@ function WaypointRow({planner, index}: {planner: RoutePlanner; index: number}) {
   return (
     <Row>
       {index > 0 && (
-        <Divider position="absolute" top={0} left={SYMBOL_SIZE} right={0} marginLeft="sm" />
+        <Divider
+          position="absolute"
+          top={0}
+          left={SYMBOL_SIZE}
+          right={0}
+          marginLeft="sm"
+          backgroundColor="outline"
+          opacity={0.3}
+        />
       )}
       <PressableBox
         aria-label={`${fieldName}: ${name}`}
