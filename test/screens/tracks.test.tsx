@@ -65,7 +65,7 @@ describe('Tracks', () => {
     await startRun();
     await pressButton('Tracks');
 
-    await pressButton('Back to the recording');
+    await pressButton('Show the recording');
 
     expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
   });

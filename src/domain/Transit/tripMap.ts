@@ -9,6 +9,8 @@ import {createTransitLegOverlay, type TransitLeg} from '../MapStyle/overlays/pat
 import type {TripSegment} from './transitTypes';
 
 const MAX_ZOOM = 15;
+/** Keeps a station in the north-west clear of the Back button. */
+const MAP_MARGINS = {left: 80, right: 64};
 
 function createLeg(index: TransitIndex, segment: TripSegment): TransitLeg {
   const stations = [segment.from, ...segment.intermediateStations, segment.to];
@@ -34,7 +36,7 @@ export function createTripMap(index: TransitIndex, ends: Station[], segments: Tr
   );
   const bounds = getBounds([...ends, ...legs.flatMap(leg => leg.positions)]);
   return {
-    camera: {bounds, maxZoom: MAX_ZOOM},
+    camera: {bounds, maxZoom: MAX_ZOOM, margins: MAP_MARGINS},
     overlays: [
       createTransitLegOverlay(legs),
       createMarkerOverlay([...transferMarkers, ...endMarkers]),

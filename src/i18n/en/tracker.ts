@@ -90,7 +90,7 @@ export const tracker = {
     emptyTitle: 'No tracks yet',
     emptyMessage: 'Record a walk, a run or a ride, or import one from a GPX or KML file.',
     recordingMessage: 'The one you are recording appears here when you finish it.',
-    showRecording: 'Back to the recording',
+    showRecording: 'Show the recording',
     deleted: 'Track deleted',
   },
   detail: {

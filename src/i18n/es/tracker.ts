@@ -104,7 +104,7 @@ export const tracker: typeof english = {
     emptyMessage:
       'Grabá una caminata, una carrera o una pedaleada, o importá un archivo GPX o KML.',
     recordingMessage: 'El que estás grabando va a aparecer acá cuando lo termines.',
-    showRecording: 'Volver a la grabación',
+    showRecording: 'Ver la grabación',
     deleted: 'Recorrido eliminado',
   },
   detail: {

@@ -21,12 +21,13 @@ export function RecordingButtons({screen}: {screen: TrackerScreenState}) {
 
   return (
     <Row gap="sm" flexWrap="wrap" paddingHorizontal="lg" paddingTop="md" paddingBottom="lg">
-      <Button flexGrow={4} {...getMainButton()} />
+      <Button flexGrow={3} paddingHorizontal="sm" {...getMainButton()} />
       {recording && (
         <Button
           variant="danger"
           icon="stop"
-          flexGrow={1}
+          flexGrow={2}
+          paddingHorizontal="sm"
           label={t('tracker.stop')}
           onPress={screen.requestStop}
         />

@@ -19,7 +19,8 @@ export function TrackerScreen(props: TrackerStackScreenProps<'TrackerHome'>) {
 
   return (
     <MapLayout
-      maxPanelHeight="70%"
+      // Without a position there is no locate button to leave room for.
+      maxPanelHeight={signal === 'off' ? '76%' : '70%'}
       renderMap={insets => <TrackerMap recording={recording} fix={screen.fix} insets={insets} />}
       topControls={
         <TrackerTopControls

@@ -2,15 +2,18 @@ import {useId} from 'react';
 import Svg, {Circle, ClipPath, Defs, G, Path} from 'react-native-svg';
 
 import {useAppTheme} from '@hooks/useAppTheme';
+import {useIsCompactLayout} from '@hooks/useIsCompactLayout';
 
+const SIZES = {regular: 200, compact: 112};
 const TRAIL_PATH = 'M78 186c44-2 84-12 70-26s-62-6-52-20c5-7 22-8 34-10';
 
 export function TracksIllustration() {
   const {colors} = useAppTheme();
   const clipId = useId();
+  const size = useIsCompactLayout() ? SIZES.compact : SIZES.regular;
 
   return (
-    <Svg aria-hidden width={200} height={200} viewBox="0 0 220 220">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 220 220">
       <Defs>
         <ClipPath id={clipId}>
           <Circle cx={110} cy={110} r={108} />

@@ -53,7 +53,6 @@ export function TracksScreen(props: TrackerStackScreenProps<'Tracks'>) {
               )}
               action={{
                 label: t(screen.isRecording ? 'tracker.list.showRecording' : 'tracker.title'),
-                icon: screen.isRecording ? undefined : 'play-arrow',
                 onPress: screen.openTracker,
               }}
             />

@@ -6,9 +6,7 @@ import type {WeekSummary} from '@domain/Track/trackCalendar';
 import {useFormatter} from '@hooks/useFormatter';
 import {useIsLargeText} from '@hooks/useIsLargeText';
 import {formatTrackDistance, getTrackDistanceMeasure} from '@i18n/trackText';
-import {joinDetails} from '@utils/text';
 
-const MIN_CHART_WIDTH = 112;
 const BAR_WIDTH = 12;
 const EMPTY_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 58;
@@ -68,7 +66,7 @@ export function WeekCard({week}: {week: WeekSummary}) {
       padding="xl"
       borderRadius="card"
       backgroundColor="guidance">
-      <Box accessible flexGrow={1} flexShrink={1}>
+      <Box accessible flex={1}>
         <Text variant="label" color="onGuidanceSecondary">
           {`${firstDateText} – ${formatter.formatDate(lastDate, 'd MMM')}`}
         </Text>
@@ -76,14 +74,18 @@ export function WeekCard({week}: {week: WeekSummary}) {
           {distance.value}
           <Text variant="section" color="onGuidance">{` ${distance.unit}`}</Text>
         </Text>
-        <Text variant="detail" color="onGuidanceSecondary">
-          {joinDetails(
-            t('tracker.list.trackCount', {count: week.trackCount}),
-            week.movingTimeS > 0 && formatter.formatDuration(week.movingTimeS),
+        <Row flexWrap="wrap" columnGap="md">
+          <Text variant="detail" color="onGuidanceSecondary">
+            {t('tracker.list.trackCount', {count: week.trackCount})}
+          </Text>
+          {week.movingTimeS > 0 && (
+            <Text variant="detail" color="onGuidanceSecondary">
+              {formatter.formatDuration(week.movingTimeS)}
+            </Text>
           )}
-        </Text>
+        </Row>
       </Box>
-      <Row flexGrow={1} flexBasis={isLargeText ? '100%' : MIN_CHART_WIDTH} alignItems="flex-end">
+      <Row width={isLargeText ? '100%' : '45%'} alignItems="flex-end">
         {week.days.map(day => (
           <DayBar key={day.date.getTime()} day={day} maxDistanceM={maxDistanceM} />
         ))}
