@@ -141,6 +141,19 @@ export const trackerScenes: Scene[] = [
     },
   },
   {
+    name: 'track-detail-error',
+    setup: trackSeedOptions,
+    async reachState(app) {
+      await openTracks(app);
+      await app.waitForText('Costanera Sur');
+      await app.page.evaluate(
+        "standIns.services.storage.history.getString = () => { throw new Error('EIO'); }; null",
+      );
+      await app.pressButton(/Costanera Sur/);
+      await app.waitForText(app.t('common.errorTitle'));
+    },
+  },
+  {
     name: 'track-detail-rename',
     setup: trackSeedOptions,
     async reachState(app) {

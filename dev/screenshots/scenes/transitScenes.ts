@@ -69,6 +69,13 @@ const zoomOut: Step = async app => {
   await app.page.waitForTimeout(500);
 };
 
+/** Has the effect of an update that renumbers every station. */
+const removeStations: Step = ({page}) =>
+  page.evaluate(`void appContainer.queryClient.setQueriesData({queryKey: ['transit']}, transit => ({
+    ...transit,
+    index: Object.assign(Object.create(transit.index), {findStation: () => undefined}),
+  }))`);
+
 const planAgainstOneWayLine: Step = async app => {
   await openStationPicker(app, 'from');
   await app.pressButton(/^Roldán/);
@@ -79,7 +86,7 @@ const planAgainstOneWayLine: Step = async app => {
 
 export const transitScenes: Scene[] = [
   createScene('subte', [
-    app => chooseStation(app, 'from', ['Facultad de Derecho', 'H']),
+    app => chooseStation(app, 'from', ['Las Heras', 'H']),
     app => chooseStation(app, 'to', ['San Juan', 'C']),
   ]),
   createScene('subte-free', [], {}),
@@ -121,6 +128,18 @@ export const transitScenes: Scene[] = [
       await openTransit(app);
     },
   },
+  {
+    name: 'transit-no-cities',
+    setup: {conditions: {isOnline: false}},
+    async reachState(app) {
+      await app.getControl('tab', app.t('common.tabs.Transit')).waitFor();
+      await app.page.evaluate(() =>
+        window.appContainer.mapPackStore.getState().pack?.manifest.transitCities.splice(0),
+      );
+      await app.openTab(app.t('common.tabs.Transit'));
+    },
+  },
+  createScene('trip-outdated', [createTripStep(['Lima', 'A'], ['San Juan', 'C']), removeStations]),
   createScene('trip', [createTripStep(['Plaza Italia', 'D'], ['San Juan', 'C'])]),
   createScene('trip-expanded', [
     createTripStep(['Plaza Italia', 'D'], ['San Juan', 'C']),

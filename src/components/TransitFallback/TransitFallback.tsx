@@ -24,6 +24,7 @@ export function TransitFallback({isLoading, onBack}: TransitFallbackProps) {
             icon="update"
             title={t('transit.outdated.title')}
             message={t('transit.outdated.message')}
+            action={{label: t('common.back'), onPress: () => onBack()}}
           />
         )}
       </ScreenScrollView>

@@ -43,7 +43,7 @@ function EndField({end, index, screen}: PlannerCardProps & {end: TripEnd}) {
       flexDirection={isStacked ? 'column' : 'row'}
       alignItems={isStacked ? 'stretch' : 'center'}
       minHeight={sizes.touchTarget}
-      paddingVertical="xxs">
+      paddingVertical="xs">
       <Text variant="detail" color="textSecondary" minWidth={END_LABEL_WIDTH} paddingRight="sm">
         {endLabel}
       </Text>
