@@ -4,11 +4,11 @@ import {POI_CATEGORIES_BY_GROUP} from '@types';
 /** What people type for each kind of place, in Spanish and then English. Plurals are implied. */
 export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
   [POI_CATEGORIES_BY_GROUP.food, 'comida, comer, donde comer, food, eat'],
-  [['restaurant'], 'restaurante, restoran, resto, bodegon, restaurant'],
-  [['cafe'], 'cafe, cafeteria, confiteria, coffee, coffee shop'],
-  [['bar'], 'bar, cerveceria, boliche, pub'],
+  [['restaurant'], 'restaurante, restoran, resto, bodegon, restaurant, steakhouse'],
+  [['cafe'], 'cafe, cafeteria, confiteria, desayuno, merienda, coffee, coffee shop, breakfast'],
+  [['bar'], 'bar, cerveceria, cerveza, boliche, pub, beer'],
   [['ice_cream'], 'heladeria, helado, ice cream'],
-  [['fast_food'], 'comida rapida, hamburgueseria, fast food'],
+  [['fast_food'], 'comida rapida, hamburgueseria, hamburguesa, fast food'],
   [['bakery'], 'panaderia, bakery'],
   [
     ['fuel'],
@@ -50,12 +50,14 @@ export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
   [['glacier'], 'glaciar, glacier'],
   [['waterfall'], 'cascada, waterfall'],
   [['lake'], 'lago, laguna, lake'],
-
   [['beach'], 'playa, balneario, beach'],
   [['stadium'], 'estadio, cancha, stadium'],
   [['sports_centre'], 'gimnasio, polideportivo, gym, sports centre'],
   [['station'], 'estacion, station'],
-  [['subway'], 'subte, estacion de subte, metro, subway, underground'],
+  [
+    ['subway'],
+    'subte, estacion de subte, metro, subway, subway station, metro station, underground',
+  ],
   [['rail'], 'tren, estacion de tren, train, train station'],
   [['aerodrome'], 'aeropuerto, aerodromo, airport'],
   [['ferry_terminal'], 'terminal fluvial, balsa, ferry'],
@@ -67,9 +69,15 @@ export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
   [['toll_booth'], 'peaje, toll'],
   [['border_control'], 'paso fronterizo, frontera, aduana, border, border crossing'],
   [['bank'], 'banco, bank'],
-  [['atm'], 'cajero, cajero automatico, banelco, atm, cash machine'],
-  [['bureau_de_change'], 'casa de cambio, cambio, currency exchange, exchange'],
-  [['police'], 'policia, comisaria, police'],
+  [
+    ['atm'],
+    'cajero, cajero automatico, banelco, cajero banelco, cajero link, red link, atm, cash machine',
+  ],
+  [
+    ['bureau_de_change'],
+    'casa de cambio, cambio, cambio de dolares, currency exchange, money exchange, exchange',
+  ],
+  [['police'], 'policia, comisaria, police, police station'],
   [['fire_station'], 'bombero, fire station'],
   [['post_office'], 'correo, post office'],
   [['townhall'], 'municipalidad, town hall'],
@@ -80,7 +88,7 @@ export const CATEGORY_PHRASES: [facets: readonly Facet[], phrases: string][] = [
   [['place_of_worship'], 'iglesia, parroquia, templo, church'],
   [['cemetery'], 'cementerio, cemetery'],
   [['information'], 'informacion turistica, oficina de turismo, tourist information'],
-  [['toilets'], 'bano, toilet, restroom, wc'],
+  [['toilets'], 'bano, bano publico, toilet, public toilet, bathroom, restroom, wc'],
   [['drinking_water'], 'agua potable, drinking water'],
 ];
 

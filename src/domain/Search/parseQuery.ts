@@ -6,12 +6,14 @@ const MAX_TOKEN_COUNT = 16;
 /** No name has a longer word, and looking for typos takes time in proportion to the length. */
 const OVERLONG_WORD_PATTERN = /([a-z]{30})[a-z]+/gi;
 
-/** Rewrites the notations whose punctuation the tokenizer would drop. */
+/** Rewrites the notations that the tokenizer would misread. */
 const REPLACEMENTS: [RegExp, string][] = [
   [/\be\//gi, ' entre '],
   [/\bs\/n\b/gi, ' '],
   [/\b(?:[a-z]\d{4}[a-z]{3}|[a-mo-z]\d{4})\b/gi, ' '], // "C1043AAZ" is a postcode, "N1043" a number.
   [/ [&/] /g, ' y '],
+  [/([a-z]{3})\/(?=[a-z]{3})/gi, '$1 y '],
+  [/\bautov[ií]a (?=\d+\s*(?:$|km))/gi, 'ruta '], // The index has the route's number, not this name.
   [/,\s*argentina\s*$/i, ' '],
   [OVERLONG_WORD_PATTERN, '$1'],
 ];

@@ -10,8 +10,10 @@ type Tokens = readonly QueryToken[];
 
 const MIN_WORD_PART_LENGTH = 2;
 const MAX_RESPACINGS = 3;
+/** The "JB" of "JB Justo". */
+const INITIALS_PATTERN = /^[^aeiou]{2}$/;
 
-/** Makes first names and years optional, like titles, and allows one typo in each word. */
+/** Makes first names, years and a final street type optional, and allows one typo in each word. */
 export function relaxTokens(index: SearchIndex, tokens: Tokens): Tokens {
   const hasSurname = tokens.some(
     ({role, text}) => role === 'word' && text !== 'san' && text.length > 2,
@@ -20,6 +22,9 @@ export function relaxTokens(index: SearchIndex, tokens: Tokens): Tokens {
     const isYear = tokens[tokenIndex - 1]?.text === 'de' && /^1[89]\d\d$/.test(token.text);
     if (hasSurname && (token.role === 'firstName' || isYear)) {
       return {...token, role: 'title'};
+    }
+    if (hasSurname && token.role === 'streetType' && token.isPartial) {
+      return {...token, isPartial: false};
     }
     const corrections = findCorrections(index, token);
     return corrections.length > 0 ? {...token, corrections} : token;
@@ -30,6 +35,9 @@ export function relaxTokens(index: SearchIndex, tokens: Tokens): Tokens {
 }
 
 function listSplits(word: string): string[] {
+  if (INITIALS_PATTERN.test(word)) {
+    return [[...word].join(' ')];
+  }
   const offsets = Array.from(word, (_, offset) => offset).slice(
     MIN_WORD_PART_LENGTH,
     -MIN_WORD_PART_LENGTH,
@@ -41,7 +49,7 @@ function listSplits(word: string): string[] {
 export function listRespacings(index: SearchIndex, tokens: Tokens): Tokens[] {
   const replaceTokens = (start: number, count: number, text: string): Tokens[] => {
     const replacement = tokenizeText(text);
-    return replacement.every(token => isIndexedTerm(index, token))
+    return replacement.every(token => token.role === 'initial' || isIndexedTerm(index, token))
       ? [tokens.toSpliced(start, count, ...replacement)]
       : [];
   };

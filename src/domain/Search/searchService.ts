@@ -66,7 +66,6 @@ function findNamedEntry(index: SearchIndex, request: NamedPlaceRequest): Entry |
     findCandidates({index, biasPosition: position, filters: []}, tokens),
     entry => {
       const distanceM = getDistanceM(position, entry.position);
-
       return distanceM > maxDistanceM + entry.radiusM
         ? Infinity
         : getBestNamePenalty(entry, matchName) +

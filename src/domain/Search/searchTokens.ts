@@ -1,15 +1,21 @@
 import {STREET_TAG} from '@infra/search/indexTags';
 
-import {type AreaSplit, splitAreaSuffixes} from './areaSuffixes';
+import {splitAreaSuffixes} from './areaSuffixes';
 import {NUMBER_MARKERS, searchAddresses} from './interpretations/searchAddresses';
 import {
   searchBrand,
   searchCategory,
   searchNameInCategory,
 } from './interpretations/searchCategories';
-import {searchBlocks, searchIntersections} from './interpretations/searchIntersections';
+import {searchNameWithAddress, searchNearLandmark} from './interpretations/searchCompounds';
+import {
+  searchAdjacentStreets,
+  searchBlocks,
+  searchIntersections,
+} from './interpretations/searchIntersections';
 import {searchMilestones} from './interpretations/searchMilestones';
 import {addFilter, searchNames} from './interpretations/searchNames';
+import {searchSubwayLines} from './interpretations/searchSubwayLines';
 import {
   BLOCK_WORDS,
   CORNER_WORDS,
@@ -17,8 +23,11 @@ import {
   isStreetName,
   scoreStreetPoint,
 } from './interpretations/streets';
-import {CONVINCING_SCORE, TIER_SCORES} from './ranking';
+import {trimModifiers} from './queryModifiers';
+import {CONVINCING_SCORE} from './ranking';
 import {listRespacings, relaxTokens, shortenTokens} from './relaxQuery';
+import {getBestScore, shiftScores} from './scoredResults';
+import {searchAreas} from './searchAreas';
 import type {Interpretation, ScoredResult} from './searchTypes';
 
 const INTERPRETATIONS = [
@@ -30,21 +39,11 @@ const INTERPRETATIONS = [
   searchIntersections,
   searchBlocks,
   searchMilestones,
+  searchSubwayLines,
 ];
 
-/** Keeps the hospitals in Rivadavia below a Hospital Rivadavia in the user's own city. */
-const IMPLIED_AREA_SCORE = TIER_SCORES.prefix - 14;
-const EXPLICIT_AREA_BONUS = 10;
 const UNFINISHED_QUERY_PENALTY = 20;
 const CONNECTING_WORDS = [...CORNER_WORDS, ...BLOCK_WORDS, ...NUMBER_MARKERS, 'km'];
-
-function getBestScore(results: readonly ScoredResult[]): number {
-  return results.reduce((best, {score}) => Math.max(best, score), -Infinity);
-}
-
-function shiftScores(results: readonly ScoredResult[], offset: number): ScoredResult[] {
-  return results.map(({record, score}) => ({record, score: score + offset}));
-}
 
 const interpretTokens: Interpretation = (scope, tokens) =>
   tokens.length > 0 ? INTERPRETATIONS.flatMap(interpret => interpret(scope, tokens)) : [];
@@ -52,23 +51,15 @@ const interpretTokens: Interpretation = (scope, tokens) =>
 const interpretLeniently: Interpretation = (scope, tokens) =>
   interpretTokens(scope, relaxTokens(scope.index, tokens));
 
-function searchAreas(splits: readonly AreaSplit[], interpret: Interpretation): ScoredResult[] {
-  const searchSplits = (isExplicit: boolean) =>
-    splits
-      .filter(split => split.isExplicit === isExplicit)
-      .flatMap(({scope, tokens}) => interpret(scope, tokens));
-  const impliedResults = searchSplits(false);
-  return [
-    ...shiftScores(searchSplits(true), EXPLICIT_AREA_BONUS),
-    ...shiftScores(
-      impliedResults,
-      Math.min(
-        IMPLIED_AREA_SCORE - getBestScore(impliedResults),
-        IMPLIED_AREA_SCORE - TIER_SCORES.prefix,
-      ),
-    ),
-  ];
-}
+const interpretWithAreas: Interpretation = (scope, tokens) => [
+  ...interpretTokens(scope, tokens),
+  ...searchAreas(splitAreaSuffixes(scope, tokens), interpretTokens),
+];
+
+const interpretWithoutModifiers: Interpretation = (scope, tokens) => {
+  const subject = trimModifiers(tokens);
+  return subject.length < tokens.length ? interpretTokens(scope, subject) : [];
+};
 
 /** "Corrientes y", "Corrientes al": the street stays listed until the rest is typed. */
 const searchUnfinishedQuery: Interpretation = (scope, tokens) => {
@@ -108,12 +99,18 @@ export const searchTokens: Interpretation = (scope, tokens) => {
     ...searchAreas(splits, interpret),
   ];
 
-  const results: ScoredResult[] = [];
-  for (const interpret of [interpretTokens, searchUnfinishedQuery, interpretLeniently]) {
-    if (getBestScore(results) < CONVINCING_SCORE) {
-      results.push(...searchEverywhere(interpret));
-    }
-  }
+  const stages = [
+    () => searchEverywhere(interpretTokens),
+    () => searchEverywhere(searchUnfinishedQuery),
+    () => searchEverywhere(interpretWithoutModifiers),
+    () => searchNearLandmark(scope, trimModifiers(tokens), interpretWithAreas),
+    () => searchEverywhere(interpretLeniently),
+  ];
+  const results = stages.reduce<ScoredResult[]>(
+    (found, runStage) =>
+      getBestScore(found) < CONVINCING_SCORE ? [...found, ...runStage()] : found,
+    [],
+  );
 
   const fallbacks = [
     () =>
@@ -122,6 +119,8 @@ export const searchTokens: Interpretation = (scope, tokens) => {
       ),
     () =>
       listRespacings(scope.index, tokens).flatMap(respacing => interpretTokens(scope, respacing)),
+    () => searchNameWithAddress(scope, tokens, interpretWithAreas),
+    () => searchAdjacentStreets(scope, tokens),
     () => searchTokens(scope, shortenTokens(tokens)),
     () => searchLeadingStreet(scope, tokens),
   ];

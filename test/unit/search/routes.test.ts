@@ -32,7 +32,7 @@ const {searchFrom} = new TestMap()
   .addNode([82_500, 10], {highway: 'milestone', distance: '122,5'})
   .buildService();
 
-it.each(['RN 3', 'rn3', 'ruta 3', 'ruta nac. 3', 'route 3'])(
+it.each(['RN 3', 'rn3', 'ruta 3', 'ruta nac. 3', 'route 3', 'autovía 3'])(
   'lists the road once for "%s"',
   query => {
     expect(searchFrom(query)).toMatchObject([{name: 'Ruta Nacional 3', category: 'road'}]);

@@ -159,6 +159,15 @@ function searchBlock(
 export const searchIntersections: Interpretation = (scope, tokens) =>
   splitAtWords(tokens, CORNER_WORDS).flatMap(names => searchCorner(scope, names));
 
+/** "Corrientes Callao", with no connecting word. */
+export const searchAdjacentStreets: Interpretation = (scope, tokens) =>
+  tokens.length > MAX_SPLIT_COUNT + 1 || tokens.some(({text}) => CORNER_WORDS.has(text))
+    ? []
+    : tokens
+        .map((_, index): [Tokens, Tokens] => [tokens.slice(0, index), tokens.slice(index)])
+        .filter(names => names.every(isStreetName))
+        .flatMap(names => searchCorner(scope, names));
+
 /** "7 entre 45 y 46". Until both corners are found, it gives those that are. */
 export const searchBlocks: Interpretation = (scope, tokens) =>
   splitAtWords(tokens, BLOCK_WORDS).flatMap(([streetTokens, crossTokens]) => {
