@@ -20,9 +20,20 @@ function getMatchedLength(word: string, queryTokens: readonly QueryToken[]): num
   return prefix?.text.length ?? 0;
 }
 
-/** Splits `name` into spans, marking the words and word beginnings that `query` matches. */
+function isStopWord(word: string): boolean {
+  return tokenizeText(word).at(0)?.role === 'stopWord';
+}
+
+/**
+ * Splits `name` into spans, marking the words and word beginnings that `query` matches. A stop
+ * word alone, such as the "de" of "farmacia de turno", is not marked.
+ */
 export function highlightMatches(name: string, query: string): TextSpan[] {
   const queryTokens = parseQuery(query);
+  const words = name.split(/([\s\-/(),"]+)/);
+  const hasContentMatch = words.some(
+    word => !isStopWord(word) && getMatchedLength(word, queryTokens) > 0,
+  );
   const spans: TextSpan[] = [];
 
   function appendText(text: string, isMatch: boolean): void {
@@ -34,8 +45,8 @@ export function highlightMatches(name: string, query: string): TextSpan[] {
     }
   }
 
-  for (const word of name.split(/([\s\-/(),"]+)/)) {
-    const matchedLength = getMatchedLength(word, queryTokens);
+  for (const word of words) {
+    const matchedLength = hasContentMatch ? getMatchedLength(word, queryTokens) : 0;
     appendText(word.slice(0, matchedLength), true);
     appendText(word.slice(matchedLength), false);
   }

@@ -27,3 +27,9 @@ it('never changes the text of a name', () => {
     {seed: 1},
   );
 });
+
+it('marks nothing when only a stop word matches', () => {
+  expect(highlightMatches('Facultad de Medicina', 'subte d')).toEqual([
+    {text: 'Facultad de Medicina', isMatch: false},
+  ]);
+});

@@ -161,6 +161,17 @@ describe('coordinates and links', () => {
     ]);
   });
 
+  it.each(['34.6037, 58.3816', '-58.3816, -34.6037'])(
+    'reads "%s" as a point in Argentina',
+    query => {
+      expect(searchFrom(query)).toMatchObject([{lat: -34.6037, lon: -58.3816}]);
+    },
+  );
+
+  it('keeps a point abroad that has no reading in Argentina', () => {
+    expect(searchFrom('40.4168, -3.7038')).toMatchObject([{lat: 40.4168, lon: -3.7038}]);
+  });
+
   it('searches for the text of a geo: link that has no position', () => {
     expect(searchNames('geo:0,0?q=San+Miguel+de+Tucum%C3%A1n')[0]).toBe('San Miguel de Tucumán');
   });
