@@ -30,16 +30,15 @@ function listAreaNames({name, kind, category, neighbourhood, locality, province}
   ].filter(areaName => areaName !== undefined);
 }
 
-/** "Street · Rosario, Santa Fe". A POI or station near `origin` names only its smallest area. */
+/** "Street · Rosario, Santa Fe". A POI near `origin` names only its address or smallest area. */
 export function getPlaceSubtitle(place: Place, t: TFunction, origin?: LatLon | null): string {
   const isLocal =
     origin && getPoiGroup(place.category) && getDistanceM(origin, place) < LOCAL_DISTANCE_M;
+  const areaNames = listAreaNames(place);
   return joinDetails(
     t(`category.names.${place.category}`),
     place.lines?.map(getLineLabel).join(', '),
     place.isApproximate && t('common.approximate'),
-    listAreaNames(place)
-      .slice(0, isLocal ? 1 : 2)
-      .join(', '),
+    isLocal ? place.address ?? areaNames.at(0) : areaNames.slice(0, 2).join(', '),
   );
 }

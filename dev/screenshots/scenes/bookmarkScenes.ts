@@ -2,6 +2,7 @@ import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 import type {StorageService} from '@services';
 
 import type {AppPage} from '../../browser/appPage';
+import {longPressMap} from '../../browser/mapGestures';
 import type {Scene} from '../scene';
 
 const BOOKMARKS = [
@@ -40,6 +41,13 @@ export const bookmarkScenes: Scene[] = [
     async reachState(app) {
       await openBookmarks(app);
       await app.fillField(app.t('bookmarks.filter'), 'museo');
+    },
+  },
+  {
+    name: 'bookmarks-editor-new',
+    async reachState(app) {
+      await longPressMap(app);
+      await app.pressButton(app.t('map.place.bookmark'));
     },
   },
   {name: 'bookmarks-editor', setup: {seedStorage}, reachState: openEditor},

@@ -1,9 +1,10 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatter} from '@hooks/useFormatter';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {getPlaceSubtitle, getPlaceTitle} from '@i18n/placeText';
 import {sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import type {LatLon, Place} from '@types';
 import {getDistanceM} from '@utils/geo';
 
@@ -14,19 +15,42 @@ import {Text} from '../Text/Text';
 
 interface PlaceRowProps extends Partial<ListRowProps> {
   place: Place;
-  /** The position that the distance is measured from. Null hides the distance. */
+  /** The position that the distance is measured from. Null hides it, as does `trailing`. */
   origin: LatLon | null;
+  subtitle?: string;
+  /** Starts the subtitle with the distance, for a narrow row. Large text always does. */
+  isDistanceInline?: boolean;
 }
 
-export function PlaceRow({place, origin, ...rowProps}: PlaceRowProps) {
+function DistanceAndDetails({distance, details}: {distance: ReactNode; details: string}) {
+  return (
+    <>
+      {distance}
+      {details ? ' · ' : null}
+      <Text variant="detail" color="textSecondary">
+        {details}
+      </Text>
+    </>
+  );
+}
+
+export function PlaceRow({place, origin, subtitle, isDistanceInline, ...rowProps}: PlaceRowProps) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatter();
+  const isLargeText = useIsLargeText();
   const line = place.lines?.[0];
+  const details = subtitle ?? getPlaceSubtitle(place, t, origin);
+  const distance = origin && !rowProps.trailing && (
+    <Text variant="label" color="primary">
+      {formatDistance(getDistanceM(origin, place))}
+    </Text>
+  );
+  const isInline = distance && (isDistanceInline || isLargeText);
 
   return (
     <ListRow
       title={getPlaceTitle(place, t)}
-      subtitle={getPlaceSubtitle(place, t, origin)}
+      subtitle={isInline ? <DistanceAndDetails distance={distance} details={details} /> : details}
       numberOfLines={2}
       leading={
         line ? (
@@ -35,13 +59,7 @@ export function PlaceRow({place, origin, ...rowProps}: PlaceRowProps) {
           <CategoryIcon category={place.category} />
         )
       }
-      trailing={
-        origin && (
-          <Text variant="label" color="primary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-            {formatDistance(getDistanceM(origin, place))}
-          </Text>
-        )
-      }
+      trailing={isInline ? null : distance}
       {...rowProps}
     />
   );

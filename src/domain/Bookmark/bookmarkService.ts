@@ -39,7 +39,8 @@ export function findBookmarkAt(bookmarks: Bookmark[], position: LatLon): Bookmar
 
 function compareNewestFirst(first: Bookmark, second: Bookmark): number {
   if (first.createdAt === second.createdAt) {
-    return 0;
+    // An import creates many at once, and the storage's key order is arbitrary.
+    return first.name < second.name ? -1 : Number(first.name > second.name);
   }
   return first.createdAt > second.createdAt ? -1 : 1;
 }

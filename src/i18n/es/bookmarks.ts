@@ -16,6 +16,7 @@ export const bookmarks: typeof english = {
   delete: 'Eliminar marcador',
   name: 'Nombre',
   note: 'Nota',
+  addNote: 'Agregar una nota',
   notePlaceholder: 'Lo que quieras recordar',
   discardTitle: '¿Descartar los cambios?',
   discardMessage: 'Lo que escribiste no se guardó.',

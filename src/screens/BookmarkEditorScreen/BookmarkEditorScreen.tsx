@@ -1,6 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button, Dialog, IconButton, Screen, ScreenFooter, ScreenScrollView} from '@components';
+import {
+  Button,
+  Dialog,
+  IconButton,
+  ListRow,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+} from '@components';
 import {BOOKMARK_NAME_MAX_LENGTH, BOOKMARK_NOTE_MAX_LENGTH} from '@domain/Bookmark/bookmarkService';
 import {formatCoordinates} from '@utils/geo';
 
@@ -16,7 +24,6 @@ export function BookmarkEditorScreen(props: StackScreenProps<'BookmarkEditor'>) 
   return (
     <Screen
       title={t(deleteBookmark ? 'bookmarks.editTitle' : 'bookmarks.newTitle')}
-      subtitle={formatCoordinates(screen.position)}
       onBack={screen.goBack}
       headerAccessory={
         deleteBookmark && (
@@ -42,6 +49,12 @@ export function BookmarkEditorScreen(props: StackScreenProps<'BookmarkEditor'>) 
           lengthLimit={BOOKMARK_NOTE_MAX_LENGTH}
           placeholder={t('bookmarks.notePlaceholder')}
           multiline
+        />
+        <ListRow
+          title={formatCoordinates(screen.position)}
+          subtitle={t('map.place.coordinates')}
+          tile={{icon: 'location-searching', isRound: true, tone: 'neutral'}}
+          paddingHorizontal="none"
         />
       </ScreenScrollView>
       <ScreenFooter>

@@ -40,6 +40,7 @@ export function BookmarkCard({
           place={convertBookmarkToPlace(bookmark)}
           subtitle={bookmark.note || formatDate(bookmark.createdAt)}
           origin={userPosition}
+          isDistanceInline
         />
       </SwipeableCard>
     </Box>

@@ -20,6 +20,12 @@ it('names only the neighbourhood of a nearby POI', () => {
   expect(getPlaceSubtitle(CAFE, t, POSITION)).toBe('Café · San Telmo');
 });
 
+it('prefers the address of a nearby POI, which tells branches apart', () => {
+  expect(getPlaceSubtitle({...CAFE, address: 'Defensa 1098'}, t, POSITION)).toBe(
+    'Café · Defensa 1098',
+  );
+});
+
 it('adds the city of a distant POI', () => {
   expect(getPlaceSubtitle(CAFE, t, {lat: -31.4, lon: -64.2})).toBe(
     'Café · San Telmo, Buenos Aires',

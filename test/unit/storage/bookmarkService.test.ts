@@ -71,3 +71,11 @@ it.each([
     createBookmarkService(createMemoryStorage()).createBookmark({...draft, ...fields}),
   ).toThrow();
 });
+
+it('lists bookmarks that were created at the same time by name', () => {
+  const service = createBookmarkService(createMemoryStorage());
+  const bookmark = service.createBookmark({...draft, name: 'B'});
+  service.restoreBookmark({...bookmark, id: 'second', name: 'A'});
+
+  expect(service.listBookmarks().map(({name}) => name)).toEqual(['A', 'B']);
+});
