@@ -4,6 +4,11 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Bookmark, LatLon, Place, Track} from '@types';
 
+export interface PlaceList {
+  title: string;
+  places: Place[];
+}
+
 export type TransitStackParams = {
   TransitHome: undefined;
   TransitTrip: {cityId: string; fromStationId: string; toStationId: string};
@@ -17,7 +22,7 @@ export type TrackerStackParams = {
 
 export type TabParams = {
   /** `place` opens the Place sheet. `pins` shows a titled set of places, such as an article's. */
-  Map: {place?: Place; pins?: {title: string; places: Place[]}} | undefined;
+  Map: {place?: Place; pins?: PlaceList} | undefined;
   Transit: NavigatorScreenParams<TransitStackParams> | undefined;
   Tracker: NavigatorScreenParams<TrackerStackParams> | undefined;
   Explore: undefined;

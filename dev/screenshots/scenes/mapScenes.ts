@@ -4,11 +4,14 @@ import type {StorageService} from '@services';
 import type {AppPage} from '../../browser/appPage';
 import {longPressMap, panMap, zoomMapOut} from '../../browser/mapGestures';
 import type {Scene} from '../scene';
+import {failSearchMethod, stallNearbySearch} from './searchFaults';
 
 const TRANSIT_LAYERS = {streets: true, transit: true, pois: false};
+const LANDSCAPE = {width: 844, height: 390};
 const LA_PAMPA = {lat: -39.5, lon: -64};
 const BARILOCHE = {lat: -41.1335, lon: -71.3103};
 const TRES_LAGOS = {lat: -49.599, lon: -71.446};
+const OPEN_SEA = {lat: -47, lon: -56};
 
 function seedStorage({profile}: StorageService): void {
   const {createBookmark} = createBookmarkService(profile);
@@ -21,7 +24,11 @@ async function openSearchResult(app: AppPage, name: string): Promise<void> {
   await app.page.getByRole('searchbox').or(app.page.getByRole('textbox')).fill(name);
   await app.pressButton(new RegExp(name));
   await app.waitForText(app.t('map.place.hotelsNearby'));
+  // An action on a sheet that is still sliding in scrolls its clipped container, and raises it.
+  await app.waitForMaps();
 }
+
+const pressFoodChip = (app: AppPage) => app.pressButton(app.t('category.groups.food'));
 
 export const mapScenes: Scene[] = [
   {name: 'map-home', setup: {seedStorage}},
@@ -61,6 +68,25 @@ export const mapScenes: Scene[] = [
       await panMap(app);
     },
   },
+  {
+    name: 'map-category-loading',
+    async reachState(app) {
+      await stallNearbySearch(app);
+      await pressFoodChip(app);
+    },
+  },
+  {
+    name: 'map-category-empty',
+    setup: {conditions: {position: OPEN_SEA}},
+    reachState: pressFoodChip,
+  },
+  {
+    name: 'map-category-error',
+    async reachState(app) {
+      await failSearchMethod(app, 'findNearbyPlaces');
+      await pressFoodChip(app);
+    },
+  },
   {name: 'map-dropped-pin', reachState: longPressMap},
   {name: 'map-place', reachState: app => openSearchResult(app, 'Teatro Colón')},
   {
@@ -80,9 +106,10 @@ export const mapScenes: Scene[] = [
     setup: {seedStorage},
     reachState: app => openSearchResult(app, 'Hotel base'),
   },
+  {name: 'map-landscape', setup: {viewport: LANDSCAPE, conditions: {permission: 'denied'}}},
   {
     name: 'map-place-landscape',
-    setup: {viewport: {width: 844, height: 390}},
+    setup: {viewport: LANDSCAPE},
     reachState: app => openSearchResult(app, 'Teatro Colón'),
   },
 ];

@@ -4,6 +4,7 @@ import type {StorageService} from '@services';
 
 import type {AppPage} from '../../browser/appPage';
 import type {Scene} from '../scene';
+import {failSearchMethod} from './searchFaults';
 
 const RECENT_SEARCHES: RecentSearch[] = [
   {type: 'query', query: 'ruta 40'},
@@ -46,6 +47,10 @@ const openSearch = (app: AppPage) => app.pressButton(app.t('map.search'));
 async function enterSearchQuery(app: AppPage, query: string): Promise<void> {
   await openSearch(app);
   await app.fillField(app.t('search.placeholder'), query);
+}
+
+async function showResults(app: AppPage, query: string): Promise<void> {
+  await enterSearchQuery(app, query);
   const headings = [
     app.t('search.noResults'),
     ...Object.values(app.t('search.groups', {returnObjects: true})),
@@ -54,7 +59,7 @@ async function enterSearchQuery(app: AppPage, query: string): Promise<void> {
 }
 
 function createResultScene(name: string, query: string): Scene {
-  return {name, setup: {seedStorage}, reachState: app => enterSearchQuery(app, query)};
+  return {name, setup: {seedStorage}, reachState: app => showResults(app, query)};
 }
 
 export const searchScenes: Scene[] = [
@@ -66,6 +71,20 @@ export const searchScenes: Scene[] = [
   createResultScene('search-approximate', 'corrientes 99999'),
   createResultScene('search-category', 'nafta'),
   createResultScene('search-no-results', 'xyzzy'),
+  {
+    name: 'search-error',
+    async reachState(app) {
+      await failSearchMethod(app, 'searchPlaces');
+      await enterSearchQuery(app, 'tortoni');
+    },
+  },
+  {
+    name: 'search-on-map',
+    async reachState(app) {
+      await showResults(app, app.t('search.shortcuts.pharmacy'));
+      await app.pressButton(app.t('search.showOnMap'));
+    },
+  },
   {
     name: 'search-waypoint-picker',
     setup: {seedStorage},

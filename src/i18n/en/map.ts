@@ -26,8 +26,9 @@ export const map = {
   results: {
     count_one: '{{count}} place',
     count_other: '{{count}} places',
-    emptyTitle: 'Nothing mapped nearby',
+    emptyTitle: 'Nothing found nearby',
     emptyMessage: 'Move the map and search there.',
+    errorMessage: 'The places could not be loaded.',
     searchHere: 'Search this area',
   },
   place: {

@@ -1,5 +1,6 @@
 export const search = {
   placeholder: 'Place, address or corner',
+  shortPlaceholder: 'Search',
   groups: {
     address: 'Addresses',
     place: 'Places',
@@ -9,6 +10,7 @@ export const search = {
   },
   noResults: 'No results in Argentina',
   noResultsHint: 'Check the spelling, or try fewer words.',
+  showOnMap: 'Show on map',
   nearby: 'Nearby',
   // Each label is also the text that its shortcut searches for.
   shortcuts: {

@@ -28,8 +28,9 @@ export const map: typeof english = {
   results: {
     count_one: '{{count}} lugar',
     count_other: '{{count}} lugares',
-    emptyTitle: 'No hay nada mapeado cerca',
+    emptyTitle: 'No encontramos nada cerca',
     emptyMessage: 'Mové el mapa y buscá en otra zona.',
+    errorMessage: 'No se pudieron cargar los lugares.',
     searchHere: 'Buscar en esta zona',
   },
   place: {

@@ -2,6 +2,7 @@ import type {search as english} from '../en/search';
 
 export const search: typeof english = {
   placeholder: 'Lugar, dirección o esquina',
+  shortPlaceholder: 'Buscar',
   groups: {
     address: 'Direcciones',
     place: 'Lugares',
@@ -11,6 +12,7 @@ export const search: typeof english = {
   },
   noResults: 'Sin resultados en la Argentina',
   noResultsHint: 'Revisá cómo lo escribiste o probá con menos palabras.',
+  showOnMap: 'Ver en el mapa',
   nearby: 'Cerca',
   // Each label is also the text that its shortcut searches for.
   shortcuts: {

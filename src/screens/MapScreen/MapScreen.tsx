@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Box, Chip, Icon, IconButton} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 
 import type {TabScreenProps} from '../screenParams';
 import {CategoryChips} from './controls/CategoryChips';
@@ -23,6 +24,8 @@ export function MapScreen(props: TabScreenProps<'Map'>) {
   const {actions, mode, viewportStore} = camera;
   const {group} = pinned;
   const layout = useMapLayout(sheet !== null);
+  const isLargeText = useIsLargeText();
+  const hasRoomForBanner = !sheet || (sheet === 'layers' && !isLargeText);
   const sheetProps = {onClose: screen.closeSheet, onHeightChange: layout.setSheetHeight};
 
   return (
@@ -44,7 +47,7 @@ export function MapScreen(props: TabScreenProps<'Map'>) {
 
       <Box position="absolute" paddingTop="sm" pointerEvents="box-none" {...layout.controlInsets}>
         <MapSearchBar onSearch={screen.openSearch} onSettings={screen.openSettings} />
-        {(!sheet || sheet === 'layers') && <LocationBanner viewportStore={viewportStore} />}
+        {hasRoomForBanner && <LocationBanner viewportStore={viewportStore} />}
         {!sheet && <CategoryChips onSelect={pinned.searchGroup} />}
         {sheet === 'results' && group && mode.type === 'free' && (
           <Box alignSelf="center" marginTop="xs">
@@ -56,8 +59,17 @@ export function MapScreen(props: TabScreenProps<'Map'>) {
             />
           </Box>
         )}
-        {!sheet && <CompassButton viewportStore={viewportStore} onPress={actions.resetNorth} />}
-        <Box position="absolute" right={0} bottom={0} gap="sm" margin="lg" pointerEvents="box-none">
+        <Box
+          flex={1}
+          flexDirection={layout.isLandscape ? 'row' : 'column'}
+          alignItems="flex-end"
+          justifyContent="flex-end"
+          gap="sm"
+          margin="lg"
+          marginTop="none"
+          pointerEvents="box-none">
+          {!sheet && <CompassButton viewportStore={viewportStore} onPress={actions.resetNorth} />}
+          {!layout.isLandscape && <Box flex={1} pointerEvents="none" />}
           {!sheet && (
             <IconButton
               variant="floating"
@@ -74,7 +86,9 @@ export function MapScreen(props: TabScreenProps<'Map'>) {
       {sheet === 'results' && (
         <ResultsSheet {...sheetProps} pinned={pinned} onSelect={screen.selectResult} />
       )}
-      {selectedPlace && <PlaceSheet {...sheetProps} place={selectedPlace} />}
+      {selectedPlace && (
+        <PlaceSheet key={screen.selectionKey} {...sheetProps} place={selectedPlace} />
+      )}
     </Box>
   );
 }

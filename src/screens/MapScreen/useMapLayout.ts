@@ -19,5 +19,5 @@ export function useMapLayout(hasSheet: boolean) {
   };
   const mapInsets = {...controlInsets, top: safeArea.top + spacing.sm + sizes.searchBar};
 
-  return {height, controlInsets, mapInsets, setSheetHeight};
+  return {height, isLandscape: sidePanelWidth > 0, controlInsets, mapInsets, setSheetHeight};
 }

@@ -8,6 +8,7 @@ import {useCompletePlace} from '@domain/Place/useCases/useCompletePlace';
 import {useBackButton} from '@hooks/useBackButton';
 import type {MapPress} from '@services';
 import type {Bookmark, LatLon, Place} from '@types';
+import {formatCoordinates} from '@utils/geo';
 
 import type {TabScreenProps} from '../screenParams';
 import {useCameraControl} from './useCameraControl';
@@ -37,7 +38,7 @@ function refreshBookmarkName(place: Place, bookmarks: Bookmark[] = []): Place {
 
 export function useMapScreen({navigation, route: {params}}: TabScreenProps<'Map'>) {
   const camera = useCameraControl();
-  const {getCenter, releaseTarget, showPosition} = camera.actions;
+  const {fitPositions, getCenter, releaseTarget, showPosition} = camera.actions;
   const pinned = usePinnedPlaces(camera.actions);
   const {showList} = pinned;
   const {data: bookmarks} = useBookmarks();
@@ -80,10 +81,12 @@ export function useMapScreen({navigation, route: {params}}: TabScreenProps<'Map'
       setFrontSheet(null);
       if (place) {
         selectPlace(place, getPlaceZoom(place.category));
+      } else if (pins?.places.length) {
+        fitPositions(pins.places);
       }
       navigation.setParams({place: undefined, pins: undefined});
     }
-  }, [navigation, params, selectPlace, showList]);
+  }, [fitPositions, navigation, params, selectPlace, showList]);
 
   useLayoutEffect(() => {
     navigation.setOptions({tabBarStyle: {display: sheet ? 'none' : 'flex'}});
@@ -96,6 +99,8 @@ export function useMapScreen({navigation, route: {params}}: TabScreenProps<'Map'
     pinned,
     bookmarks,
     selectedPlace,
+    /** Unlike `selectedPlace`, it does not change when the details arrive. */
+    selectionKey: frontSheet?.type === 'place' ? formatCoordinates(frontSheet.place) : undefined,
     sheet,
     closeSheet,
     handleMapPress,

@@ -1,20 +1,17 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {selectFramedPlaces} from '@domain/Place/selectMapPlaces';
 import {useNearbyPlaces} from '@domain/Search/useCases/useNearbyPlaces';
 import {type LatLon, type Place, POI_CATEGORIES_BY_GROUP, type PoiGroup} from '@types';
 
+import type {PlaceList} from '../screenParams';
 import type {CameraActions} from './useCameraControl';
 
 const RESULT_LIMIT = 30;
-/** In Patagonia the last result can be a day's drive away, so the camera frames the nearest. */
-const FRAMED_RESULT_COUNT = 8;
+/** Long enough to reach the next fuel station on any Patagonian route. */
+const SEARCH_RADIUS_M = 400_000;
 const NO_PLACES: Place[] = [];
-
-interface PlaceList {
-  title: string;
-  places: Place[];
-}
 
 interface CategorySearch {
   group: PoiGroup;
@@ -34,13 +31,14 @@ export function usePinnedPlaces({fitPositions, getCenter}: CameraActions) {
       position: search.position,
       categories: POI_CATEGORIES_BY_GROUP[search.group],
       limit: RESULT_LIMIT,
+      maxDistanceM: SEARCH_RADIUS_M,
     },
   );
   const places = (search ? query.data : list?.places) ?? NO_PLACES;
 
   useEffect(() => {
-    if (places.length > 0) {
-      fitPositions(search ? [search.position, ...places.slice(0, FRAMED_RESULT_COUNT)] : places);
+    if (search && places.length > 0) {
+      fitPositions([search.position, ...selectFramedPlaces(places, search.position)]);
     }
   }, [fitPositions, places, search]);
 

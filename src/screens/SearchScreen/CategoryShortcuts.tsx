@@ -23,7 +23,7 @@ export function CategoryShortcuts({onSearch}: {onSearch(query: string): void}) {
   return (
     <>
       <SectionLabel>{t('search.nearby')}</SectionLabel>
-      <Card flexDirection="row" flexWrap="wrap" paddingVertical="sm">
+      <Card flexDirection="row" flexWrap="wrap" paddingVertical="sm" paddingHorizontal="xxs">
         {CATEGORIES.map(category => {
           const label = t(`search.shortcuts.${category}`);
           return (

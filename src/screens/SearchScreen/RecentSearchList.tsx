@@ -1,20 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  Box,
-  Card,
-  IconTile,
-  ListRow,
-  PlaceRow,
-  PressableBox,
-  Row,
-  SectionLabel,
-  Text,
-} from '@components';
+import {Card, IconTile, ListRow, PlaceRow} from '@components';
 import {getRecentSearchId, type RecentSearch} from '@domain/Search/recentSearchService';
-import {sizes} from '@theme/metrics';
 
 import type {PlaceListProps} from './placeListProps';
+import {SectionHeader} from './SectionHeader';
 
 interface RecentSearchListProps extends PlaceListProps {
   searches: RecentSearch[];
@@ -33,21 +23,14 @@ export function RecentSearchList({
 
   return (
     <>
-      <Row alignItems="flex-end">
-        <Box flex={1}>
-          <SectionLabel>{t('search.recent')}</SectionLabel>
-        </Box>
-        <PressableBox
-          aria-label={t('search.clearRecent')}
-          minHeight={sizes.touchTarget}
-          justifyContent="flex-end"
-          padding="sm"
-          onPress={() => onClear()}>
-          <Text variant="label" color="primary">
-            {t('search.clear')}
-          </Text>
-        </PressableBox>
-      </Row>
+      <SectionHeader
+        title={t('search.recent')}
+        action={{
+          label: t('search.clear'),
+          accessibilityLabel: t('search.clearRecent'),
+          onPress: onClear,
+        }}
+      />
       <Card>
         {searches.map((search, index) =>
           search.type === 'place' ? (

@@ -1,26 +1,19 @@
-import {Fragment, memo, useDeferredValue, useEffect, useRef} from 'react';
+import {memo, useDeferredValue, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView} from 'react-native';
 
-import {Card, EmptyState, ErrorState, ListSkeleton, PlaceRow, SectionLabel} from '@components';
+import {EmptyState, ErrorState, ListSkeleton} from '@components';
 import {usePlaceSearch} from '@domain/Search/useCases/usePlaceSearch';
 import {useScrollProps} from '@hooks/useScrollProps';
-import type {LatLon, Place} from '@types';
+import type {LatLon} from '@types';
 
-import {HighlightedName} from './HighlightedName';
-import type {PlaceListProps} from './placeListProps';
+import {ResultGroup, type ResultGroupProps} from './ResultGroup';
 
-interface ResultGroupsProps extends PlaceListProps {
-  query: string;
-  places: Place[];
-}
-
-interface SearchResultsProps extends PlaceListProps {
-  query: string;
+interface SearchResultsProps extends Omit<ResultGroupProps, 'places'> {
   biasPosition: LatLon;
 }
 
-const ResultGroups = memo(({query, places, origin, onOpenPlace}: ResultGroupsProps) => {
+const ResultGroups = memo(({places, ...groupProps}: ResultGroupProps) => {
   const {t} = useTranslation();
   if (places.length === 0) {
     return (
@@ -35,23 +28,7 @@ const ResultGroups = memo(({query, places, origin, onOpenPlace}: ResultGroupsPro
   // Places arrive best first, so this orders the groups by their best result.
   const kinds = [...new Set(places.map(({kind}) => kind))];
   return kinds.map(kind => (
-    <Fragment key={kind}>
-      <SectionLabel>{t(`search.groups.${kind}`)}</SectionLabel>
-      <Card>
-        {places
-          .filter(place => place.kind === kind)
-          .map((place, index) => (
-            <PlaceRow
-              key={index}
-              place={place}
-              origin={origin}
-              title={<HighlightedName place={place} query={query} />}
-              hasDivider={index > 0}
-              onPress={() => onOpenPlace(place)}
-            />
-          ))}
-      </Card>
-    </Fragment>
+    <ResultGroup key={kind} {...groupProps} places={places.filter(place => place.kind === kind)} />
   ));
 });
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Box, Screen, ScreenScrollView, SearchField} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 
 import type {StackScreenProps} from '../screenParams';
 import {CategoryShortcuts} from './CategoryShortcuts';
@@ -12,6 +13,7 @@ import {WaypointBookmarks, WaypointOptions} from './WaypointOptions';
 
 export function SearchScreen(props: StackScreenProps<'Search'>) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const screen = useSearchScreen(props);
   const {recentSearches, waypointActions} = screen;
   const listProps = {origin: screen.userPosition, onOpenPlace: screen.openPlace};
@@ -21,7 +23,8 @@ export function SearchScreen(props: StackScreenProps<'Search'>) {
       <Box paddingHorizontal="lg" paddingTop="sm" paddingBottom="xs">
         <SearchField
           autoFocus
-          placeholder={t('search.placeholder')}
+          aria-label={t('search.placeholder')}
+          placeholder={t(isLargeText ? 'search.shortPlaceholder' : 'search.placeholder')}
           value={screen.text}
           onChangeText={screen.setText}
           onSubmitEditing={screen.submitText}
@@ -29,7 +32,12 @@ export function SearchScreen(props: StackScreenProps<'Search'>) {
         />
       </Box>
       {screen.hasQuery ? (
-        <SearchResults query={screen.text} biasPosition={screen.biasPosition} {...listProps} />
+        <SearchResults
+          query={screen.text}
+          biasPosition={screen.biasPosition}
+          onShowOnMap={waypointActions ? undefined : screen.showOnMap}
+          {...listProps}
+        />
       ) : (
         <ScreenScrollView>
           {waypointActions ? (

@@ -9,7 +9,7 @@ import {getPlaceTitle} from '@i18n/placeText';
 import type {Place} from '@types';
 import {CAPITAL_POSITION} from '@utils/geo';
 
-import type {StackScreenProps} from '../screenParams';
+import type {PlaceList, StackScreenProps} from '../screenParams';
 
 const MIN_QUERY_LENGTH = 2;
 
@@ -34,7 +34,7 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
   }
 
   const openPlace = useCallback(
-    (result: Place) => {
+    (result: Place, pins?: PlaceList) => {
       const place = {...result, name: getPlaceTitle(result, t)};
       // A copy of a bookmark would outlive its renaming or deletion.
       if (place.kind !== 'bookmark') {
@@ -42,12 +42,20 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
       }
       Keyboard.dismiss();
       if (waypointIndex === undefined) {
-        navigation.popTo('Tabs', {screen: 'Map', params: {place}});
+        navigation.popTo('Tabs', {screen: 'Map', params: {place, pins}});
       } else {
         navigation.popTo('RoutePlanner', {pickedWaypoint: {waypointIndex, place}}, {merge: true});
       }
     },
     [addRecentSearch, navigation, t, waypointIndex],
+  );
+
+  const showOnMap = useCallback(
+    (pins: PlaceList) => {
+      Keyboard.dismiss();
+      navigation.popTo('Tabs', {screen: 'Map', params: {pins}});
+    },
+    [navigation],
   );
 
   function applySuggestion(suggestion: string): void {
@@ -85,6 +93,7 @@ export function useSearchScreen({navigation, route: {params}}: StackScreenProps<
     clearRecentSearches,
     waypointActions,
     openPlace,
+    showOnMap,
     goBack: navigation.goBack,
   };
 }

@@ -40,10 +40,8 @@ export function CompassButton({viewportStore, onPress}: CompassButtonProps) {
         hasHeading && t('map.heading', {degrees: headingDeg}),
       )}
       onPress={onPress}
-      alignSelf="flex-end"
       alignItems="center"
       width={sizes.mapButton}
-      marginRight="lg"
       paddingVertical="xs"
       borderRadius="control"
       backgroundColor="surfaceFloating"

@@ -16,7 +16,7 @@ export function LocateButton({isFollowing, onFollow}: LocateButtonProps) {
   const {status, enableLocation} = useLocationStatus();
   const position = useUserPosition();
   const isLocationOn = status === 'granted' || status === 'approximate';
-  const isCentred = isFollowing && position !== null && isInCoverage(position);
+  const isCentered = isFollowing && position !== null && isInCoverage(position);
   const locationOnIcon = position ? 'my-location' : 'location-searching';
 
   function handlePress() {
@@ -34,8 +34,8 @@ export function LocateButton({isFollowing, onFollow}: LocateButtonProps) {
     <IconButton
       variant="floating"
       icon={isLocationOn ? locationOnIcon : 'location-disabled'}
-      color={isCentred ? 'primary' : 'textSecondary'}
-      label={t(isCentred ? 'map.following' : 'map.locate')}
+      color={isCentered ? 'primary' : 'textSecondary'}
+      label={t(isCentered ? 'map.following' : 'map.locate')}
       onPress={handlePress}
     />
   );

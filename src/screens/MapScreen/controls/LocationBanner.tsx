@@ -5,17 +5,20 @@ import {useStore} from 'zustand';
 import {Box, Icon, PressableBox, Text} from '@components';
 import {useLocationStatus} from '@hooks/useLocation';
 import {shadows, sizes} from '@theme/metrics';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import {CAPITAL_POSITION, getDistanceM} from '@utils/geo';
 
 import type {ViewportStore} from '../useCameraControl';
 
 const CAPITAL_RADIUS_M = 15_000;
+// Window sizes at the default text size. The banner sheds its extras to leave room for the map.
+const MIN_ROW_WIDTH = 260;
 const MIN_WIDTH_WITH_ICON = 380;
+const MIN_HEIGHT_WITH_MESSAGE = 500;
 
 export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) {
   const {t} = useTranslation();
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+  const {width, height, fontScale} = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_ROW_WIDTH;
   const {status, enableLocation} = useLocationStatus();
   const offMessage = useStore(viewportStore, ({center}) =>
     getDistanceM(center, CAPITAL_POSITION) < CAPITAL_RADIUS_M ? 'showingCapital' : 'positionHidden',
@@ -28,16 +31,16 @@ export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) 
   return (
     <PressableBox
       onPress={enableLocation}
-      flexDirection="row"
-      alignItems="center"
-      gap="md"
+      flexDirection={isRow ? 'row' : 'column'}
+      alignItems={isRow ? 'center' : 'stretch'}
+      columnGap="md"
       marginHorizontal="lg"
       marginTop="sm"
       padding="md"
       borderRadius="control"
       backgroundColor="accentContainer"
       style={shadows.floating}>
-      {hasIcon && (
+      {width / fontScale >= MIN_WIDTH_WITH_ICON && (
         <Box
           width={sizes.chip}
           height={sizes.chip}
@@ -48,19 +51,17 @@ export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) 
           <Icon name="location-off" color="onAccent" size={20} />
         </Box>
       )}
-      <Box flex={1}>
-        <Text variant="itemTitle" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Box flexGrow={1} flexShrink={1}>
+        <Text variant="itemTitle">
           {t(isApproximate ? 'common.location.approximate' : 'common.location.off')}
         </Text>
-        <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
-          {t(`map.locationBanner.${isApproximate ? 'approximate' : offMessage}`)}
-        </Text>
+        {height / fontScale >= MIN_HEIGHT_WITH_MESSAGE && (
+          <Text variant="detail" color="textSecondary">
+            {t(`map.locationBanner.${isApproximate ? 'approximate' : offMessage}`)}
+          </Text>
+        )}
       </Box>
-      <Text
-        variant="action"
-        color="primary"
-        marginRight="xs"
-        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text variant="action" color="primary" marginRight="xs">
         {t('map.locationBanner.turnOn')}
       </Text>
     </PressableBox>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Card, Icon, IconButton, PressableBox, Text} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {sizes} from '@theme/metrics';
 
 interface MapSearchBarProps {
@@ -10,6 +11,7 @@ interface MapSearchBarProps {
 
 export function MapSearchBar({onSearch, onSettings}: MapSearchBarProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       isFloating
@@ -28,7 +30,7 @@ export function MapSearchBar({onSearch, onSettings}: MapSearchBarProps) {
         paddingLeft="lg">
         <Icon name="search" color="primary" />
         <Text color="textSecondary" numberOfLines={1} flex={1}>
-          {t('map.search')}
+          {t(isLargeText ? 'search.shortPlaceholder' : 'map.search')}
         </Text>
       </PressableBox>
       <IconButton

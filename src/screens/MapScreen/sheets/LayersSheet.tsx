@@ -1,20 +1,30 @@
 import {useTranslation} from 'react-i18next';
 
-import {Box, Icon, PressableBox, Row, Text} from '@components';
+import {Box, Icon, PressableBox, Text} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useSettings} from '@hooks/useSettings';
-import {COMPACT_TEXT_MAX_SCALE} from '@theme/typography';
 import type {MapLayerVisibility} from '@types';
 
 import {LayerThumbnail} from './LayerThumbnail';
 import {MapSheet, type SheetCallbacks} from './MapSheet';
 
 const LAYERS = ['streets', 'transit', 'pois'] as const;
-const THUMBNAIL_HEIGHT = 92;
+
+/** With large text, each label moves from below its thumbnail to its side. */
+const TOGGLE_LAYOUTS = {
+  tile: {toggle: {flex: 1, gap: 'sm'}, thumbnail: {height: 92}, label: {textAlign: 'center'}},
+  row: {
+    toggle: {flexDirection: 'row', alignItems: 'center', gap: 'lg'},
+    thumbnail: {width: 92, height: 72},
+    label: {flex: 1},
+  },
+} as const;
 
 function LayerToggle({layer}: {layer: keyof MapLayerVisibility}) {
   const {t} = useTranslation();
   const {settings, updateSettings} = useSettings();
   const isVisible = settings.mapLayers[layer];
+  const layout = TOGGLE_LAYOUTS[useIsLargeText() ? 'row' : 'tile'];
   const label = t(`map.layers.${layer}`);
   return (
     <PressableBox
@@ -22,10 +32,9 @@ function LayerToggle({layer}: {layer: keyof MapLayerVisibility}) {
       aria-label={label}
       aria-checked={isVisible}
       onPress={() => updateSettings({mapLayers: {...settings.mapLayers, [layer]: !isVisible}})}
-      flex={1}
-      gap="sm">
+      {...layout.toggle}>
       <Box
-        height={THUMBNAIL_HEIGHT}
+        {...layout.thumbnail}
         padding="xxs"
         borderWidth={2}
         borderRadius="control"
@@ -43,11 +52,7 @@ function LayerToggle({layer}: {layer: keyof MapLayerVisibility}) {
           </Box>
         )}
       </Box>
-      <Text
-        variant="label"
-        color={isVisible ? 'primary' : 'textSecondary'}
-        textAlign="center"
-        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+      <Text variant="label" color={isVisible ? 'primary' : 'textSecondary'} {...layout.label}>
         {label}
       </Text>
     </PressableBox>
@@ -56,13 +61,18 @@ function LayerToggle({layer}: {layer: keyof MapLayerVisibility}) {
 
 export function LayersSheet(sheetProps: SheetCallbacks) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <MapSheet {...sheetProps} title={t('map.layers.title')} subtitle={t('map.layers.subtitle')}>
-      <Row alignItems="flex-start" gap="md" padding="lg" paddingBottom="sm">
+      <Box
+        flexDirection={isLargeText ? 'column' : 'row'}
+        gap="md"
+        paddingHorizontal="lg"
+        paddingVertical="sm">
         {LAYERS.map(layer => (
           <LayerToggle key={layer} layer={layer} />
         ))}
-      </Row>
+      </Box>
     </MapSheet>
   );
 }

@@ -1,8 +1,9 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {type PropsWithChildren, useLayoutEffect, useMemo, useState} from 'react';
+import {type PropsWithChildren, useLayoutEffect, useMemo} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Box, DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT, SheetHeader} from '@components';
+import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
 import {spacing} from '@theme/metrics';
 
@@ -26,15 +27,15 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
   const frame = useSafeAreaFrame();
   const {top, bottom, left} = useSafeAreaInsets();
   const sideWidth = useSidePanelWidth();
-  const [contentHeight, setContentHeight] = useState(Infinity);
+  const [headerHeight, measureHeader] = useMeasuredHeight();
+  const [bodyHeight, measureBody] = useMeasuredHeight();
 
+  const contentHeight = headerHeight && bodyHeight ? headerHeight + bodyHeight : Infinity;
   const fullHeight = Math.min(SHEET_HANDLE_HEIGHT + contentHeight, frame.height - top - spacing.sm);
   const halfHeight = Math.max(frame.height * RESTING_HEIGHT_RATIO, MIN_RESTING_HEIGHT);
   const restingHeight = sideWidth ? fullHeight : Math.min(fullHeight, halfHeight);
-  const snapPoints = useMemo(
-    () => [...new Set([restingHeight, fullHeight])],
-    [restingHeight, fullHeight],
-  );
+  // Both stay when they are equal: an expanded sheet that loses its snap point does not move.
+  const snapPoints = useMemo(() => [restingHeight, fullHeight], [restingHeight, fullHeight]);
 
   useLayoutEffect(() => onHeightChange(restingHeight), [onHeightChange, restingHeight]);
 
@@ -46,13 +47,11 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
       topInset={top}
       style={{width: sideWidth || frame.width}}
       onClose={onClose}>
+      <Box paddingBottom="sm" style={{paddingLeft: left}} onLayout={measureHeader}>
+        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+      </Box>
       <BottomSheetScrollView>
-        <Box
-          style={{paddingBottom: bottom + spacing.sm, paddingLeft: left}}
-          onLayout={({nativeEvent: {layout}}) =>
-            layout.height > 0 && setContentHeight(layout.height)
-          }>
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+        <Box style={{paddingBottom: bottom + spacing.sm, paddingLeft: left}} onLayout={measureBody}>
           {children}
         </Box>
       </BottomSheetScrollView>

@@ -1,14 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  Icon,
-  IconButton,
-  type IconName,
-  IconTile,
-  ListRow,
-  type ListRowProps,
-  Row,
-} from '@components';
+import {Icon, IconButton, type IconName, ListRow, type ListRowProps} from '@components';
 import {formatOpeningHours} from '@domain/Place/openingHoursText';
 import {
   getPhoneUrl,
@@ -27,7 +19,6 @@ interface PlaceFactsProps {
   bookmark: Bookmark | undefined;
   onEditBookmark(): void;
   onCopyCoordinates(): void;
-  onShare(): void;
 }
 
 /** The facts that OpenStreetMap has for `place`. */
@@ -62,7 +53,7 @@ export function PlaceFacts({place, bookmark, ...actions}: PlaceFactsProps) {
   const {t} = useTranslation();
   const bookmarkFact: Fact | undefined = bookmark && {
     icon: 'bookmark',
-    title: bookmark.note || bookmark.name,
+    title: bookmark.note || t('bookmarks.addNote'),
     subtitle: t('bookmarks.editTitle'),
     trailing: <Icon name="chevron-right" color="outline" />,
     onPress: actions.onEditBookmark,
@@ -72,20 +63,12 @@ export function PlaceFacts({place, bookmark, ...actions}: PlaceFactsProps) {
     title: formatCoordinates(place),
     subtitle: t('map.place.coordinates'),
     trailing: (
-      <Row>
-        <IconButton
-          icon="content-copy"
-          color="primary"
-          label={t('map.place.copyCoordinates')}
-          onPress={actions.onCopyCoordinates}
-        />
-        <IconButton
-          icon="share"
-          color="primary"
-          label={t('map.place.share')}
-          onPress={actions.onShare}
-        />
-      </Row>
+      <IconButton
+        icon="content-copy"
+        color="primary"
+        label={t('map.place.copyCoordinates')}
+        onPress={actions.onCopyCoordinates}
+      />
     ),
   };
   const facts = [
@@ -97,7 +80,7 @@ export function PlaceFacts({place, bookmark, ...actions}: PlaceFactsProps) {
   return facts.map(({icon, ...rowProps}, index) => (
     <ListRow
       key={index}
-      leading={<IconTile isRound icon={icon} tone={rowProps.onPress ? 'primary' : 'neutral'} />}
+      tile={{icon, isRound: true, tone: rowProps.onPress ? 'primary' : 'neutral'}}
       hasDivider={index > 0}
       paddingHorizontal="lg"
       {...rowProps}

@@ -52,9 +52,9 @@ export function PlaceTags({place}: {place: Place}) {
       {distance && (
         <Tag tone="primary" icon="near-me" label={t('common.distanceAway', {distance})} />
       )}
+      {place.openingHours ? <OpeningTag openingHours={place.openingHours} /> : null}
       {station && <StationTag station={station} place={place} />}
       <LineBadges lines={place.lines} size={sizes.tag} />
-      {place.openingHours ? <OpeningTag openingHours={place.openingHours} /> : null}
     </Row>
   );
 }
