@@ -94,8 +94,8 @@ describe('category chips', () => {
   });
 
   it("removes the list and its pins with Android's back button", async () => {
-    await renderApp();
     jest.replaceProperty(Platform, 'OS', 'android');
+    await renderApp();
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await pressButton('Fuel');
 
@@ -132,6 +132,17 @@ describe('search results', () => {
     await pressButton(/Farmacity/);
 
     await pressButton('Close');
+
+    expect(screen.getByRole('heading', {name: 'Farmacia'})).toBeOnTheScreen();
+  });
+
+  it("of a category are listed again on Android's back button", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await renderSearchResults('farmacia');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton(/Farmacity/);
+
+    await act(async () => addListener.mock.lastCall[1]());
 
     expect(screen.getByRole('heading', {name: 'Farmacia'})).toBeOnTheScreen();
   });

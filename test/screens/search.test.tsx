@@ -4,6 +4,7 @@ import {createBookmarkService} from '@domain/Bookmark/bookmarkService';
 import {BOLD_FONT_FAMILY} from '@theme/typography';
 
 import {fillField, pressButton, renderApp} from '../support/renderApp';
+import {setFontScale} from '../support/setFontScale';
 
 const FIELD_LABEL = 'Place, address or corner';
 
@@ -49,6 +50,15 @@ describe('results', () => {
     await renderSearchResults('tortoni');
 
     expect(await screen.findByRole('button', {name: /Café Tortoni/})).toHaveTextContent(/\d+ m$/);
+  });
+
+  it('keeps the distance with large text', async () => {
+    setFontScale(2);
+    await renderSearchResults('tortoni');
+
+    expect(await screen.findByRole('button', {name: /Café Tortoni/})).toHaveTextContent(
+      /\d+ m · Café/,
+    );
   });
 
   it('marks a street as approximate when the number is not mapped', async () => {
