@@ -13,6 +13,7 @@ export const map = {
   locationBanner: {
     showingCapital: 'Showing Buenos Aires',
     positionHidden: 'Your position is not shown',
+    approximateTitle: 'Precise location off',
     approximate: 'Your position is approximate',
     turnOn: 'Turn on',
   },

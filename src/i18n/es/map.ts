@@ -15,6 +15,7 @@ export const map: typeof english = {
   locationBanner: {
     showingCapital: 'Mostrando Buenos Aires',
     positionHidden: 'No se muestra tu posición',
+    approximateTitle: 'Sin ubicación precisa',
     approximate: 'Tu posición es aproximada',
     turnOn: 'Activar',
   },

@@ -53,7 +53,7 @@ export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) 
       )}
       <Box flexGrow={1} flexShrink={1}>
         <Text variant="itemTitle">
-          {t(isApproximate ? 'common.location.approximate' : 'common.location.off')}
+          {t(isApproximate ? 'map.locationBanner.approximateTitle' : 'common.location.off')}
         </Text>
         {height / fontScale >= MIN_HEIGHT_WITH_MESSAGE && (
           <Text variant="detail" color="textSecondary">
