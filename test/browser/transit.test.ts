@@ -46,6 +46,20 @@ it('plans an offline trip between two lines, with one transfer and an estimated 
   await expectVisibleText(app, '28 min');
 });
 
+it('expands the itinerary with a drag', async () => {
+  const app = await openBrowserApp({isAdvanced: true});
+  await planTransitTrip(app, ['Plaza Italia', 'D'], ['San Juan', 'C']);
+  const {mouse} = app.page;
+
+  await app.getControl('heading', '28 min').hover();
+  await mouse.down();
+  await mouse.move(60, 80, {steps: 8});
+  await mouse.up();
+
+  await app.getControl('button', 'Collapse the panel').waitFor();
+  expect((await app.getControl('heading', '28 min').boundingBox())!.y).toBeLessThan(200);
+});
+
 it('opens a station that a drag has brought into view', async () => {
   const app = await openBrowserApp();
   await measureLabel(app, async ({mouse}) => {

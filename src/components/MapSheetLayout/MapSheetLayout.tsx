@@ -1,6 +1,6 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {type PropsWithChildren, type ReactNode, useMemo, useState} from 'react';
-import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import {type PropsWithChildren, type ReactNode, useMemo} from 'react';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomInset} from '@hooks/useBottomInset';
@@ -16,6 +16,7 @@ import {ScreenScrollView} from '../Screen/ScreenScrollView';
 import {DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT} from '../Sheet/draggableSheet';
 import {SheetHandleButton} from './SheetHandleButton';
 import {EXPANDED_INDEX, getSnapHeights, RESTING_INDEX} from './snapHeights';
+import {useSnapIndex} from './useSnapIndex';
 
 const TOP_CONTROLS_HEIGHT = sizes.mapButton + 2 * spacing.sm;
 /** The content fades in over this fraction of the way from collapsed to resting. */
@@ -36,8 +37,7 @@ function PortraitLayout({renderMap, topControls, header, children}: MapSheetLayo
   const [measuredHeight, measureScreen] = useMeasuredHeight();
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
-  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
-  const animatedIndex = useSharedValue(RESTING_INDEX);
+  const {snapIndex, setSnapIndex, animatedIndex} = useSnapIndex();
   // Otherwise a collapsed sheet would show a strip of its content behind the home indicator.
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.get() / FADE_RANGE),

@@ -1,5 +1,6 @@
 import {clampNumber} from '@utils/number';
 
+export const COLLAPSED_INDEX = 0;
 export const RESTING_INDEX = 1;
 export const EXPANDED_INDEX = 2;
 
