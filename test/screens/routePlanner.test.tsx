@@ -82,6 +82,14 @@ describe('options and facts', () => {
     expect(firstFact).toHaveTextContent('Ferry, not avoidable');
   });
 
+  it('lists a stretch with no fuel before a toll', async () => {
+    await renderPlannedRoute('Ushuaia');
+
+    const [firstFact] = screen.getAllByText(/^Toll on|no mapped fuel$/);
+
+    expect(firstFact).toHaveTextContent(/no mapped fuel$/);
+  });
+
   it('says when the route uses what the user avoids', async () => {
     await renderPlannedRoute('Ushuaia', {
       conditions: {position: RIO_GALLEGOS},

@@ -9,6 +9,7 @@ import {useAppColorScheme} from '@hooks/useAppColorScheme';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {useServices} from '@hooks/useServices';
 import type {MapInsets, MapViewProps} from '@services';
+import {sizes, spacing} from '@theme/metrics';
 import {themes} from '@theme/theme';
 import type {ColorScheme} from '@types';
 
@@ -42,6 +43,8 @@ export interface MapCanvasProps extends MapCallbacks {
   hasCenterPuck?: boolean;
   /** Shown above the credit. */
   scaleBar?: ReactNode;
+  /** Keeps the credit clear of a button in the bottom right corner. */
+  hasCornerButton?: boolean;
 }
 
 /** The map of every screen. It fills its parent, behind any later sibling. */
@@ -53,6 +56,7 @@ export function MapCanvas({
   isGuidance = false,
   hasCenterPuck,
   scaleBar,
+  hasCornerButton,
   onUserGesture,
   ...callbacks
 }: MapCanvasProps) {
@@ -98,7 +102,7 @@ export function MapCanvas({
         <Box
           position="absolute"
           left={insets.left}
-          right={insets.right}
+          right={insets.right + (hasCornerButton ? sizes.mapButton + spacing.xs : 0)}
           bottom={insets.bottom}
           gap="xs"
           paddingHorizontal="lg"

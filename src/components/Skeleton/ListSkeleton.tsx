@@ -7,12 +7,20 @@ import {Card} from '../Card/Card';
 import {Row} from '../Row/Row';
 import {Skeleton} from './Skeleton';
 
-export function ListSkeleton({rowCount = 5}: {rowCount?: number}) {
+const ROW_COUNT = 5;
+
+/** The rows are on a card, except in a sheet, which is a surface already. */
+export function ListSkeleton({isInSheet}: {isInSheet?: boolean}) {
   const {t} = useTranslation();
+  const Container = isInSheet ? Box : Card;
 
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')} paddingHorizontal="md">
-      {Array.from({length: rowCount}, (_, index) => (
+    <Container
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      paddingHorizontal={isInSheet ? 'none' : 'md'}>
+      {Array.from({length: ROW_COUNT}, (_, index) => (
         <Row key={index} gap="md" height={sizes.listRow}>
           <Skeleton width={sizes.iconContainer} height={sizes.iconContainer} borderRadius="pill" />
           <Box flex={1} gap="sm">
@@ -21,6 +29,6 @@ export function ListSkeleton({rowCount = 5}: {rowCount?: number}) {
           </Box>
         </Row>
       ))}
-    </Card>
+    </Container>
   );
 }

@@ -3,7 +3,7 @@ import type {map as english} from '../en/map';
 export const map: typeof english = {
   title: 'Mapa de Argentina',
   credit: '© OpenStreetMap',
-  sampleNotice: 'Mapa de muestra, no para navegar',
+  sampleNotice: 'Muestra, no para navegar',
   search: 'Buscar en Argentina',
   locate: 'Mostrar mi ubicación',
   following: 'Siguiendo tu ubicación',

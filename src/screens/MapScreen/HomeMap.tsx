@@ -55,6 +55,7 @@ export function HomeMap({
   return (
     <MapCanvas
       {...canvasProps}
+      hasCornerButton
       camera={camera}
       overlays={[bookmarkOverlay, pinOverlay, placeOverlay, locationOverlay]}
     />

@@ -26,15 +26,13 @@ function getFacts(route: Route, t: TFunction, {formatDistance}: Formatter): Fact
       : {icon, tone: 'accent', label};
   }
 
+  // Within a tone, what can strand a driver comes first.
   const facts: (Fact | false)[] = [
     isCar &&
-      tolls.length > 0 &&
+      fuelGap !== null &&
       createWarning(
-        'toll',
-        tollRoad
-          ? t('planner.fact.tollOn', {road: shortenRoadName(tollRoad)})
-          : t('planner.fact.tolls', {count: tolls.length}),
-        'toll',
+        'local-gas-station',
+        t('planner.fact.fuelGap', {distance: formatDistance(fuelGap.distanceM)}),
       ),
     isCar &&
       isFullyPaved && {icon: 'check-circle', tone: 'success', label: t('planner.fact.noGravel')},
@@ -55,10 +53,13 @@ function getFacts(route: Route, t: TFunction, {formatDistance}: Formatter): Fact
     borders.length > 0 &&
       createWarning('badge', t('planner.fact.borders', {count: borders.length})),
     isCar &&
-      fuelGap !== null &&
+      tolls.length > 0 &&
       createWarning(
-        'local-gas-station',
-        t('planner.fact.fuelGap', {distance: formatDistance(fuelGap.distanceM)}),
+        'toll',
+        tollRoad
+          ? t('planner.fact.tollOn', {road: shortenRoadName(tollRoad)})
+          : t('planner.fact.tolls', {count: tolls.length}),
+        'toll',
       ),
     arrival.type === 'road_ends' &&
       createWarning(

@@ -34,6 +34,7 @@ export function TrackerMap({recording, fix, insets}: TrackerMapProps) {
   return (
     <>
       <MapCanvas
+        hasCornerButton
         camera={camera}
         overlays={[...recordingOverlays, locationOverlay]}
         insets={{...insets, top: insets.top + sizes.mapButton}}

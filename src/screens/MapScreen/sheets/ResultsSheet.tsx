@@ -17,7 +17,7 @@ function ResultFallback({pinned}: {pinned: PinnedPlaces}) {
   const {t} = useTranslation();
 
   if (pinned.isLoading) {
-    return <ListSkeleton />;
+    return <ListSkeleton isInSheet />;
   }
   return pinned.isError ? (
     <Banner
