@@ -45,6 +45,10 @@ function ThemedApp() {
 
 export function App({services}: {services: Services}) {
   const container = getAppContainer(services);
+  const {setPendingUrl} = container.linkStore.getState();
+
+  // Each watch reports the launch URL, so it starts here, which only a new activity mounts again.
+  useEffect(() => services.links.watchIncomingUrls(setPendingUrl), [services, setPendingUrl]);
 
   return (
     <GestureHandlerRootView>

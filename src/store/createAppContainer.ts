@@ -5,6 +5,7 @@ import type {Services} from '@services';
 
 import {createCompassStore} from './compass.store';
 import {createEntitlementStore} from './entitlement.store';
+import {createLinkStore} from './link.store';
 import {createLocationStore} from './location.store';
 import {createMapPackStore} from './mapPack.store';
 import {createNavigationStore} from './navigation.store';
@@ -32,7 +33,7 @@ function createSettingsI18n(services: Services, settingsStore: SettingsStore) {
 }
 
 /** Builds and starts the app's state, once per app or test. */
-export function createAppContainer(services: Services) {
+function createAppContainer(services: Services) {
   const toastStore = createToastStore();
   const settingsStore = createSettingsStore(services.storage.profile, reportWriteError);
   const i18n = createSettingsI18n(services, settingsStore);
@@ -72,6 +73,7 @@ export function createAppContainer(services: Services) {
   return {
     ...dependencies,
     compassStore: createCompassStore(services, dependencies.locationStore),
+    linkStore: createLinkStore(),
     navigationStore: createNavigationStore(dependencies),
     recordingStore: createRecordingStore(dependencies),
   };

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderApp} from '../support/renderApp';
+import {pressButton, renderApp} from '../support/renderApp';
 
 it('opens the Place sheet for a geo: link with a label', async () => {
   const app = await renderApp();
@@ -16,6 +16,15 @@ it('searches for the text of a geo: link with no position', async () => {
   await app.receiveUrl('geo:0,0?q=Teatro+Col%C3%B3n');
 
   expect(await screen.findByDisplayValue('Teatro Colón')).toBeOnTheScreen();
+});
+
+it('opens a link that arrived during the first run', async () => {
+  const app = await renderApp({isFreshInstall: true});
+  await app.receiveUrl('geo:0,0?q=-32.8895,-68.8458(Punto de encuentro)');
+
+  await pressButton('Not now');
+
+  expect(await screen.findByRole('heading', {name: 'Punto de encuentro'})).toBeOnTheScreen();
 });
 
 it('says when a link has no location', async () => {
