@@ -29,9 +29,11 @@ function correctPosition(position: LatLon): LatLon {
 
 function parseInput(text: string): LocationLink {
   const position = parseCoordinates(text);
-  return position
-    ? {type: 'position', position: correctPosition(position)}
-    : parseLocationLink(text) ?? {type: 'query', query: text};
+  if (!position) {
+    return parseLocationLink(text) ?? {type: 'query', query: text};
+  }
+  const namesHemispheres = /[ns]/i.test(text);
+  return {type: 'position', position: namesHemispheres ? position : correctPosition(position)};
 }
 
 export function searchPlaces(

@@ -168,6 +168,10 @@ describe('coordinates and links', () => {
     },
   );
 
+  it('keeps the hemispheres that the text names', () => {
+    expect(searchFrom('42.35 N, 71.05 W')).toMatchObject([{lat: 42.35, lon: -71.05}]);
+  });
+
   it('keeps a point abroad that has no reading in Argentina', () => {
     expect(searchFrom('40.4168, -3.7038')).toMatchObject([{lat: 40.4168, lon: -3.7038}]);
   });
