@@ -3,6 +3,7 @@ import {type PropsWithChildren, useLayoutEffect, useMemo} from 'react';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Box, DRAGGABLE_SHEET_PROPS, SHEET_HANDLE_HEIGHT, SheetHeader} from '@components';
+import {useIsLargeText} from '@hooks/useIsLargeText';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {useSidePanelWidth} from '@hooks/useSidePanelWidth';
 import {spacing} from '@theme/metrics';
@@ -27,6 +28,8 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
   const frame = useSafeAreaFrame();
   const {top, bottom, left} = useSafeAreaInsets();
   const sideWidth = useSidePanelWidth();
+  // With large text, a fixed header could leave no room for the content.
+  const hasScrollingHeader = useIsLargeText();
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [bodyHeight, measureBody] = useMeasuredHeight();
 
@@ -39,6 +42,12 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
 
   useLayoutEffect(() => onHeightChange(restingHeight), [onHeightChange, restingHeight]);
 
+  const header = (
+    <Box paddingBottom="sm" style={{paddingLeft: left}} onLayout={measureHeader}>
+      <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+    </Box>
+  );
+
   return (
     <BottomSheet
       {...DRAGGABLE_SHEET_PROPS}
@@ -47,10 +56,9 @@ export function MapSheet({title, subtitle, onClose, onHeightChange, children}: M
       topInset={top}
       style={{width: sideWidth || frame.width}}
       onClose={onClose}>
-      <Box paddingBottom="sm" style={{paddingLeft: left}} onLayout={measureHeader}>
-        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-      </Box>
+      {!hasScrollingHeader && header}
       <BottomSheetScrollView>
+        {hasScrollingHeader && header}
         <Box style={{paddingBottom: bottom + spacing.sm, paddingLeft: left}} onLayout={measureBody}>
           {children}
         </Box>
