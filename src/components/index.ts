@@ -32,6 +32,7 @@ export * from './MapLayout/MapLayout';
 export * from './MapPanel/MapPanel';
 export * from './MapPanel/useMapPanelInsets';
 export * from './MapSheetLayout/MapSheetLayout';
+export * from './MapSheetLayout/snapHeights';
 export * from './PackDownload/PackDownloadOffer';
 export * from './PackDownload/PackErrorBanner';
 export * from './PackProgressCard/PackProgressCard';

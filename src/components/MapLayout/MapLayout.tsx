@@ -15,7 +15,8 @@ interface MapLayoutProps extends PropsWithChildren {
   /** `insets` are the safe area and the panel. */
   renderMap(insets: MapInsets): ReactNode;
   topControls: ReactNode;
-  maxPanelHeight: `${number}%`;
+  /** In portrait. */
+  maxPanelHeight?: `${number}%`;
 }
 
 /** A map with controls along its top, and a panel below it or, in landscape, at its left. */

@@ -93,7 +93,7 @@ export function MapSheetLayout(props: MapSheetLayoutProps) {
   const {header, children, ...mapProps} = props;
 
   return useSidePanelWidth() > 0 ? (
-    <MapLayout {...mapProps} maxPanelHeight="100%">
+    <MapLayout {...mapProps}>
       {header}
       <ScreenScrollView>{children}</ScreenScrollView>
     </MapLayout>

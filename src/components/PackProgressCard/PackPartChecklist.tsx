@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
+import {useScaledWindowSize} from '@hooks/useScaledWindowSize';
 import {PACK_FILE_NAMES} from '@infra/packManifest';
 
 import {Icon} from '../Icon/Icon';
@@ -25,8 +25,8 @@ interface PackPartChecklistProps {
 
 export function PackPartChecklist({pendingPaths}: PackPartChecklistProps) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  const partMinWidth = width / fontScale < SINGLE_LINE_MIN_WIDTH ? '48%' : 0;
+  const {width} = useScaledWindowSize();
+  const partMinWidth = width < SINGLE_LINE_MIN_WIDTH ? '48%' : 0;
 
   function renderStatus(pathPrefix: string) {
     if (pendingPaths?.[0]?.startsWith(pathPrefix)) {

@@ -1,6 +1,7 @@
 import type {QueryToken} from '@infra/search/matchName';
 import {tokenizeText} from '@infra/search/tokenizer';
 
+export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 const MAX_TOKEN_COUNT = 16;
 /** No name has a longer word, and looking for typos takes time in proportion to the length. */

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 
 import {useArticles} from '@domain/Article/useCases/useArticles';
+import {MIN_QUERY_LENGTH} from '@domain/Search/parseQuery';
 import {usePlaceSearch} from '@domain/Search/useCases/usePlaceSearch';
 import type {LatLon, Place} from '@types';
 import {getDistanceM} from '@utils/geo';
-
-const MIN_QUERY_LENGTH = 2;
 
 function isTown({kind, category}: Place): boolean {
   return kind === 'place' && category !== 'province';

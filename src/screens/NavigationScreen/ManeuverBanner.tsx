@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {Box, Card, LaneIcon, ManeuverIcon, Row} from '@components';
 import {getApproachM, getNextManeuver} from '@domain/Navigation/maneuvers';
@@ -9,6 +8,7 @@ import {getUpcomingStep} from '@domain/Navigation/progress';
 import {shortenRoadName} from '@domain/Navigation/shortenRoadName';
 import {describeStep} from '@domain/Routing/stepText';
 import {useFormatter} from '@hooks/useFormatter';
+import {useScaledWindowSize} from '@hooks/useScaledWindowSize';
 import {getPlaceTitle} from '@i18n/placeText';
 import type {Lane, Maneuver, Step} from '@types';
 
@@ -48,7 +48,7 @@ function LaneRow({lanes, maneuver}: {lanes: Lane[]; maneuver: Maneuver}) {
 export function ManeuverBanner({session, itinerary}: {session: NavSession; itinerary: Itinerary}) {
   const {t} = useTranslation();
   const {language, formatDistance, getDistanceMeasure} = useFormatter();
-  const {height, fontScale} = useWindowDimensions();
+  const {height} = useScaledWindowSize();
   const {route, stepOffsetsM} = session.indexedRoute;
   const step = getUpcomingStep(session);
   const followingStep = step.maneuver === 'arrive' ? null : getNextManeuver(route, step.index);
@@ -68,7 +68,7 @@ export function ManeuverBanner({session, itinerary}: {session: NavSession; itine
     return road === null || isRoadSecondary ? action : shortenRoadName(road);
   }
 
-  const hasFooter = height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
+  const hasFooter = height >= MIN_HEIGHT_WITH_FOOTER;
   const title = getStepTitle(step);
   return (
     <Card isFloating backgroundColor="guidance">

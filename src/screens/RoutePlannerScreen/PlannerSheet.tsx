@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {FlatList} from 'react-native';
 
-import {Box, SHEET_HANDLE_HEIGHT} from '@components';
+import {Box, EXPANDED_INDEX, RESTING_INDEX, SHEET_HANDLE_HEIGHT} from '@components';
 import {useIsCompactLayout} from '@hooks/useIsCompactLayout';
 import {useMeasuredHeight} from '@hooks/useMeasuredHeight';
 import {sizes, spacing} from '@theme/metrics';
@@ -13,8 +13,6 @@ import {RouteSummary} from './RouteSummary';
 import {StepRow} from './StepRow';
 import type {PlannerTab, RoutePlanner} from './useRoutePlannerScreen';
 
-const DEFAULT_SNAP_INDEX = 1;
-const EXPANDED_SNAP_INDEX = 2;
 /** A row of facts and the tabs. */
 const MIN_LIST_HEIGHT = sizes.tag + spacing.md + sizes.touchTarget;
 
@@ -39,7 +37,7 @@ export function PlannerSheet({
   const isCompact = useIsCompactLayout();
   const [summaryHeight, measureSummary] = useMeasuredHeight();
   const [controlsHeight, measureControls] = useMeasuredHeight();
-  const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
+  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
   const {status, tab, indexedRoute, playback, selectedStep, selectStep} = planner;
   const headerHeight = SHEET_HANDLE_HEIGHT + summaryHeight;
 
@@ -59,20 +57,20 @@ export function PlannerSheet({
     () => [headerHeight, restingHeight, maxHeight],
     [headerHeight, restingHeight, maxHeight],
   );
-  const mapInset = snapHeights[Math.min(snapIndex, DEFAULT_SNAP_INDEX)];
+  const mapInset = snapHeights[Math.min(snapIndex, RESTING_INDEX)];
   useEffect(() => onHeightChange(mapInset), [mapInset, onHeightChange]);
 
   /** Steps expands the sheet where the list needs it, and toggles it without a drag. */
   function selectTab(nextTab: PlannerTab): void {
     const expandsList =
-      nextTab === 'steps' && (isCompact || tab === 'steps') && snapIndex !== EXPANDED_SNAP_INDEX;
-    setSnapIndex(expandsList ? EXPANDED_SNAP_INDEX : DEFAULT_SNAP_INDEX);
+      nextTab === 'steps' && (isCompact || tab === 'steps') && snapIndex !== EXPANDED_INDEX;
+    setSnapIndex(expandsList ? EXPANDED_INDEX : RESTING_INDEX);
     planner.selectTab(nextTab);
   }
 
   const showStepOnMap = useCallback(
     (step: Step) => {
-      setSnapIndex(DEFAULT_SNAP_INDEX);
+      setSnapIndex(RESTING_INDEX);
       selectStep(step);
     },
     [selectStep],

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {Card, CategoryIcon, PressableBox, SectionLabel, Text} from '@components';
+import {useScaledWindowSize} from '@hooks/useScaledWindowSize';
 
 const CATEGORIES = [
   'fuel',
@@ -18,7 +18,7 @@ const FOUR_COLUMN_MIN_WIDTH = 320;
 
 export function CategoryShortcuts({onSearch}: {onSearch(query: string): void}) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useScaledWindowSize();
 
   return (
     <>
@@ -30,7 +30,7 @@ export function CategoryShortcuts({onSearch}: {onSearch(query: string): void}) {
             <PressableBox
               key={category}
               aria-label={label}
-              width={width / fontScale >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '50%'}
+              width={width >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '50%'}
               alignItems="center"
               gap="xs"
               paddingVertical="sm"

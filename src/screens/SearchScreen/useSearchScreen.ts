@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import {MAX_QUERY_LENGTH} from '@domain/Search/parseQuery';
+import {MAX_QUERY_LENGTH, MIN_QUERY_LENGTH} from '@domain/Search/parseQuery';
 import {useRecentSearches} from '@domain/Search/useCases/useRecentSearches';
 import {useUserPosition} from '@hooks/useLocation';
 import {getPlaceTitle} from '@i18n/placeText';
@@ -10,8 +10,6 @@ import type {Place} from '@types';
 import {CAPITAL_POSITION} from '@utils/geo';
 
 import type {PlaceList, StackScreenProps} from '../screenParams';
-
-const MIN_QUERY_LENGTH = 2;
 
 export function useSearchScreen({navigation, route: {params}}: StackScreenProps<'Search'>) {
   const {t} = useTranslation();

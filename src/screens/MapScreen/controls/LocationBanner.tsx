@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Box, Icon, PressableBox, Text} from '@components';
 import {useLocationStatus} from '@hooks/useLocation';
+import {useScaledWindowSize} from '@hooks/useScaledWindowSize';
 import {shadows, sizes} from '@theme/metrics';
 import {CAPITAL_POSITION, getDistanceM} from '@utils/geo';
 
@@ -17,8 +17,8 @@ const MIN_HEIGHT_WITH_MESSAGE = 500;
 
 export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) {
   const {t} = useTranslation();
-  const {width, height, fontScale} = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_WIDTH;
+  const {width, height} = useScaledWindowSize();
+  const isRow = width >= MIN_ROW_WIDTH;
   const {status, enableLocation} = useLocationStatus();
   const offMessage = useStore(viewportStore, ({center}) =>
     getDistanceM(center, CAPITAL_POSITION) < CAPITAL_RADIUS_M ? 'showingCapital' : 'positionHidden',
@@ -40,7 +40,7 @@ export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) 
       borderRadius="control"
       backgroundColor="accentContainer"
       style={shadows.floating}>
-      {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+      {width >= MIN_WIDTH_WITH_ICON && (
         <Box
           width={sizes.chip}
           height={sizes.chip}
@@ -55,7 +55,7 @@ export function LocationBanner({viewportStore}: {viewportStore: ViewportStore}) 
         <Text variant="itemTitle">
           {t(isApproximate ? 'map.locationBanner.approximateTitle' : 'common.location.off')}
         </Text>
-        {height / fontScale >= MIN_HEIGHT_WITH_MESSAGE && (
+        {height >= MIN_HEIGHT_WITH_MESSAGE && (
           <Text variant="detail" color="textSecondary">
             {t(`map.locationBanner.${isApproximate ? 'approximate' : offMessage}`)}
           </Text>
