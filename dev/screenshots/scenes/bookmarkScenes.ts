@@ -4,6 +4,7 @@ import type {StorageService} from '@services';
 import type {AppPage} from '../../browser/appPage';
 import {longPressMap} from '../../browser/mapGestures';
 import type {Scene} from '../scene';
+import {createQueryStatusScenes} from './queryStatusScenes';
 
 const BOOKMARKS = [
   {name: 'Hotel base', note: 'Check-in 15:00', lat: -34.5983, lon: -58.3772},
@@ -34,6 +35,7 @@ async function clearName(app: AppPage): Promise<void> {
 
 export const bookmarkScenes: Scene[] = [
   {name: 'bookmarks-empty', reachState: openBookmarks},
+  ...createQueryStatusScenes('bookmarks', {name: 'bookmarks', reachState: openBookmarks}),
   {name: 'bookmarks-list', setup: {seedStorage}, reachState: openBookmarks},
   {
     name: 'bookmarks-no-match',

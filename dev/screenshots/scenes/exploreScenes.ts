@@ -1,5 +1,6 @@
 import type {AppPage} from '../../browser/appPage';
 import type {Scene} from '../scene';
+import {createQueryStatusScenes} from './queryStatusScenes';
 
 async function openSection(app: AppPage, section: 'guide' | 'wiki' | 'pois'): Promise<void> {
   await app.openTab(app.t('common.tabs.Explore'));
@@ -28,6 +29,10 @@ async function openBooking(app: AppPage): Promise<void> {
 
 export const exploreScenes: Scene[] = [
   {name: 'explore-guide', reachState: app => openSection(app, 'guide')},
+  ...createQueryStatusScenes('articles', {
+    name: 'explore-guide',
+    reachState: app => openSection(app, 'guide'),
+  }),
   {name: 'explore-wiki', reachState: app => openSection(app, 'wiki')},
   {
     name: 'explore-no-match',
@@ -42,6 +47,10 @@ export const exploreScenes: Scene[] = [
     setup: {conditions: {permission: 'denied'}},
     reachState: app => openSection(app, 'pois'),
   },
+  ...createQueryStatusScenes('search', {
+    name: 'explore-pois',
+    reachState: app => openSection(app, 'pois'),
+  }),
   {name: 'explore-city-picker', reachState: openCityPicker},
   {
     name: 'explore-city-no-match',

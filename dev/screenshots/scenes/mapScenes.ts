@@ -4,7 +4,7 @@ import type {StorageService} from '@services';
 import type {AppPage} from '../../browser/appPage';
 import {longPressMap, panMap, zoomMapOut} from '../../browser/mapGestures';
 import type {Scene} from '../scene';
-import {failSearchMethod, stallNearbySearch} from './searchFaults';
+import {createQueryStatusScenes} from './queryStatusScenes';
 
 const TRANSIT_LAYERS = {streets: true, transit: true, pois: false};
 const LANDSCAPE = {width: 844, height: 390};
@@ -69,24 +69,11 @@ export const mapScenes: Scene[] = [
     },
   },
   {
-    name: 'map-category-loading',
-    async reachState(app) {
-      await stallNearbySearch(app);
-      await pressFoodChip(app);
-    },
-  },
-  {
     name: 'map-category-empty',
     setup: {conditions: {position: OPEN_SEA}},
     reachState: pressFoodChip,
   },
-  {
-    name: 'map-category-error',
-    async reachState(app) {
-      await failSearchMethod(app, 'findNearbyPlaces');
-      await pressFoodChip(app);
-    },
-  },
+  ...createQueryStatusScenes('search', {name: 'map-category', reachState: pressFoodChip}),
   {name: 'map-dropped-pin', reachState: longPressMap},
   {name: 'map-place', reachState: app => openSearchResult(app, 'Teatro Colón')},
   {

@@ -4,7 +4,7 @@ import type {StorageService} from '@services';
 
 import type {AppPage} from '../../browser/appPage';
 import type {Scene} from '../scene';
-import {failSearchMethod} from './searchFaults';
+import {createQueryStatusScenes} from './queryStatusScenes';
 
 const RECENT_SEARCHES: RecentSearch[] = [
   {type: 'query', query: 'ruta 40'},
@@ -71,13 +71,10 @@ export const searchScenes: Scene[] = [
   createResultScene('search-approximate', 'corrientes 99999'),
   createResultScene('search-category', 'nafta'),
   createResultScene('search-no-results', 'xyzzy'),
-  {
-    name: 'search-error',
-    async reachState(app) {
-      await failSearchMethod(app, 'searchPlaces');
-      await enterSearchQuery(app, 'tortoni');
-    },
-  },
+  ...createQueryStatusScenes('search', {
+    name: 'search',
+    reachState: app => enterSearchQuery(app, 'tortoni'),
+  }),
   {
     name: 'search-on-map',
     async reachState(app) {

@@ -1,6 +1,7 @@
 import type {AppPage} from '../../browser/appPage';
 import {chooseFile} from '../../browser/chooseFile';
 import type {Scene} from '../scene';
+import {createQueryStatusScenes} from './queryStatusScenes';
 import {seedInterruptedRun, seedTracks, simulateCurrentRun} from './sampleTracks';
 
 const TRIP_GPX = `<gpx>
@@ -33,9 +34,13 @@ async function openTracks(app: AppPage): Promise<void> {
   await app.pressButton(app.t('tracker.list.title'));
 }
 
-async function openTrackDetail(app: AppPage, name = /Costanera Sur/): Promise<void> {
+async function pressTrack(app: AppPage, name = /Costanera Sur/): Promise<void> {
   await openTracks(app);
   await app.pressButton(name);
+}
+
+async function openTrackDetail(app: AppPage, name?: RegExp): Promise<void> {
+  await pressTrack(app, name);
   await app.waitForText(app.t('tracker.detail.splits'));
 }
 
@@ -113,6 +118,7 @@ export const trackerScenes: Scene[] = [
       await app.pressButton(app.t('tracker.list.title'));
     },
   },
+  ...createQueryStatusScenes('tracks', {name: 'tracks', reachState: openTracks}),
   {name: 'tracks-list', setup: trackSeedOptions, reachState: openTracks},
   {
     name: 'tracks-undo',
@@ -122,6 +128,11 @@ export const trackerScenes: Scene[] = [
       await app.pressButton(app.t('tracker.detail.delete'));
     },
   },
+  ...createQueryStatusScenes('trackAnalysis', {
+    name: 'track-detail',
+    setup: trackSeedOptions,
+    reachState: pressTrack,
+  }),
   {name: 'track-detail', setup: trackSeedOptions, reachState: openTrackDetail},
   {
     name: 'track-detail-map',
@@ -138,19 +149,6 @@ export const trackerScenes: Scene[] = [
     async reachState(app) {
       await openTrackDetail(app, /Palermo y Recoleta/);
       await app.pressButton(app.t('common.sheet.expand'));
-    },
-  },
-  {
-    name: 'track-detail-error',
-    setup: trackSeedOptions,
-    async reachState(app) {
-      await openTracks(app);
-      await app.waitForText('Costanera Sur');
-      await app.page.evaluate(
-        "standIns.services.storage.history.getString = () => { throw new Error('EIO'); }; null",
-      );
-      await app.pressButton(/Costanera Sur/);
-      await app.waitForText(app.t('common.errorTitle'));
     },
   },
   {

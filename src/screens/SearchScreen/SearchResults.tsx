@@ -2,7 +2,7 @@ import {memo, useDeferredValue, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView} from 'react-native';
 
-import {EmptyState, ErrorState, ListSkeleton} from '@components';
+import {Box, EmptyState, ErrorState, ListSkeleton} from '@components';
 import {usePlaceSearch} from '@domain/Search/useCases/usePlaceSearch';
 import {useScrollProps} from '@hooks/useScrollProps';
 import type {LatLon} from '@types';
@@ -43,7 +43,11 @@ export function SearchResults({query, biasPosition, ...listProps}: SearchResults
 
   return (
     <ScrollView ref={scrollRef} onScrollBeginDrag={Keyboard.dismiss} {...useScrollProps()}>
-      {isPending && <ListSkeleton />}
+      {isPending && (
+        <Box marginTop="md">
+          <ListSkeleton />
+        </Box>
+      )}
       {isError && <ErrorState onRetry={refetch} />}
       {data && <ResultGroups {...data} {...listProps} />}
     </ScrollView>
