@@ -9,11 +9,14 @@ const CONTROL_SELECTOR = CONTROL_ROLES.map(role => `[role=${role}]:visible`).joi
 /** Returns one problem for each visible control that has no label or too small a touch target. */
 export async function auditControls(page: Page): Promise<string[]> {
   const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((elements: HTMLElement[]) =>
-    elements.map(element => ({
-      label: element.ariaLabel ?? element.innerText,
-      width: element.offsetWidth,
-      height: element.offsetHeight,
-    })),
+    // A virtualized list can remove a row between the query and this callback.
+    elements
+      .filter(element => element.isConnected)
+      .map(element => ({
+        label: element.ariaLabel ?? element.innerText,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
   );
 
   return controls
