@@ -10,6 +10,7 @@ import {expectVisibleText, openBrowserApp} from '../support/openBrowserApp';
 
 const ANIMATION_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 150;
+const REST_DURATION_MS = 150;
 const LABEL_TEXT = 'Congreso';
 
 /** Returns the label's box once it differs from `initialBox` and is equal in two polls. */
@@ -66,6 +67,9 @@ it('opens a station that a drag has brought into view', async () => {
     await mouse.move(30, 370);
     await mouse.down();
     await mouse.move(330, 370, {steps: 6});
+    // Without a rest before the release, a fast machine turns the drag into a fling.
+    await app.page.waitForTimeout(REST_DURATION_MS);
+    await mouse.move(331, 370);
     await mouse.up();
   });
 
